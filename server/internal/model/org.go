@@ -1,0 +1,27 @@
+// Package model holds the GORM structs and enums. Constraints live in the SQL migrations.
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// Organisation is the tenant that owns every other record.
+type Organisation struct {
+	ID                  uuid.UUID
+	Name                string
+	TimeZone            string
+	EmployeeModeAllowed bool
+	OvernightEnabled    bool
+	JoinCode            string
+	CreatedAt           time.Time
+}
+
+// Site is a place of work.
+type Site struct {
+	ID        uuid.UUID
+	OrgID     uuid.UUID
+	Name      string
+	CreatedAt time.Time
+}
