@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues>
+  extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref'> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to one field of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...textFieldProps
+}: FormTextFieldProps<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      {...textFieldProps}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, type ColorName } from '../../themes';
+import { Touchable, type TouchableProps } from '../buttons/Touchable';
+import { Icon, type IconComponent } from '../images/Icon';
+import { Typography } from '../text/Typography';
+
+export interface ListRowProps
+  extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
+  title: string;
+  subtitle?: string;
+  /** The current value of a setting, shown at the end of the row. */
+  value?: string;
+  icon?: IconComponent;
+  color?: ColorName;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  color = 'text',
+  leading,
+  trailing,
+  onPress,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={color} />}
+      {leading}
+      <View style={styles.titles}>
+        <Typography variant="bodyStrong" color={color} numberOfLines={2}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="caption" color="textSecondary">
+            {subtitle}
+          </Typography>
+        ) : null}
+      </View>
+      {value ? (
+        <Typography
+          color="textSecondary"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </Typography>
+      ) : null}
+      {trailing}
+      {onPress && trailing === undefined && (
+        <Icon icon={ChevronRight} color="textSecondary" />
+      )}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row} {...touchableProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 9,
+  },
+  titles: { flex: 1 },
+  value: { maxWidth: '45%' },
+});
