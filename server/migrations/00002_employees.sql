@@ -11,6 +11,7 @@ CREATE TABLE employees (
     photo_ref text,
     status text NOT NULL CHECK (status IN ('pending', 'active', 'inactive', 'rejected')),
     -- The latest non-voided mark, so that Live and the roster do not read the marks table.
+    last_mark_id uuid,
     last_mark_at timestamptz,
     last_mark_type text CHECK (last_mark_type IN ('in', 'out')),
     last_work_date date,

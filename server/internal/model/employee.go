@@ -31,6 +31,8 @@ type Employee struct {
 	PhotoRef  *string
 	Status    EmployeeStatus
 	CreatedAt time.Time
+	// LastMark is written only by the mark package.
+	LastMark LastMark `gorm:"embedded;->"`
 }
 
 // EmployeeState is the part of an employee that an offline mark is checked against.

@@ -122,7 +122,7 @@ type LastMark struct {
 	LastMarkID         *uuid.UUID
 	LastMarkAt         *time.Time
 	LastMarkType       *MarkType
-	LastMarkWorkDate   *time.Time
+	LastWorkDate       *time.Time
 	LastShiftStartedAt *time.Time
 }
 
@@ -135,7 +135,7 @@ func (l LastMark) ToMark() *Mark {
 		ID:             *l.LastMarkID,
 		At:             *l.LastMarkAt,
 		Type:           *l.LastMarkType,
-		WorkDate:       *l.LastMarkWorkDate,
+		WorkDate:       *l.LastWorkDate,
 		ShiftStartedAt: *l.LastShiftStartedAt,
 	}
 }
