@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">@color/brand_green</color>
+</resources>
