@@ -11,8 +11,10 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-// MaxNameLength is the greatest number of characters in a name.
-const MaxNameLength = 200
+const maxNameLength = 200
+
+// NameRule states what IsValidName requires, as a continuation of the field's name.
+const NameRule = "must have 1–200 characters, all of them readable"
 
 var (
 	codePattern    = regexp.MustCompile(`^[A-Za-z0-9]{1,20}$`)
@@ -30,12 +32,18 @@ func IsValidCode(code string) bool {
 	return codePattern.MatchString(code)
 }
 
-// IsValidName reports whether name has 1–MaxNameLength characters and no control character.
+// IsValidName reports whether name has 1–200 characters and none is unreadable.
 func IsValidName(name string) bool {
-	return name != "" && utf8.RuneCountInString(name) <= MaxNameLength && !strings.ContainsFunc(name, unicode.IsControl)
+	return name != "" && utf8.RuneCountInString(name) <= maxNameLength && !strings.ContainsFunc(name, isUnreadable)
 }
 
 // IsValidEmail reports whether email is empty or one e-mail address.
 func IsValidEmail(email string) bool {
-	return fieldValidator.Var(email, "omitempty,max=254,email") == nil && !strings.ContainsFunc(email, unicode.IsControl)
+	return fieldValidator.Var(email, "omitempty,max=254,email") == nil && !strings.ContainsFunc(email, isUnreadable)
+}
+
+// isUnreadable matches control characters, and the replacement character that a program leaves
+// where it has lost a letter.
+func isUnreadable(character rune) bool {
+	return unicode.IsControl(character) || character == unicode.ReplacementChar
 }
