@@ -1,0 +1,15 @@
+import account from './account.json';
+import app from './app.json';
+import auth from './auth.json';
+import common from './common.json';
+import errors from './errors.json';
+import validation from './validation.json';
+
+export const en = {
+  account,
+  app,
+  auth,
+  common,
+  errors,
+  validation,
+};

@@ -1,0 +1,42 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer, useTheme } from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+import { useAppSelector } from '../hooks/useStore';
+import { usePlatform } from '../platform/PlatformContext';
+import type { RootState } from '../redux/rootReducer';
+import { selectRole } from '../redux/slices/sessionSlice';
+import { AdminNavigator } from './AdminNavigator';
+import { authScreens } from './authRoutes';
+import { ScreenStack } from './ScreenStack';
+
+const navigators = {
+  auth: AuthNavigator,
+  admin: AdminNavigator,
+} satisfies Record<string, ComponentType>;
+
+function selectNavigatorName(state: RootState): keyof typeof navigators {
+  return selectRole(state) === 'admin' ? 'admin' : 'auth';
+}
+
+function AuthNavigator(): ReactElement {
+  return <ScreenStack screens={authScreens} />;
+}
+
+export function RootNavigator(): ReactElement {
+  const navigatorName = useAppSelector(selectNavigatorName);
+  const Navigator = navigators[navigatorName];
+  const theme = useTheme();
+  const { system } = usePlatform();
+
+  // The key drops the previous role's history and open sheets along with its screens.
+  return (
+    <BottomSheetModalProvider key={navigatorName}>
+      <NavigationContainer
+        theme={theme}
+        onReady={() => system.hideSplashScreen()}
+      >
+        <Navigator />
+      </NavigationContainer>
+    </BottomSheetModalProvider>
+  );
+}

@@ -1,0 +1,20 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import {
+  settingsScreens,
+  type SettingsParamList,
+} from '../screens/admin/settings/routes';
+import type { AdminTab, AdminTabParamList, ScreenMap } from './types';
+
+/** In display order. */
+export const adminTabs: AdminTab[] = [];
+
+/** The screens that open above the tabs. */
+type AreaParamList = SettingsParamList;
+
+export const adminScreens: ScreenMap<AreaParamList> = {
+  ...settingsScreens,
+};
+
+export type AdminParamList = AreaParamList & {
+  AdminTabs: NavigatorScreenParams<AdminTabParamList> | undefined;
+};

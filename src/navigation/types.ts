@@ -1,0 +1,39 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { IconComponent } from '../components/images/Icon';
+import type { AdminParamList } from './adminRoutes';
+import type { AuthParamList } from './authRoutes';
+
+/** Every stack route. Names are unique across navigators, of which one is mounted. */
+export type AppParamList = AuthParamList & AdminParamList;
+
+export type ScreenProps<Name extends keyof AppParamList> =
+  NativeStackScreenProps<AppParamList, Name>;
+
+/** The screen of each route in an area's `ParamList`. */
+export type ScreenMap<ParamList> = {
+  [Name in keyof ParamList & keyof AppParamList]: ComponentType<
+    ScreenProps<Name>
+  >;
+};
+
+export type AdminTabParamList = {
+  Live: undefined;
+  Employees: undefined;
+  Devices: undefined;
+  Reports: undefined;
+  Corrections: undefined;
+};
+
+export interface AdminTab {
+  name: keyof AdminTabParamList;
+  component: ComponentType;
+  icon: IconComponent;
+}
+
+// Types `useNavigation()` everywhere.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppParamList {}
+  }
+}

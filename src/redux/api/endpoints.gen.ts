@@ -1,0 +1,453 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = ["auth", "org", "employees"] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      registerOrg: build.mutation<RegisterOrgApiResponse, RegisterOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/register-org`,
+          method: "POST",
+          body: queryArg.registerOrgRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      joinOrg: build.mutation<JoinOrgApiResponse, JoinOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/join`,
+          method: "POST",
+          body: queryArg.joinOrgRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      login: build.mutation<LoginApiResponse, LoginApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: "POST",
+          body: queryArg.loginRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      refreshSession: build.mutation<
+        RefreshSessionApiResponse,
+        RefreshSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/refresh`,
+          method: "POST",
+          body: queryArg.refreshTokenRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      logout: build.mutation<LogoutApiResponse, LogoutApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/logout`,
+          method: "POST",
+          body: queryArg.refreshTokenRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/change-password`,
+          method: "POST",
+          body: queryArg.changePasswordRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["auth"],
+      }),
+      listAdmins: build.query<ListAdminsApiResponse, ListAdminsApiArg>({
+        query: (queryArg) => ({
+          url: `/admins`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["auth"],
+      }),
+      createAdmin: build.mutation<CreateAdminApiResponse, CreateAdminApiArg>({
+        query: (queryArg) => ({
+          url: `/admins`,
+          method: "POST",
+          body: queryArg.createAdminRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      removeAdmin: build.mutation<RemoveAdminApiResponse, RemoveAdminApiArg>({
+        query: (queryArg) => ({
+          url: `/admins/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      getOrg: build.query<GetOrgApiResponse, GetOrgApiArg>({
+        query: () => ({ url: `/org` }),
+        providesTags: ["org"],
+      }),
+      updateOrg: build.mutation<UpdateOrgApiResponse, UpdateOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/org`,
+          method: "PATCH",
+          body: queryArg.updateOrgRequest,
+        }),
+        invalidatesTags: ["org"],
+      }),
+      replaceJoinCode: build.mutation<
+        ReplaceJoinCodeApiResponse,
+        ReplaceJoinCodeApiArg
+      >({
+        query: () => ({ url: `/org/join-code`, method: "POST" }),
+        invalidatesTags: ["org"],
+      }),
+      listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
+        query: (queryArg) => ({
+          url: `/sites`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["org"],
+      }),
+      createSite: build.mutation<CreateSiteApiResponse, CreateSiteApiArg>({
+        query: (queryArg) => ({
+          url: `/sites`,
+          method: "POST",
+          body: queryArg.siteRequest,
+        }),
+        invalidatesTags: ["org"],
+      }),
+      renameSite: build.mutation<RenameSiteApiResponse, RenameSiteApiArg>({
+        query: (queryArg) => ({
+          url: `/sites/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.siteRequest,
+        }),
+        invalidatesTags: ["org"],
+      }),
+      listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/employees`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["employees"],
+        },
+      ),
+      createEmployee: build.mutation<
+        CreateEmployeeApiResponse,
+        CreateEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees`,
+          method: "POST",
+          body: queryArg.createEmployeeRequest,
+        }),
+        invalidatesTags: ["employees"],
+      }),
+      getEmployee: build.query<GetEmployeeApiResponse, GetEmployeeApiArg>({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["employees"],
+      }),
+      updateEmployee: build.mutation<
+        UpdateEmployeeApiResponse,
+        UpdateEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.updateEmployeeRequest,
+        }),
+        invalidatesTags: ["employees"],
+      }),
+      resetEmployeePin: build.mutation<
+        ResetEmployeePinApiResponse,
+        ResetEmployeePinApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/reset-pin`,
+          method: "POST",
+        }),
+        invalidatesTags: ["employees"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type RegisterOrgApiResponse =
+  /** status 201 The administrator is signed in. */ AuthSession;
+export type RegisterOrgApiArg = {
+  registerOrgRequest: RegisterOrgRequest;
+};
+export type JoinOrgApiResponse =
+  /** status 201 The account is signed in and has yet to enroll. */ AuthSession;
+export type JoinOrgApiArg = {
+  joinOrgRequest: JoinOrgRequest;
+};
+export type LoginApiResponse =
+  /** status 200 The user is signed in. */ AuthSession;
+export type LoginApiArg = {
+  loginRequest: LoginRequest;
+};
+export type RefreshSessionApiResponse =
+  /** status 200 The new tokens. */ AuthSession;
+export type RefreshSessionApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type LogoutApiResponse = unknown;
+export type LogoutApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type GetMeApiResponse = /** status 200 The caller. */ Me;
+export type GetMeApiArg = void;
+export type ListAdminsApiResponse =
+  /** status 200 A page of administrators. */ UserList;
+export type ListAdminsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type CreateAdminApiResponse =
+  /** status 201 The new administrator. */ User;
+export type CreateAdminApiArg = {
+  createAdminRequest: CreateAdminRequest;
+};
+export type RemoveAdminApiResponse = unknown;
+export type RemoveAdminApiArg = {
+  id: string;
+};
+export type GetOrgApiResponse = /** status 200 The organisation. */ Org;
+export type GetOrgApiArg = void;
+export type UpdateOrgApiResponse =
+  /** status 200 The changed organisation. */ Org;
+export type UpdateOrgApiArg = {
+  updateOrgRequest: UpdateOrgRequest;
+};
+export type ReplaceJoinCodeApiResponse =
+  /** status 200 The organisation with its new join code. */ Org;
+export type ReplaceJoinCodeApiArg = void;
+export type ListSitesApiResponse = /** status 200 A page of sites. */ SiteList;
+export type ListSitesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type CreateSiteApiResponse = /** status 201 The new site. */ Site;
+export type CreateSiteApiArg = {
+  siteRequest: SiteRequest;
+};
+export type RenameSiteApiResponse = /** status 200 The renamed site. */ Site;
+export type RenameSiteApiArg = {
+  id: string;
+  siteRequest: SiteRequest;
+};
+export type ListEmployeesApiResponse =
+  /** status 200 One page of employees. */ EmployeePage;
+export type ListEmployeesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type CreateEmployeeApiResponse =
+  /** status 201 The employee, with a temporary PIN when the request had no `pin`. */ CreatedEmployee;
+export type CreateEmployeeApiArg = {
+  createEmployeeRequest: CreateEmployeeRequest;
+};
+export type GetEmployeeApiResponse = /** status 200 The employee. */ Employee;
+export type GetEmployeeApiArg = {
+  id: string;
+};
+export type UpdateEmployeeApiResponse =
+  /** status 200 The employee after the change. */ Employee;
+export type UpdateEmployeeApiArg = {
+  id: string;
+  updateEmployeeRequest: UpdateEmployeeRequest;
+};
+export type ResetEmployeePinApiResponse =
+  /** status 200 The new PIN, which cannot be read again. */ ResetPin;
+export type ResetEmployeePinApiArg = {
+  id: string;
+};
+export type UserRole = "admin" | "employee";
+export type User = {
+  id: string;
+  orgId: string;
+  role: UserRole;
+  employeeId: string | null;
+  email: string;
+};
+export type AuthSession = {
+  /** Valid for 15 minutes. */
+  accessToken: string;
+  /** Expires after 90 days without use. */
+  refreshToken: string;
+  user: User;
+};
+export type NewPassword = string;
+export type TimeZone = string;
+export type RegisterOrgRequest = {
+  email: string;
+  password: NewPassword;
+  orgName: string;
+  timeZone: TimeZone;
+};
+export type JoinOrgRequest = {
+  /** Letter case, spaces and hyphens are ignored. */
+  joinCode: string;
+  email: string;
+  password: NewPassword;
+};
+export type LoginRequest = {
+  email: string;
+  password: string;
+};
+export type RefreshTokenRequest = {
+  refreshToken: string;
+};
+export type ChangePasswordRequest = {
+  currentPassword: string;
+  newPassword: NewPassword;
+};
+export type OrgSettings = {
+  id: string;
+  name: string;
+  timeZone: TimeZone;
+  employeeModeAllowed: boolean;
+  overnightEnabled: boolean;
+};
+export type Site = {
+  id: string;
+  name: string;
+};
+export type EmployeeStatus = "pending" | "active" | "inactive" | "rejected";
+export type Employee = {
+  id: string;
+  orgId: string;
+  code: string;
+  name: string;
+  email: string | null;
+  siteId: string;
+  /** The photo taken at enrollment. */
+  photoRef: string | null;
+  status: EmployeeStatus;
+  createdAt: string;
+};
+export type Me = {
+  user: User;
+  org: OrgSettings;
+  sites: Site[];
+  /** Null for an administrator, and for an employee until enrollment is approved. */
+  employee: Employee | null;
+};
+export type UserList = {
+  items: User[];
+  nextCursor: string | null;
+};
+export type CreateAdminRequest = {
+  email: string;
+  password: NewPassword;
+};
+export type Org = {
+  id: string;
+  name: string;
+  timeZone: TimeZone;
+  employeeModeAllowed: boolean;
+  overnightEnabled: boolean;
+  joinCode: string;
+  createdAt: string;
+};
+export type UpdateOrgRequest = {
+  name?: string;
+  timeZone?: TimeZone;
+  employeeModeAllowed?: boolean;
+  overnightEnabled?: boolean;
+};
+export type SiteList = {
+  items: Site[];
+  nextCursor: string | null;
+};
+export type SiteRequest = {
+  name: string;
+};
+export type EmployeePage = {
+  items: Employee[];
+  nextCursor: string | null;
+};
+export type CreatedEmployee = {
+  employee: Employee;
+  temporaryPin?: string;
+};
+export type CreateEmployeeRequest = {
+  /** 1–20 letters and digits. */
+  code: string;
+  /** 1–200 characters. */
+  name: string;
+  siteId: string;
+  /** An e-mail address; empty for none. */
+  email?: string;
+  pin?: string;
+};
+export type SettableEmployeeStatus = "active" | "inactive";
+export type UpdateEmployeeRequest = {
+  /** 1–20 letters and digits. */
+  code?: string;
+  /** 1–200 characters. */
+  name?: string;
+  siteId?: string;
+  /** An e-mail address. Null or an empty string removes it. */
+  email?: string | null;
+  status?: SettableEmployeeStatus;
+};
+export type ResetPin = {
+  temporaryPin: string;
+};
+export const {
+  useRegisterOrgMutation,
+  useJoinOrgMutation,
+  useLoginMutation,
+  useRefreshSessionMutation,
+  useLogoutMutation,
+  useChangePasswordMutation,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useListAdminsQuery,
+  useLazyListAdminsQuery,
+  useCreateAdminMutation,
+  useRemoveAdminMutation,
+  useGetOrgQuery,
+  useLazyGetOrgQuery,
+  useUpdateOrgMutation,
+  useReplaceJoinCodeMutation,
+  useListSitesQuery,
+  useLazyListSitesQuery,
+  useCreateSiteMutation,
+  useRenameSiteMutation,
+  useListEmployeesQuery,
+  useLazyListEmployeesQuery,
+  useCreateEmployeeMutation,
+  useGetEmployeeQuery,
+  useLazyGetEmployeeQuery,
+  useUpdateEmployeeMutation,
+  useResetEmployeePinMutation,
+} = injectedRtkApi;

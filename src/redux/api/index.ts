@@ -1,0 +1,18 @@
+import { addTagTypes, generatedApi } from './endpoints.gen';
+
+export * from './endpoints.gen';
+
+export type CacheTag = (typeof addTagTypes)[number];
+export const allCacheTags: CacheTag[] = [...addTagTypes];
+
+/**
+ * A generated query provides its OpenAPI tag, and a mutation invalidates its
+ * own. A query that also shows another tag's data lists both here.
+ */
+export const api = generatedApi.enhanceEndpoints({
+  endpoints: {
+    getMe: { providesTags: ['auth', 'org'] },
+    listAdmins: { extraOptions: { allPages: true } },
+    listSites: { extraOptions: { allPages: true } },
+  },
+});

@@ -1,0 +1,15 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { api } from './api';
+import { sessionReducer } from './slices/sessionSlice';
+import { settingsReducer } from './slices/settingsSlice';
+
+export const rootReducer = combineReducers({
+  [api.reducerPath]: api.reducer,
+  session: sessionReducer,
+  settings: settingsReducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** Written to key-value storage, which is not encrypted: no tokens, keys or PINs. */
+export const persistedSlices: (keyof RootState)[] = ['session', 'settings'];

@@ -1,0 +1,110 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  api,
+  type AuthSession,
+  type JoinOrgRequest,
+  type LoginRequest,
+  type Me,
+  type RegisterOrgRequest,
+} from '../api';
+import type { AppThunk } from '../thunks';
+
+export interface SessionState {
+  /** The last answer of `GET /me`, persisted so that the app opens offline. */
+  account: Me | null;
+  /** Whether the server, rather than the user, ended the last session. */
+  hasExpired: boolean;
+}
+
+const initialState: SessionState = { account: null, hasExpired: false };
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionStarted: (_state, action: PayloadAction<Me>) => ({
+      account: action.payload,
+      hasExpired: false,
+    }),
+    sessionEnded: (_state, action: PayloadAction<{ hasExpired: boolean }>) => ({
+      account: null,
+      hasExpired: action.payload.hasExpired,
+    }),
+  },
+  extraReducers: builder => {
+    builder.addMatcher(api.endpoints.getMe.matchFulfilled, (state, action) => {
+      // An answer that arrives after a sign-out must not undo it.
+      if (state.account?.user.id === action.payload.user.id) {
+        state.account = action.payload;
+      }
+    });
+  },
+  selectors: {
+    selectAccount: state => state.account,
+    selectRole: state => state.account?.user.role,
+    selectOrgTimeZone: state => state.account?.org.timeZone,
+    selectHasSessionExpired: state => state.hasExpired,
+  },
+});
+
+export const sessionReducer = sessionSlice.reducer;
+export const { sessionStarted, sessionEnded } = sessionSlice.actions;
+export const {
+  selectAccount,
+  selectRole,
+  selectOrgTimeZone,
+  selectHasSessionExpired,
+} = sessionSlice.selectors;
+
+/** Bypasses RTK Query, whose cache would put the password and tokens in the store. */
+function startSession(url: string, body: unknown): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http, session }) => {
+    const tokens = await http.request<AuthSession>({
+      method: 'POST',
+      url,
+      body,
+      credential: 'none',
+    });
+    const account = await http.request<Me>({
+      url: '/me',
+      credential: { token: tokens.accessToken },
+    });
+    await session.saveTokens(tokens);
+    dispatch(api.util.resetApiState());
+    dispatch(sessionStarted(account));
+  };
+}
+
+export function signIn(request: LoginRequest): AppThunk<Promise<void>> {
+  return startSession('/auth/login', request);
+}
+
+export function registerOrg(
+  request: RegisterOrgRequest,
+): AppThunk<Promise<void>> {
+  return startSession('/auth/register-org', request);
+}
+
+export function joinOrg(request: JoinOrgRequest): AppThunk<Promise<void>> {
+  return startSession('/auth/join', request);
+}
+
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { session }) => {
+    await session.endSession();
+    dispatch(sessionEnded({ hasExpired: false }));
+  };
+}
+
+/** A session needs both its tokens and its cached account; half of one is dropped. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { session }) => {
+    session.subscribeToExpiry(() =>
+      dispatch(sessionEnded({ hasExpired: true })),
+    );
+    const hasTokens = await session.restoreTokens();
+    if (!hasTokens || !selectAccount(getState())) {
+      await dispatch(signOut());
+    }
+  };
+}

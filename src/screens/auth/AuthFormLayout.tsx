@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { Logo } from '../../components/images/Logo';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { Typography } from '../../components/text/Typography';
+import type { ValidatedForm } from '../../hooks/useValidatedForm';
+import { spacing } from '../../themes';
+
+interface AuthFormLayoutProps<Values extends FieldValues> {
+  title: string;
+  description: string;
+  submitLabel: string;
+  form: ValidatedForm<Values>;
+  /** The form's fields, followed by any links. */
+  children: ReactNode;
+}
+
+/** The logo, heading, error and submit button around a signed-out form. */
+export function AuthFormLayout<Values extends FieldValues>({
+  title,
+  description,
+  submitLabel,
+  form,
+  children,
+}: AuthFormLayoutProps<Values>): ReactElement {
+  const { t } = useTranslation('common');
+  const navigation = useNavigation();
+
+  return (
+    <Screen
+      footer={
+        <>
+          {form.submitError && (
+            <Banner tone="danger" message={form.submitError} />
+          )}
+          <Button
+            label={form.canRetry ? t('tryAgain') : submitLabel}
+            isBusy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <TitleBar onBack={navigation.goBack} />
+      <ScrollContent>
+        <View style={styles.header}>
+          <Logo size={64} />
+          <Typography
+            role="heading"
+            variant="title"
+            align="center"
+            style={styles.title}
+          >
+            {title}
+          </Typography>
+          <Typography color="textSecondary" align="center">
+            {description}
+          </Typography>
+        </View>
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
+  title: { marginTop: spacing.md },
+});

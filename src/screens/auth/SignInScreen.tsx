@@ -1,0 +1,56 @@
+import Joi from 'joi';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  currentPasswordInputProps,
+  emailInputProps,
+} from '../../components/inputs/credentialInputProps';
+import { FormTextField } from '../../components/inputs/FormTextField';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { LoginRequest } from '../../redux/api';
+import { signIn } from '../../redux/slices/sessionSlice';
+import { emailSchema, requiredTextSchema } from '../../utils/fieldSchemas';
+import { AuthFormLayout } from './AuthFormLayout';
+
+const schema = Joi.object<LoginRequest>({
+  email: emailSchema,
+  password: requiredTextSchema,
+});
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const dispatch = useAppDispatch();
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: values => dispatch(signIn(values)),
+  });
+
+  return (
+    <AuthFormLayout
+      title={t('signIn.title')}
+      description={t('signIn.description')}
+      submitLabel={t('signIn.action')}
+      form={form}
+    >
+      <FormTextField
+        {...emailInputProps}
+        control={form.control}
+        name="email"
+        label={t('email')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...currentPasswordInputProps}
+        control={form.control}
+        name="password"
+        label={t('password')}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+    </AuthFormLayout>
+  );
+}

@@ -1,0 +1,38 @@
+import type { PlatformAdapters } from '../platform/types';
+import { SessionService } from './auth/session-service';
+import { createTransport, HttpClient, type Transport } from './http';
+import { RealtimeClient } from './realtime/realtime-client';
+
+/** Thunks receive this as their extra argument; components call `useServices`. */
+export interface Services {
+  platform: PlatformAdapters;
+  http: HttpClient;
+  session: SessionService;
+  realtime: RealtimeClient;
+}
+
+/** How the services reach the server. */
+export interface ServerConnection {
+  transport: Transport;
+  createSocket(): WebSocket;
+}
+
+export function createServerConnection({
+  serverUrl,
+  files,
+}: PlatformAdapters): ServerConnection {
+  return {
+    transport: createTransport(serverUrl, files),
+    createSocket: () => new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`),
+  };
+}
+
+export function createServices(
+  platform: PlatformAdapters,
+  { transport, createSocket } = createServerConnection(platform),
+): Services {
+  const session = new SessionService(platform.secureStorage, transport);
+  const http = new HttpClient(transport, session);
+  const realtime = new RealtimeClient(createSocket);
+  return { platform, http, session, realtime };
+}

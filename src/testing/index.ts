@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './createTestStore';
+export * from './fakeAdapters';
+export * from './mockApi';
+export * from './renderScreen';
