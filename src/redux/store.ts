@@ -6,7 +6,9 @@ import { createPersistConfig } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
 import type { AppDispatch } from './thunks';
 
-export type AppStore = Store<RootState & { _persist: PersistState }> & { dispatch: AppDispatch };
+export type AppStore = Store<RootState & { _persist: PersistState }> & {
+  dispatch: AppDispatch;
+};
 
 export function createAppStore(services: Services): AppStore {
   const persistConfig = createPersistConfig(services.platform.keyValueStorage);
