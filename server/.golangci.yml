@@ -1,0 +1,93 @@
+version: '2'
+
+linters:
+  default: standard
+  enable:
+    - bodyclose
+    - depguard
+    - errorlint
+    - forbidigo
+    - nilerr
+    - nolintlint
+    - rowserrcheck
+    - sqlclosecheck
+    - unconvert
+    - usestdlibvars
+  exclusions:
+    presets: [std-error-handling]
+  settings:
+    forbidigo:
+      analyze-types: true
+      forbid:
+        - pattern: ^gorm\.DB\.(Save|Or|AutoMigrate)$
+          msg: Save upserts, Or escapes the organisation filter, and the schema comes from SQL migrations
+    # Imports run one way. A package imports its own layer and earlier ones:
+    #   1. pure: model, apperror, access, clock, config, timesheet, pin
+    #   2. infrastructure: database, ratelimit, photo, realtime, jobs, mail
+    #   3. accounts: org, auth, apikey, webhook
+    #   4. directory: employee, csvimport, enrollment, device, shift
+    #   5. attendance: mark, correction, live, report, payperiod, alert
+    #   6. transport: httpapi, app, testutil
+    # Each rule names one layer and the earlier packages that must not import it.
+    depguard:
+      rules:
+        infrastructure:
+          list-mode: lax
+          files:
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin}/*.go'
+            - '!$test'
+          deny:
+            - {pkg: daymark/server/internal/database, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/ratelimit, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/photo, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/realtime, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/jobs, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/mail, desc: it is in a later layer}
+        accounts:
+          list-mode: lax
+          files:
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,ratelimit,photo,realtime,jobs,mail}/*.go'
+            - '!$test'
+          deny:
+            - {pkg: daymark/server/internal/org, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/auth, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/apikey, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/webhook, desc: it is in a later layer}
+        directory:
+          list-mode: lax
+          files:
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook}/*.go'
+            - '!$test'
+          deny:
+            - {pkg: daymark/server/internal/employee, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/csvimport, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/enrollment, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/device, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/shift, desc: it is in a later layer}
+        attendance:
+          list-mode: lax
+          files:
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift}/*.go'
+            - '!$test'
+          deny:
+            - {pkg: daymark/server/internal/mark, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/correction, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/live, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/report, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/payperiod, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/alert, desc: it is in a later layer}
+        transport:
+          list-mode: lax
+          files:
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,mark,correction,live,report,payperiod,alert}/*.go'
+            - '!$test'
+          deny:
+            - {pkg: daymark/server/internal/httpapi, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/app, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/testutil, desc: it is in a later layer}
+
+formatters:
+  enable: [gofmt, goimports]
+  settings:
+    goimports:
+      local-prefixes: [daymark/server]

@@ -1,0 +1,585 @@
+# Code generated from api/src by cmd/mergeapi. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Daymark API
+  version: 1.0.0
+  description: |
+    Time and attendance for phones.
+
+    - Credentials travel as `Authorization: Bearer …`. The organisation always comes from the credential: another organisation's id answers 404, and the wrong kind of credential 403.
+    - Every failure has the `Error` body. A value that fails validation answers 422 and is named in `fields`.
+    - A list is `{items, nextCursor}`. `nextCursor` is null on the last page.
+    - White space around text is removed, except in passwords.
+    - A request body is limited to 256 KB unless the operation sets `x-body-limit-bytes`.
+paths:
+  /auth/register-org:
+    post:
+      operationId: registerOrg
+      tags: [auth]
+      summary: Create an organisation and its first administrator
+      description: Answers 409 `email_taken` when the e-mail address has an account.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RegisterOrgRequest'}
+      responses:
+        '201':
+          description: The administrator is signed in.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AuthSession'}
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/join:
+    post:
+      operationId: joinOrg
+      tags: [auth]
+      summary: Create an employee's account with the organisation's join code
+      description: Answers 422 `join_code_invalid` or 409 `email_taken`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/JoinOrgRequest'}
+      responses:
+        '201':
+          description: The account is signed in and has yet to enroll.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AuthSession'}
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/login:
+    post:
+      operationId: login
+      tags: [auth]
+      summary: Sign in
+      description: Answers 401 `invalid_credentials` for a wrong e-mail address or password.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LoginRequest'}
+      responses:
+        '200':
+          description: The user is signed in.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AuthSession'}
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      tags: [auth]
+      summary: Exchange a refresh token for new tokens
+      description: |
+        A refresh token stays valid until its successor is used; reuse after that ends the session.
+        Answers 401 `session_expired` when the session has ended.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RefreshTokenRequest'}
+      responses:
+        '200':
+          description: The new tokens.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AuthSession'}
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/logout:
+    post:
+      operationId: logout
+      tags: [auth]
+      summary: End the session of a refresh token
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RefreshTokenRequest'}
+      responses:
+        '204':
+          description: The session has ended, or did not exist.
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/change-password:
+    post:
+      operationId: changePassword
+      tags: [auth]
+      summary: Change the caller's password and end their other sessions
+      description: Answers 422 `wrong_password` when `currentPassword` does not match.
+      security: [{admin: []}, {employee: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ChangePasswordRequest'}
+      responses:
+        '204':
+          description: The password is changed.
+        default:
+          $ref: '#/components/responses/Error'
+  /me:
+    get:
+      operationId: getMe
+      tags: [auth]
+      summary: Get the signed-in user and their organisation
+      security: [{admin: []}, {employee: []}]
+      responses:
+        '200':
+          description: The caller.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Me'}
+        default:
+          $ref: '#/components/responses/Error'
+  /admins:
+    get:
+      operationId: listAdmins
+      tags: [auth]
+      summary: List the administrators by e-mail address
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of administrators.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/UserList'}
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createAdmin
+      tags: [auth]
+      summary: Add an administrator
+      description: Answers 409 `email_taken` when the e-mail address has an account.
+      security: [{admin: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CreateAdminRequest'}
+      responses:
+        '201':
+          description: The new administrator.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default:
+          $ref: '#/components/responses/Error'
+  /admins/{id}:
+    delete:
+      operationId: removeAdmin
+      tags: [auth]
+      summary: Remove an administrator and end their sessions
+      description: Answers 409 `last_admin` for the only administrator.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: The administrator is removed.
+        default:
+          $ref: '#/components/responses/Error'
+  /org:
+    get:
+      operationId: getOrg
+      tags: [org]
+      summary: Get the organisation
+      security: [{admin: []}]
+      responses:
+        '200':
+          description: The organisation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Org'}
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateOrg
+      tags: [org]
+      summary: Change the organisation's settings
+      security: [{admin: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UpdateOrgRequest'}
+      responses:
+        '200':
+          description: The changed organisation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Org'}
+        default:
+          $ref: '#/components/responses/Error'
+  /org/join-code:
+    post:
+      operationId: replaceJoinCode
+      tags: [org]
+      summary: Replace the join code, which invalidates the old one
+      security: [{admin: []}]
+      responses:
+        '200':
+          description: The organisation with its new join code.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Org'}
+        default:
+          $ref: '#/components/responses/Error'
+  /sites:
+    get:
+      operationId: listSites
+      tags: [org]
+      summary: List the sites by name
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of sites.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SiteList'}
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createSite
+      tags: [org]
+      summary: Add a site
+      description: Answers 409 `site_name_taken` when a site has that name in any letter case.
+      security: [{admin: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SiteRequest'}
+      responses:
+        '201':
+          description: The new site.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Site'}
+        default:
+          $ref: '#/components/responses/Error'
+  /sites/{id}:
+    patch:
+      operationId: renameSite
+      tags: [org]
+      summary: Rename a site
+      description: Answers 409 `site_name_taken` when another site has that name in any letter case.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SiteRequest'}
+      responses:
+        '200':
+          description: The renamed site.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Site'}
+        default:
+          $ref: '#/components/responses/Error'
+  /healthz:
+    get:
+      operationId: getHealth
+      tags: [system]
+      summary: Check that the process is running
+      security: []
+      responses:
+        '200':
+          description: The process is running.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Health'}
+        default:
+          $ref: '#/components/responses/Error'
+  /readyz:
+    get:
+      operationId: getReadiness
+      tags: [system]
+      summary: Check that the server can reach its database
+      description: Answers 503 `unavailable` when it cannot.
+      security: []
+      responses:
+        '200':
+          description: The server can take requests.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Health'}
+        default:
+          $ref: '#/components/responses/Error'
+  /openapi.yaml:
+    get:
+      operationId: getOpenApiDocument
+      tags: [system]
+      summary: Get this document
+      security: []
+      responses:
+        '200':
+          description: The OpenAPI document.
+          content:
+            application/yaml:
+              schema: {type: string, format: binary}
+        default:
+          $ref: '#/components/responses/Error'
+  /ws:
+    get:
+      operationId: openSocket
+      tags: [system]
+      summary: Open a WebSocket for live events
+      description: |
+        Send `SocketCredential` as the first message, within 10 seconds. The server answers with the
+        event `ready`, then sends each event as a `SocketMessage`. The credential decides which events
+        arrive. Events are not replayed, so fetch the current state after each `ready`.
+
+        | Event | Receivers | Data |
+        |---|---|---|
+        | `ready` | all | none |
+        | `pong` | the client that sent the event `ping` | none |
+        | `org:updated` | all | none; the settings or the sites changed |
+
+        The server closes with 4401 when the credential is invalid, has expired or has lost access,
+        with 4403 when it may not open a socket, and with 1012 when the client should reconnect.
+      security: []
+      responses:
+        '101':
+          description: The connection is upgraded.
+        default:
+          $ref: '#/components/responses/Error'
+components:
+  securitySchemes:
+    admin:
+      type: http
+      scheme: bearer
+      description: The access token of an administrator.
+    employee:
+      type: http
+      scheme: bearer
+      description: The access token of an employee's account.
+    station:
+      type: http
+      scheme: bearer
+      description: The device token that a station receives at pairing.
+    apiKey:
+      type: http
+      scheme: bearer
+      description: An API key issued by an administrator.
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema: {type: string, format: uuid}
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: {type: string, maxLength: 1000}
+    Limit:
+      name: limit
+      in: query
+      description: The greatest number of items in the page; 100 when omitted.
+      schema: {type: integer, minimum: 1, maximum: 1000}
+  responses:
+    Error:
+      description: The request failed. A 429 or 503 answer may carry `Retry-After`, in seconds.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/Error'}
+  schemas:
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code:
+          type: string
+          description: |
+            A stable identifier. Any operation may answer `malformed_request` (400), `unauthenticated` (401),
+            `forbidden` (403), `not_found` (404), `body_too_large` (413), `validation_failed` (422),
+            `rate_limited` (429), `internal_error` (500) or `unavailable` (503).
+        message: {type: string}
+        fields:
+          type: object
+          description: The reason for each rejected field, by field name.
+          additionalProperties: {type: string}
+    NewPassword:
+      type: string
+      format: password
+      description: At least 8 characters and at most 72 bytes of UTF-8.
+      minLength: 8
+      maxLength: 72
+    RegisterOrgRequest:
+      type: object
+      required: [email, password, orgName, timeZone]
+      properties:
+        email: {type: string, format: email, maxLength: 254}
+        password: {$ref: '#/components/schemas/NewPassword'}
+        orgName: {type: string, minLength: 1, maxLength: 100}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+    JoinOrgRequest:
+      type: object
+      required: [joinCode, email, password]
+      properties:
+        joinCode:
+          type: string
+          description: Letter case, spaces and hyphens are ignored.
+          minLength: 1
+          maxLength: 32
+        email: {type: string, format: email, maxLength: 254}
+        password: {$ref: '#/components/schemas/NewPassword'}
+    LoginRequest:
+      type: object
+      required: [email, password]
+      properties:
+        email: {type: string, minLength: 1, maxLength: 254}
+        password: {type: string, format: password, minLength: 1}
+    RefreshTokenRequest:
+      type: object
+      required: [refreshToken]
+      properties:
+        refreshToken: {type: string, minLength: 1}
+    ChangePasswordRequest:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: {type: string, format: password, minLength: 1}
+        newPassword: {$ref: '#/components/schemas/NewPassword'}
+    CreateAdminRequest:
+      type: object
+      required: [email, password]
+      properties:
+        email: {type: string, format: email, maxLength: 254}
+        password: {$ref: '#/components/schemas/NewPassword'}
+    AuthSession:
+      type: object
+      required: [accessToken, refreshToken, user]
+      properties:
+        accessToken: {type: string, description: Valid for 15 minutes.}
+        refreshToken: {type: string, description: Expires after 90 days without use.}
+        user: {$ref: '#/components/schemas/User'}
+    UserRole:
+      type: string
+      enum: [admin, employee]
+    User:
+      type: object
+      required: [id, orgId, role, employeeId, email]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        role: {$ref: '#/components/schemas/UserRole'}
+        employeeId: {type: string, format: uuid, nullable: true}
+        email: {type: string}
+    UserList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/User'}}
+        nextCursor: {type: string, nullable: true}
+    Me:
+      type: object
+      required: [user, org, sites, employee]
+      properties:
+        user: {$ref: '#/components/schemas/User'}
+        org: {$ref: '#/components/schemas/OrgSettings'}
+        sites: {type: array, items: {$ref: '#/components/schemas/Site'}}
+        employee:
+          description: Null for an administrator, and for an employee until enrollment is approved.
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/Employee'}]
+    EmployeeStatus:
+      type: string
+      enum: [pending, active, inactive, rejected]
+    Employee:
+      type: object
+      required: [id, orgId, code, name, email, siteId, photoRef, status, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        code: {type: string}
+        name: {type: string}
+        email: {type: string, nullable: true}
+        siteId: {type: string, format: uuid}
+        photoRef: {type: string, nullable: true, description: The photo taken at enrollment.}
+        status: {$ref: '#/components/schemas/EmployeeStatus'}
+        createdAt: {type: string, format: date-time}
+    TimeZone:
+      type: string
+      format: time-zone
+      description: An IANA time zone name, such as `Europe/Madrid`.
+    OrgSettings:
+      type: object
+      description: The part of the organisation that every member and station may read.
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+        employeeModeAllowed: {type: boolean}
+        overnightEnabled: {type: boolean}
+    Org:
+      type: object
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, joinCode, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+        employeeModeAllowed: {type: boolean}
+        overnightEnabled: {type: boolean}
+        joinCode: {type: string}
+        createdAt: {type: string, format: date-time}
+    UpdateOrgRequest:
+      type: object
+      properties:
+        name: {type: string, minLength: 1, maxLength: 100}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+        employeeModeAllowed: {type: boolean}
+        overnightEnabled: {type: boolean}
+    Site:
+      type: object
+      required: [id, name]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+    SiteList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Site'}}
+        nextCursor: {type: string, nullable: true}
+    SiteRequest:
+      type: object
+      required: [name]
+      properties:
+        name: {type: string, minLength: 1, maxLength: 100}
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: {type: string}
+    SocketCredential:
+      type: object
+      required: [token]
+      properties:
+        token: {type: string, description: An access token or a device token.}
+    SocketMessage:
+      type: object
+      required: [event]
+      properties:
+        event: {type: string}
+        data: {type: object, additionalProperties: true}

@@ -1,0 +1,41 @@
+package app
+
+import (
+	"gorm.io/gorm"
+
+	"daymark/server/internal/access"
+	"daymark/server/internal/auth"
+	"daymark/server/internal/httpapi"
+	"daymark/server/internal/org"
+	"daymark/server/internal/photo"
+	"daymark/server/internal/ratelimit"
+	"daymark/server/internal/realtime"
+)
+
+// newServices constructs the feature services in their import order.
+func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
+	photos, err := photo.NewStore(options.Config.PhotoDirectory)
+	if err != nil {
+		return nil, err
+	}
+	s := &httpapi.Server{
+		DB:                  db,
+		Clock:               options.Clock,
+		Logger:              options.Logger,
+		Hub:                 realtime.NewHub(options.Logger),
+		Limiter:             ratelimit.NewLimiter(db, options.Clock),
+		Photos:              photos,
+		TokenAuthenticators: map[string]access.Authenticator{},
+	}
+
+	s.Orgs = org.NewService(db, s.Hub)
+	s.Auth, err = auth.NewService(db, s.Clock, s.Limiter, s.Hub, auth.Options{
+		TokenSecret:      options.Config.TokenSecret,
+		PasswordHashCost: options.PasswordHashCost,
+	})
+	if err != nil {
+		return nil, err
+	}
+
+	return s, nil
+}

@@ -1,0 +1,10 @@
+package httpapi
+
+// mapSlice converts each item. The result is never nil, so it encodes as [] and not as null.
+func mapSlice[From, To any](items []From, convert func(From) To) []To {
+	converted := make([]To, len(items))
+	for index, item := range items {
+		converted[index] = convert(item)
+	}
+	return converted
+}

@@ -1,0 +1,33 @@
+// Package httpapi implements the operations of the OpenAPI document on Echo. Each feature has a
+// file of handlers, which convert between generated types and models and hold no rules.
+package httpapi
+
+import (
+	"log/slog"
+
+	"gorm.io/gorm"
+
+	"daymark/server/internal/access"
+	"daymark/server/internal/auth"
+	"daymark/server/internal/clock"
+	"daymark/server/internal/org"
+	"daymark/server/internal/photo"
+	"daymark/server/internal/ratelimit"
+	"daymark/server/internal/realtime"
+)
+
+// Server holds what the handlers use. Package app fills it.
+type Server struct {
+	DB      *gorm.DB
+	Clock   clock.Clock
+	Logger  *slog.Logger
+	Hub     *realtime.Hub
+	Limiter *ratelimit.Limiter
+	Photos  *photo.Store
+
+	// TokenAuthenticators maps the prefix of an opaque token to its lookup.
+	TokenAuthenticators map[string]access.Authenticator
+
+	Auth *auth.Service
+	Orgs *org.Service
+}

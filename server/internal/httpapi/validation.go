@@ -1,0 +1,148 @@
+package httpapi
+
+import (
+	"errors"
+	"fmt"
+	"reflect"
+	"regexp"
+	"strings"
+	"sync"
+	"unicode/utf8"
+
+	"github.com/go-playground/validator/v10"
+	"github.com/labstack/echo/v4"
+	"github.com/oapi-codegen/nullable"
+
+	"daymark/server/internal/apperror"
+	"daymark/server/internal/clock"
+	"daymark/server/internal/httpapi/gen"
+)
+
+// structValidator checks the validate tags that cmd/mergeapi derives from the OpenAPI constraints.
+var structValidator = newStructValidator()
+
+var compiledPatterns sync.Map
+
+func newStructValidator() *validator.Validate {
+	validate := validator.New()
+	validate.RegisterTagNameFunc(getFieldName)
+	validate.RegisterCustomTypeFunc(unwrapNullableString, nullable.Nullable[string]{})
+	err := errors.Join(validate.RegisterValidation("time_zone", isTimeZone), validate.RegisterValidation("pattern", matchesPattern))
+	if err != nil {
+		panic(err)
+	}
+	return validate
+}
+
+func unwrapNullableString(field reflect.Value) any {
+	if text, err := field.Interface().(nullable.Nullable[string]).Get(); err == nil {
+		return text
+	}
+	return (*string)(nil)
+}
+
+func isTimeZone(field validator.FieldLevel) bool {
+	_, err := clock.LoadLocation(field.Field().String())
+	return err == nil
+}
+
+func matchesPattern(field validator.FieldLevel) bool {
+	pattern, ok := compiledPatterns.Load(field.Param())
+	if !ok {
+		pattern, _ = compiledPatterns.LoadOrStore(field.Param(), regexp.MustCompile(field.Param()))
+	}
+	return pattern.(*regexp.Regexp).MatchString(field.Field().String())
+}
+
+// validateRequest validates the parameters and the JSON body of every operation.
+func validateRequest(next gen.StrictHandlerFunc, _ string) gen.StrictHandlerFunc {
+	return func(c echo.Context, request any) (any, error) {
+		pointer := reflect.New(reflect.TypeOf(request))
+		pointer.Elem().Set(reflect.ValueOf(request))
+		if err := validateStruct(pointer.Interface()); err != nil {
+			return nil, err
+		}
+		return next(c, pointer.Elem().Interface())
+	}
+}
+
+// validateStruct normalizes the text in the struct that pointer refers to, then checks its tags.
+func validateStruct(pointer any) error {
+	if err := normalizeText(reflect.ValueOf(pointer), reflect.StructField{}); err != nil {
+		return err
+	}
+	err := structValidator.Struct(pointer)
+	fieldErrors, ok := errors.AsType[validator.ValidationErrors](err)
+	if !ok {
+		return err
+	}
+	invalid := apperror.NewInvalidField(fieldErrors[0].Field(), describeFailure(fieldErrors[0]))
+	for _, fieldError := range fieldErrors[1:] {
+		invalid.Fields[fieldError.Field()] = describeFailure(fieldError)
+	}
+	return invalid
+}
+
+// normalizeText trims every string at or below value, and refuses what PostgreSQL cannot store.
+func normalizeText(value reflect.Value, field reflect.StructField) error {
+	switch value.Kind() {
+	case reflect.String:
+		text := value.String()
+		if strings.ContainsRune(text, 0) || !utf8.ValidString(text) {
+			return apperror.NewInvalidField(getFieldName(field), "must be UTF-8 text without NUL characters")
+		}
+		if field.Tag.Get("trim") != "false" {
+			value.SetString(strings.TrimSpace(text))
+		}
+	case reflect.Pointer:
+		return normalizeText(value.Elem(), field)
+	case reflect.Struct:
+		for definition, child := range value.Fields() {
+			if !definition.IsExported() {
+				continue
+			}
+			if err := normalizeText(child, definition); err != nil {
+				return err
+			}
+		}
+	case reflect.Slice:
+		for _, element := range value.Seq2() {
+			if err := normalizeText(element, field); err != nil {
+				return err
+			}
+		}
+	case reflect.Map:
+		for key, element := range value.Seq2() {
+			addressable := reflect.New(element.Type()).Elem()
+			addressable.Set(element)
+			if err := normalizeText(addressable, field); err != nil {
+				return err
+			}
+			value.SetMapIndex(key, addressable)
+		}
+	}
+	return nil
+}
+
+func describeFailure(failure validator.FieldError) string {
+	unit := map[reflect.Kind]string{reflect.String: " characters", reflect.Slice: " items"}[failure.Kind()]
+	switch failure.Tag() {
+	case "min":
+		if unit != "" && failure.Param() == "1" {
+			return "must not be empty"
+		}
+		return fmt.Sprintf("must be at least %s%s", failure.Param(), unit)
+	case "max":
+		return fmt.Sprintf("must be at most %s%s", failure.Param(), unit)
+	case "oneof":
+		return "must be one of: " + strings.ReplaceAll(failure.Param(), " ", ", ")
+	case "pattern":
+		return "must match " + failure.Param()
+	case "email":
+		return "must be an e-mail address"
+	case "time_zone":
+		return "must be an IANA time zone name"
+	default:
+		return "is invalid"
+	}
+}

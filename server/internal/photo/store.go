@@ -1,0 +1,124 @@
+// Package photo validates JPEG photos and stores them durably on disk.
+package photo
+
+import (
+	"errors"
+	"fmt"
+	"io/fs"
+	"os"
+	"path/filepath"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+
+	"daymark/server/internal/apperror"
+)
+
+const (
+	directoryMode = 0o750
+	fileMode      = 0o640
+)
+
+// Store keeps each photo at <directory>/<org id>/<UTC date>/<ref>.jpg. A ref is a version 7 UUID,
+// whose timestamp gives the date.
+type Store struct {
+	directory string
+	// directoryMutex keeps a writer from using a new directory before that directory is synced.
+	directoryMutex sync.Mutex
+}
+
+// NewStore returns a store in directory, creating the directory when it is missing.
+func NewStore(directory string) (*Store, error) {
+	if err := createDirectory(directory); err != nil {
+		return nil, fmt.Errorf("create photo directory %q: %w", directory, err)
+	}
+	return &Store{directory: directory}, nil
+}
+
+// Save validates content, writes it under a new ref and syncs it to disk. Call it before the
+// transaction that stores the ref, and Remove when that transaction does not commit.
+func (s *Store) Save(orgID uuid.UUID, content []byte) (string, error) {
+	if err := Validate(content); err != nil {
+		return "", err
+	}
+	id, err := uuid.NewV7()
+	if err != nil {
+		return "", fmt.Errorf("generate photo ref: %w", err)
+	}
+	path := s.buildPath(orgID, id)
+	if err := s.writeFile(path, content); err != nil {
+		_ = os.Remove(path) // The file may not exist; err is the failure to report.
+		return "", fmt.Errorf("write photo: %w: %w", err, apperror.ErrUnavailable)
+	}
+	return id.String(), nil
+}
+
+// Open returns the organisation's photo, or apperror.ErrNotFound. The caller closes the file.
+func (s *Store) Open(orgID uuid.UUID, ref string) (*os.File, error) {
+	id, err := uuid.Parse(ref)
+	if err != nil {
+		return nil, apperror.NewNotFound("photo")
+	}
+	file, err := os.Open(s.buildPath(orgID, id))
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil, apperror.NewNotFound("photo")
+	}
+	return file, err
+}
+
+// Remove deletes a photo that no record refers to.
+func (s *Store) Remove(orgID uuid.UUID, ref string) error {
+	id, err := uuid.Parse(ref)
+	if err != nil {
+		return fmt.Errorf("parse photo ref %q: %w", ref, err)
+	}
+	return os.Remove(s.buildPath(orgID, id))
+}
+
+func (s *Store) buildPath(orgID, id uuid.UUID) string {
+	date := time.Unix(id.Time().UnixTime()).UTC().Format(time.DateOnly)
+	return filepath.Join(s.directory, orgID.String(), date, id.String()+".jpg")
+}
+
+func (s *Store) writeFile(path string, content []byte) error {
+	s.directoryMutex.Lock()
+	err := createDirectory(filepath.Dir(path))
+	s.directoryMutex.Unlock()
+	if err != nil {
+		return err
+	}
+
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE|os.O_EXCL, fileMode)
+	if err != nil {
+		return err
+	}
+	_, err = file.Write(content)
+	if err := errors.Join(err, file.Sync(), file.Close()); err != nil {
+		return err
+	}
+	return syncDirectory(filepath.Dir(path))
+}
+
+// createDirectory works like os.MkdirAll and also syncs the parent of each directory it creates.
+func createDirectory(path string) error {
+	if _, err := os.Stat(path); !errors.Is(err, fs.ErrNotExist) {
+		return err
+	}
+	parent := filepath.Dir(path)
+	if err := createDirectory(parent); err != nil {
+		return err
+	}
+	if err := os.Mkdir(path, directoryMode); err != nil && !errors.Is(err, fs.ErrExist) {
+		return err
+	}
+	return syncDirectory(parent)
+}
+
+func syncDirectory(path string) error {
+	directory, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	return errors.Join(directory.Sync(), directory.Close())
+}
