@@ -1,5 +1,5 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["auth", "org", "employees"] as const;
+export const addTagTypes = ["auth", "org", "system"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -134,55 +134,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["org"],
       }),
-      listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/employees`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-            },
-          }),
-          providesTags: ["employees"],
-        },
-      ),
-      createEmployee: build.mutation<
-        CreateEmployeeApiResponse,
-        CreateEmployeeApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/employees`,
-          method: "POST",
-          body: queryArg.createEmployeeRequest,
-        }),
-        invalidatesTags: ["employees"],
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/healthz` }),
+        providesTags: ["system"],
       }),
-      getEmployee: build.query<GetEmployeeApiResponse, GetEmployeeApiArg>({
-        query: (queryArg) => ({
-          url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
-        }),
-        providesTags: ["employees"],
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/readyz` }),
+        providesTags: ["system"],
       }),
-      updateEmployee: build.mutation<
-        UpdateEmployeeApiResponse,
-        UpdateEmployeeApiArg
+      getOpenApiDocument: build.query<
+        GetOpenApiDocumentApiResponse,
+        GetOpenApiDocumentApiArg
       >({
-        query: (queryArg) => ({
-          url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
-          body: queryArg.updateEmployeeRequest,
-        }),
-        invalidatesTags: ["employees"],
+        query: () => ({ url: `/openapi.yaml` }),
+        providesTags: ["system"],
       }),
-      resetEmployeePin: build.mutation<
-        ResetEmployeePinApiResponse,
-        ResetEmployeePinApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/employees/${encodeURIComponent(String(queryArg.id))}/reset-pin`,
-          method: "POST",
-        }),
-        invalidatesTags: ["employees"],
+      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+        query: () => ({ url: `/ws` }),
+        providesTags: ["system"],
       }),
     }),
     overrideExisting: false,
@@ -261,34 +230,17 @@ export type RenameSiteApiArg = {
   id: string;
   siteRequest: SiteRequest;
 };
-export type ListEmployeesApiResponse =
-  /** status 200 One page of employees. */ EmployeePage;
-export type ListEmployeesApiArg = {
-  /** The `nextCursor` of the previous page. */
-  cursor?: string;
-  /** The greatest number of items in the page; 100 when omitted. */
-  limit?: number;
-};
-export type CreateEmployeeApiResponse =
-  /** status 201 The employee, with a temporary PIN when the request had no `pin`. */ CreatedEmployee;
-export type CreateEmployeeApiArg = {
-  createEmployeeRequest: CreateEmployeeRequest;
-};
-export type GetEmployeeApiResponse = /** status 200 The employee. */ Employee;
-export type GetEmployeeApiArg = {
-  id: string;
-};
-export type UpdateEmployeeApiResponse =
-  /** status 200 The employee after the change. */ Employee;
-export type UpdateEmployeeApiArg = {
-  id: string;
-  updateEmployeeRequest: UpdateEmployeeRequest;
-};
-export type ResetEmployeePinApiResponse =
-  /** status 200 The new PIN, which cannot be read again. */ ResetPin;
-export type ResetEmployeePinApiArg = {
-  id: string;
-};
+export type GetHealthApiResponse =
+  /** status 200 The process is running. */ Health;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse =
+  /** status 200 The server can take requests. */ Health;
+export type GetReadinessApiArg = void;
+export type GetOpenApiDocumentApiResponse =
+  /** status 200 The OpenAPI document. */ Blob;
+export type GetOpenApiDocumentApiArg = void;
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg = void;
 export type UserRole = "admin" | "employee";
 export type User = {
   id: string;
@@ -303,6 +255,18 @@ export type AuthSession = {
   /** Expires after 90 days without use. */
   refreshToken: string;
   user: User;
+};
+export type Error = {
+  /** A stable identifier. Any operation may answer `malformed_request` (400), `unauthenticated` (401),
+    `forbidden` (403), `not_found` (404), `body_too_large` (413), `validation_failed` (422),
+    `rate_limited` (429), `internal_error` (500) or `unavailable` (503).
+     */
+  code: string;
+  message: string;
+  /** The reason for each rejected field, by field name. */
+  fields?: {
+    [key: string]: string;
+  };
 };
 export type NewPassword = string;
 export type TimeZone = string;
@@ -390,37 +354,8 @@ export type SiteList = {
 export type SiteRequest = {
   name: string;
 };
-export type EmployeePage = {
-  items: Employee[];
-  nextCursor: string | null;
-};
-export type CreatedEmployee = {
-  employee: Employee;
-  temporaryPin?: string;
-};
-export type CreateEmployeeRequest = {
-  /** 1–20 letters and digits. */
-  code: string;
-  /** 1–200 characters. */
-  name: string;
-  siteId: string;
-  /** An e-mail address; empty for none. */
-  email?: string;
-  pin?: string;
-};
-export type SettableEmployeeStatus = "active" | "inactive";
-export type UpdateEmployeeRequest = {
-  /** 1–20 letters and digits. */
-  code?: string;
-  /** 1–200 characters. */
-  name?: string;
-  siteId?: string;
-  /** An e-mail address. Null or an empty string removes it. */
-  email?: string | null;
-  status?: SettableEmployeeStatus;
-};
-export type ResetPin = {
-  temporaryPin: string;
+export type Health = {
+  status: string;
 };
 export const {
   useRegisterOrgMutation,
@@ -443,11 +378,12 @@ export const {
   useLazyListSitesQuery,
   useCreateSiteMutation,
   useRenameSiteMutation,
-  useListEmployeesQuery,
-  useLazyListEmployeesQuery,
-  useCreateEmployeeMutation,
-  useGetEmployeeQuery,
-  useLazyGetEmployeeQuery,
-  useUpdateEmployeeMutation,
-  useResetEmployeePinMutation,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetReadinessQuery,
+  useLazyGetReadinessQuery,
+  useGetOpenApiDocumentQuery,
+  useLazyGetOpenApiDocumentQuery,
+  useOpenSocketQuery,
+  useLazyOpenSocketQuery,
 } = injectedRtkApi;
