@@ -1,0 +1,12 @@
+import { trigger } from 'react-native-haptic-feedback';
+import type { Haptics } from '../types';
+
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
+
+export const haptics: Haptics = {
+  trigger: kind => trigger(FEEDBACK_TYPES[kind]),
+};
