@@ -1,3 +1,5 @@
 const { getDefaultConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+// Sentry's wrapper adds the debug ID that links a bundle to its source map.
+module.exports = withSentryConfig(getDefaultConfig(__dirname));
