@@ -6,6 +6,7 @@ const untranspiledPackages = [
   '@gorhom',
   '@noble',
   '@reduxjs',
+  '@sentry',
   '@shopify/flash-list',
   'expo',
   'immer',
@@ -17,7 +18,7 @@ const untranspiledPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver.js',
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/scripts'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/flash-list/jestSetup.js',
