@@ -1,0 +1,143 @@
+import moment from 'moment-timezone';
+import { randomUUID } from 'node:crypto';
+import type {
+  AuthSession,
+  CorrectionResult,
+  CreatedEmployee,
+  CreateEmployeeRequest,
+  Employee,
+  LoginRequest,
+  Mark,
+  MarkPage,
+  MarkType,
+  Org,
+  Pairing,
+  PairingCode,
+  RegisterOrgRequest,
+  Site,
+  SiteList,
+  UpdateOrgRequest,
+} from '../../src/redux/api/endpoints.gen';
+import type { ApiClient } from './ApiClient';
+import { StationClient } from './StationClient';
+
+export type EmployeeWithPin = Employee & { pin: string };
+
+/** An organisation, operated by its administrator through the public API. */
+export class OrgClient {
+  private employeeCount = 0;
+
+  private constructor(
+    /** Authenticated as the administrator. */
+    readonly api: ApiClient,
+    private readonly anonymousApi: ApiClient,
+    readonly admin: LoginRequest,
+    readonly details: Org,
+    readonly mainSite: Site,
+  ) {}
+
+  static async register(
+    anonymousApi: ApiClient,
+    request: RegisterOrgRequest,
+  ): Promise<OrgClient> {
+    const session = await anonymousApi.post<AuthSession>(
+      '/auth/register-org',
+      request,
+    );
+    const api = anonymousApi.withToken(session.accessToken);
+    const details = await api.get<Org>('/org');
+    const sites = await api.get<SiteList>('/sites');
+    const admin = { email: request.email, password: request.password };
+    return new OrgClient(api, anonymousApi, admin, details, sites.items[0]);
+  }
+
+  /** The instant of `localTime` (HH:mm) in the organisation's zone, `daysAgo` days before today. */
+  getInstant(localTime: string, daysAgo = 0): Date {
+    return moment
+      .tz(`${this.getDate(daysAgo)}T${localTime}`, this.details.timeZone)
+      .toDate();
+  }
+
+  getDate(daysAgo = 0): string {
+    return moment
+      .tz(this.details.timeZone)
+      .subtract(daysAgo, 'days')
+      .format('YYYY-MM-DD');
+  }
+
+  updateSettings(changes: UpdateOrgRequest): Promise<Org> {
+    return this.api.patch('/org', changes);
+  }
+
+  createSite(name: string): Promise<Site> {
+    return this.api.post('/sites', { name });
+  }
+
+  /** Codes count up from 1001; the default PIN is 2468. */
+  async createEmployee(
+    fields: Partial<CreateEmployeeRequest> & { name: string },
+  ): Promise<EmployeeWithPin> {
+    this.employeeCount += 1;
+    const pin = fields.pin ?? '2468';
+    const { employee } = await this.api.post<CreatedEmployee>('/employees', {
+      code: String(1000 + this.employeeCount),
+      siteId: this.mainSite.id,
+      ...fields,
+      pin,
+    });
+    return { ...employee, pin };
+  }
+
+  createPairingCode(
+    name = 'Front desk',
+    siteId = this.mainSite.id,
+  ): Promise<PairingCode> {
+    return this.api.post('/devices/pairing-codes', { name, siteId });
+  }
+
+  async pairStation(
+    name?: string,
+    siteId?: string,
+    model = 'Pixel 8',
+  ): Promise<StationClient> {
+    const { code } = await this.createPairingCode(name, siteId);
+    const { deviceToken, device, pinKey } =
+      await this.anonymousApi.post<Pairing>('/devices/pair', {
+        code,
+        deviceUid: randomUUID(),
+        model,
+      });
+    if (!pinKey) {
+      throw new Error(`pairing of device ${device.id} awaits confirmation`);
+    }
+    return new StationClient(
+      this.anonymousApi.withToken(deviceToken),
+      device,
+      pinKey,
+    );
+  }
+
+  /** Adds a mark as a correction. */
+  async addMark(
+    employee: { id: string },
+    type: MarkType,
+    at: Date,
+    reason = 'Forgot to clock',
+  ): Promise<Mark> {
+    const { mark } = await this.api.post<CorrectionResult>('/corrections', {
+      action: 'add',
+      employeeId: employee.id,
+      type,
+      at,
+      reason,
+    });
+    return mark;
+  }
+
+  async listMarks(employee: { id: string }): Promise<Mark[]> {
+    const page = await this.api.get<MarkPage>(
+      `/marks?employeeId=${employee.id}&limit=1000`,
+    );
+    return page.items;
+  }
+}

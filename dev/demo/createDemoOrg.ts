@@ -1,0 +1,124 @@
+import type { LoginRequest, Site } from '../../src/redux/api/endpoints.gen';
+import type { ApiClient } from '../api/ApiClient';
+import { OrgClient, type EmployeeWithPin } from '../api/OrgClient';
+import type { StationClient } from '../api/StationClient';
+import { runQuery } from '../runner/database';
+import { DEMO_SITES, type DemoSite } from './demoSites';
+import { planMarks } from './planMarks';
+import { DEMO_PIN } from './testLogins';
+
+export interface DemoOptions {
+  admin: LoginRequest;
+  timeZone: string;
+  databaseUrl: string;
+  /** How many days of history precede today. */
+  dayCount: number;
+}
+
+export interface DemoOrg {
+  org: OrgClient;
+  sites: Site[];
+  stations: StationClient[];
+  employees: EmployeeWithPin[];
+}
+
+export async function createDemoOrg(
+  api: ApiClient,
+  options: DemoOptions,
+): Promise<DemoOrg> {
+  const { admin, timeZone, databaseUrl, dayCount } = options;
+  const org = await OrgClient.register(api, {
+    ...admin,
+    orgName: 'Harbour Foods',
+    timeZone,
+  });
+  await org.updateSettings({ employeeModeAllowed: true });
+
+  const demo: DemoOrg = { org, sites: [], stations: [], employees: [] };
+  for (const demoSite of DEMO_SITES) {
+    await populateSite(demo, demoSite, dayCount);
+  }
+  await backdateMarkArrival(databaseUrl, org.details.id);
+  await Promise.all(
+    demo.stations.map((station, index) =>
+      station.api.post('/devices/heartbeat', {
+        queuedMarkCount: 0,
+        batteryPercent: 100 - index * 17,
+      }),
+    ),
+  );
+  return demo;
+}
+
+async function populateSite(
+  demo: DemoOrg,
+  demoSite: DemoSite,
+  dayCount: number,
+): Promise<void> {
+  const { org } = demo;
+  const site =
+    demo.sites.length === 0
+      ? await org.api.patch<Site>(`/sites/${org.mainSite.id}`, {
+          name: demoSite.name,
+        })
+      : await org.createSite(demoSite.name);
+  const stations = await Promise.all(
+    demoSite.stations.map(({ name, model }) =>
+      org.pairStation(name, site.id, model),
+    ),
+  );
+  const employees = await Promise.all(
+    demoSite.employeeNames.map(name =>
+      org.createEmployee({
+        name,
+        email: createEmail(name),
+        siteId: site.id,
+        pin: DEMO_PIN,
+      }),
+    ),
+  );
+
+  await Promise.all(
+    employees.map(async (employee, index) => {
+      const station = stations[index % stations.length];
+      const shift = demoSite.shifts[index % demoSite.shifts.length];
+      const employeeIndex = demo.employees.length + index;
+      for (const mark of planMarks(
+        employeeIndex,
+        shift,
+        org.details.timeZone,
+        dayCount,
+      )) {
+        await station.recordMark(employee, mark);
+      }
+    }),
+  );
+  demo.sites.push(site);
+  demo.stations.push(...stations);
+  demo.employees.push(...employees);
+}
+
+function createEmail(name: string): string {
+  const words = name
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z ]/g, '')
+    .split(' ');
+  return `${words[0]}.${words[words.length - 1]}@example.com`;
+}
+
+/**
+ * The API accepts a past mark only as an offline upload, and flags it after 72
+ * hours. This makes the history look as if each mark had arrived on time.
+ */
+async function backdateMarkArrival(
+  databaseUrl: string,
+  orgId: string,
+): Promise<void> {
+  await runQuery(
+    databaseUrl,
+    `UPDATE marks SET received_at = at, offline = false, late_sync = false, needs_review = false
+     WHERE org_id = $1`,
+    [orgId],
+  );
+}

@@ -1,0 +1,111 @@
+import concurrently from 'concurrently';
+import path from 'node:path';
+import { ApiClient } from '../api/ApiClient';
+import { loadDemoOnce } from '../demo/loadDemoOnce';
+import { DEMO_ADMIN, DEMO_PIN } from '../demo/testLogins';
+import { getDevDatabaseUrl } from './database';
+import { ROOT_DIRECTORY } from './paths';
+import {
+  assertGoInstalled,
+  assertPortFree,
+  isListening,
+  prepareDatabase,
+} from './prerequisites';
+import {
+  buildServer,
+  DEV_SECRETS,
+  SERVER_BINARY_PATH,
+  waitForServer,
+} from './server';
+
+const serverPort = Number(process.env.SERVER_PORT ?? 8080);
+const metroPort = Number(process.env.METRO_PORT ?? 8081);
+const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
+const serverUrl = `http://127.0.0.1:${serverPort}`;
+const redisUrl = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379';
+
+async function checkPrerequisites(databaseUrl: string): Promise<void> {
+  assertGoInstalled();
+  await assertPortFree(serverPort, 'SERVER_PORT');
+  await assertPortFree(metroPort, 'METRO_PORT');
+  await assertPortFree(previewPort, 'PREVIEW_PORT');
+  await prepareDatabase(databaseUrl);
+  const { host, hostname, port } = new URL(redisUrl);
+  if (!(await isListening(hostname, Number(port || 6379)))) {
+    console.warn(
+      `Redis is not running at ${host}. Background jobs wait until it is.`,
+    );
+  }
+}
+
+function startProcesses(databaseUrl: string): ReturnType<typeof concurrently> {
+  return concurrently(
+    [
+      {
+        name: 'server',
+        command: `"${SERVER_BINARY_PATH}" serve`,
+        env: {
+          LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+          ...DEV_SECRETS,
+          DATABASE_URL: databaseUrl,
+          HTTP_ADDRESS: `127.0.0.1:${serverPort}`,
+          PHOTO_DIRECTORY: path.join(ROOT_DIRECTORY, 'server/photos'),
+          REDIS_URL: redisUrl,
+        },
+      },
+      {
+        name: 'metro',
+        command: `react-native start --port ${metroPort} --no-interactive`,
+      },
+      {
+        name: 'preview',
+        command: `vite --config dev/vite.config.mts --host 127.0.0.1 --port ${previewPort} --strictPort --logLevel warn`,
+        env: { SERVER_URL: serverUrl },
+      },
+    ],
+    {
+      cwd: ROOT_DIRECTORY,
+      killOthersOn: ['success', 'failure'],
+      prefixColors: ['auto'],
+    },
+  );
+}
+
+function printSummary(): void {
+  console.log(`
+Daymark is running. Press Ctrl-C to stop.
+
+  Preview        http://127.0.0.1:${previewPort}
+  Server         ${serverUrl}
+  Metro          http://127.0.0.1:${metroPort} (npm run android, npm run ios)
+
+  Administrator  ${DEMO_ADMIN.email} / ${DEMO_ADMIN.password}
+  Station        pair it from the administrator's Devices tab,
+                 then use a code from 1001 to 1048 with PIN ${DEMO_PIN}
+`);
+}
+
+async function runDev(): Promise<void> {
+  const databaseUrl = getDevDatabaseUrl();
+  await checkPrerequisites(databaseUrl);
+  console.log('Building the server…');
+  await buildServer();
+
+  const { commands, result } = startProcesses(databaseUrl);
+  result.catch(() => (process.exitCode = 1));
+  try {
+    await waitForServer(serverUrl, () =>
+      commands.some(command => command.exited),
+    );
+    await loadDemoOnce(new ApiClient(serverUrl), databaseUrl);
+  } catch (error) {
+    commands.forEach(command => command.kill());
+    throw error;
+  }
+  printSummary();
+}
+
+runDev().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

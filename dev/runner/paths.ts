@@ -1,0 +1,8 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
+export const VITE_CONFIG_PATH = path.join(
+  ROOT_DIRECTORY,
+  'dev/vite.config.mts',
+);

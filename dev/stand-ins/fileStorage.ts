@@ -1,0 +1,54 @@
+import { del, entries, set, type UseStore } from 'idb-keyval';
+import type { FileStorage } from '../../src/platform/types';
+import {
+  isFileRegistered,
+  readFile,
+  registerFile,
+  unregisterFile,
+} from './fileRegistry';
+
+/** Documents persist in `store`; temporary and cache files last until a reload. */
+export async function openFileStorage(
+  store: UseStore,
+  assertFreeSpace: () => void,
+): Promise<FileStorage> {
+  const storedFiles = await entries<string, Blob>(store);
+  const urisByPath = new Map(
+    storedFiles.map(([path, blob]) => [path, registerFile(blob)]),
+  );
+
+  return {
+    async moveToDocuments(sourceUri, relativePath) {
+      assertFreeSpace();
+      const blob = readFile(sourceUri);
+      await set(relativePath, blob, store);
+      urisByPath.set(relativePath, registerFile(blob));
+      unregisterFile(sourceUri);
+    },
+    getDocumentUri: relativePath =>
+      urisByPath.get(relativePath) ?? `missing:${relativePath}`,
+    async listDocuments(relativeDirectory) {
+      const prefix = `${relativeDirectory}/`;
+      return [...urisByPath.keys()]
+        .filter(path => path.startsWith(prefix))
+        .map(path => path.slice(prefix.length));
+    },
+    async writeCacheFile(_fileName, text) {
+      assertFreeSpace();
+      return registerFile(new Blob([text]));
+    },
+    readText: async uri => readFile(uri).text(),
+    hasFile: async uri => isFileRegistered(uri),
+    async deleteFile(uri) {
+      unregisterFile(uri);
+      for (const [path, documentUri] of urisByPath) {
+        if (documentUri === uri) {
+          urisByPath.delete(path);
+          await del(path, store);
+        }
+      }
+    },
+    createFormPart: async ({ uri, name, type }) =>
+      new File([readFile(uri)], name, { type }),
+  };
+}
