@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import {
@@ -9,31 +8,23 @@ import {
   VITE_CONFIG_PATH,
 } from '../../dev/runner/paths';
 
-const BUILD_INPUTS = [
-  'App.tsx',
-  'src',
-  'dev',
-  'package-lock.json',
-  ':!*.test.*',
-];
+const INPUT_FILES = ['App.tsx', 'package-lock.json'];
+const INPUT_DIRECTORIES = ['src', 'dev'];
+
+function listFiles(directory: string): string[] {
+  return readdirSync(path.join(ROOT_DIRECTORY, directory), {
+    recursive: true,
+    withFileTypes: true,
+  })
+    .filter(entry => entry.isFile())
+    .map(entry => path.join(entry.parentPath, entry.name));
+}
 
 function hashBuildInputs(): string {
-  const filePaths = execFileSync(
-    'git',
-    [
-      'ls-files',
-      '-z',
-      '--cached',
-      '--others',
-      '--exclude-standard',
-      ...BUILD_INPUTS,
-    ],
-    { cwd: ROOT_DIRECTORY, encoding: 'utf8' },
-  )
-    .split('\0')
-    .filter(Boolean)
-    .map(relativePath => path.join(ROOT_DIRECTORY, relativePath))
-    .filter(filePath => existsSync(filePath));
+  const filePaths = [
+    ...INPUT_FILES.map(name => path.join(ROOT_DIRECTORY, name)),
+    ...INPUT_DIRECTORIES.flatMap(listFiles),
+  ];
   const hash = createHash('sha256');
   filePaths.forEach(filePath =>
     hash.update(filePath).update(readFileSync(filePath)),
