@@ -23,7 +23,7 @@ linters:
           msg: Save upserts, Or escapes the organisation filter, and the schema comes from SQL migrations
     # Imports run one way. A package imports its own layer and earlier ones:
     #   1. pure: model, apperror, access, clock, config, timesheet, pin
-    #   2. infrastructure: database, ratelimit, photo, realtime, jobs, mail
+    #   2. infrastructure: database, changefeed, ratelimit, photo, realtime, jobs, mail
     #   3. accounts: org, auth, apikey, webhook
     #   4. directory: employee, csvimport, enrollment, device, shift
     #   5. attendance: mark, correction, live, report, payperiod, alert
@@ -38,6 +38,7 @@ linters:
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/database, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/changefeed, desc: it is in a later layer}
             - {pkg: daymark/server/internal/ratelimit, desc: it is in a later layer}
             - {pkg: daymark/server/internal/photo, desc: it is in a later layer}
             - {pkg: daymark/server/internal/realtime, desc: it is in a later layer}
@@ -46,7 +47,7 @@ linters:
         accounts:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,ratelimit,photo,realtime,jobs,mail}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/org, desc: it is in a later layer}
@@ -56,7 +57,7 @@ linters:
         directory:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/employee, desc: it is in a later layer}
@@ -67,7 +68,7 @@ linters:
         attendance:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/mark, desc: it is in a later layer}
@@ -79,7 +80,7 @@ linters:
         transport:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,mark,correction,live,report,payperiod,alert}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,mark,correction,live,report,payperiod,alert}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/httpapi, desc: it is in a later layer}

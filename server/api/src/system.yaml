@@ -51,6 +51,7 @@ paths:
         | `ready` | all | none |
         | `pong` | the client that sent the event `ping` | none |
         | `org:updated` | all | none; the settings or the sites changed |
+        | `device:status` | administrators; the station that an administrator changed | `Device` |
 
         The server closes with 4401 when the credential is invalid, has expired or has lost access,
         with 4403 when it may not open a socket, and with 1012 when the client should reconnect.

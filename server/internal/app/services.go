@@ -5,6 +5,7 @@ import (
 
 	"daymark/server/internal/access"
 	"daymark/server/internal/auth"
+	"daymark/server/internal/device"
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
@@ -36,6 +37,8 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	if err != nil {
 		return nil, err
 	}
+	s.Devices = device.NewService(db, s.Clock, s.Limiter, s.Auth, options.Config.PINSecret)
+	s.TokenAuthenticators[access.StationTokenPrefix] = s.Devices.Authenticate
 
 	return s, nil
 }

@@ -34,6 +34,11 @@ func IsForeignKeyViolation(err error, constraint string) bool {
 	return isViolation(err, codeForeignKeyViolation, constraint)
 }
 
+// IsDataException reports whether PostgreSQL refused a value, such as text that does not parse as its type.
+func IsDataException(err error) bool {
+	return hasClass(err, classDataException)
+}
+
 // IsTransient reports whether err is a database failure that a retry can outlast, such as a
 // restart or a deadlock.
 func IsTransient(err error) bool {

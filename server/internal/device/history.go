@@ -24,3 +24,16 @@ func FindStatusAt(tx *gorm.DB, station model.Device, at time.Time) (model.Device
 	}
 	return statuses[0], nil
 }
+
+// archiveStatus records that the station's current status ends at now. The status pairing is left
+// out: a station cannot mark in it, so its history begins with its confirmation.
+func archiveStatus(tx *gorm.DB, station model.Device, now time.Time) error {
+	if station.Status == model.DevicePairing {
+		return nil
+	}
+	pastStatus := model.DevicePastStatus{OrgID: station.OrgID, DeviceID: station.ID, Status: station.Status, ValidUntil: now}
+	if err := tx.Create(&pastStatus).Error; err != nil {
+		return fmt.Errorf("archive status of device %s: %w", station.ID, err)
+	}
+	return nil
+}

@@ -71,7 +71,11 @@ func (s *Server) authorizeRequest(request *http.Request, operation operation) (a
 	if !strings.EqualFold(scheme, "Bearer") {
 		return access.Caller{}, apperror.ErrUnauthenticated
 	}
-	caller, err := s.authenticateToken(request.Context(), token)
+	authenticate := s.authenticateToken
+	if operation.AllowInactiveStation && strings.HasPrefix(token, access.StationTokenPrefix) {
+		authenticate = s.Devices.AuthenticateUnlessRevoked
+	}
+	caller, err := authenticate(request.Context(), token)
 	if err != nil {
 		return access.Caller{}, err
 	}

@@ -23,6 +23,8 @@ type operation struct {
 	// Security is empty for a public operation, and nil when the rule is missing.
 	Security       []map[access.Kind][]string `yaml:"security"`
 	BodyLimitBytes int64                      `yaml:"x-body-limit-bytes"`
+	// AllowInactiveStation admits a station that is disabled or awaits confirmation.
+	AllowInactiveStation bool `yaml:"x-allow-inactive-station"`
 }
 
 func (o operation) allowsCaller(kind access.Kind) bool {

@@ -10,6 +10,7 @@ import (
 	"daymark/server/internal/access"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/clock"
+	"daymark/server/internal/device"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
@@ -28,6 +29,7 @@ type Server struct {
 	// TokenAuthenticators maps the prefix of an opaque token to its lookup.
 	TokenAuthenticators map[string]access.Authenticator
 
-	Auth *auth.Service
-	Orgs *org.Service
+	Auth    *auth.Service
+	Devices *device.Service
+	Orgs    *org.Service
 }

@@ -1,5 +1,11 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["auth", "org", "system"] as const;
+export const addTagTypes = [
+  "auth",
+  "devices",
+  "stations",
+  "org",
+  "system",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -88,6 +94,119 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["auth"],
+      }),
+      createPairingCode: build.mutation<
+        CreatePairingCodeApiResponse,
+        CreatePairingCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/pairing-codes`,
+          method: "POST",
+          body: queryArg.createPairingCodeRequest,
+        }),
+        invalidatesTags: ["devices"],
+      }),
+      cancelPairingCode: build.mutation<
+        CancelPairingCodeApiResponse,
+        CancelPairingCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/pairing-codes/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["devices"],
+      }),
+      pairDevice: build.mutation<PairDeviceApiResponse, PairDeviceApiArg>({
+        query: (queryArg) => ({
+          url: `/devices/pair`,
+          method: "POST",
+          body: queryArg.pairDeviceRequest,
+        }),
+        invalidatesTags: ["stations"],
+      }),
+      completePairing: build.mutation<
+        CompletePairingApiResponse,
+        CompletePairingApiArg
+      >({
+        query: () => ({ url: `/devices/complete-pairing`, method: "POST" }),
+        invalidatesTags: ["stations"],
+      }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: (queryArg) => ({
+          url: `/devices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["devices"],
+      }),
+      getDevice: build.query<GetDeviceApiResponse, GetDeviceApiArg>({
+        query: (queryArg) => ({
+          url: `/devices/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["devices"],
+      }),
+      updateDevice: build.mutation<UpdateDeviceApiResponse, UpdateDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/devices/${encodeURIComponent(String(queryArg.id))}`,
+            method: "PATCH",
+            body: queryArg.updateDeviceRequest,
+          }),
+          invalidatesTags: ["devices"],
+        },
+      ),
+      getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
+        query: (queryArg) => ({
+          url: `/devices/roster`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["stations"],
+      }),
+      sendHeartbeat: build.mutation<
+        SendHeartbeatApiResponse,
+        SendHeartbeatApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/heartbeat`,
+          method: "POST",
+          body: queryArg.heartbeatRequest,
+        }),
+        invalidatesTags: ["stations"],
+      }),
+      verifyAdmin: build.mutation<VerifyAdminApiResponse, VerifyAdminApiArg>({
+        query: (queryArg) => ({
+          url: `/devices/verify-admin`,
+          method: "POST",
+          body: queryArg.verifyAdminRequest,
+        }),
+        invalidatesTags: ["stations"],
+      }),
+      changePinAtStation: build.mutation<
+        ChangePinAtStationApiResponse,
+        ChangePinAtStationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/change-pin`,
+          method: "POST",
+          body: queryArg.changePinAtStationRequest,
+        }),
+        invalidatesTags: ["stations"],
+      }),
+      reportLockout: build.mutation<
+        ReportLockoutApiResponse,
+        ReportLockoutApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/lockouts`,
+          method: "POST",
+          body: queryArg.reportLockoutRequest,
+        }),
+        invalidatesTags: ["stations"],
       }),
       getOrg: build.query<GetOrgApiResponse, GetOrgApiArg>({
         query: () => ({ url: `/org` }),
@@ -203,6 +322,70 @@ export type CreateAdminApiArg = {
 export type RemoveAdminApiResponse = unknown;
 export type RemoveAdminApiArg = {
   id: string;
+};
+export type CreatePairingCodeApiResponse =
+  /** status 201 The code to enter on the phone. */ PairingCode;
+export type CreatePairingCodeApiArg = {
+  createPairingCodeRequest: CreatePairingCodeRequest;
+};
+export type CancelPairingCodeApiResponse = unknown;
+export type CancelPairingCodeApiArg = {
+  id: string;
+};
+export type PairDeviceApiResponse =
+  | /** status 201 The station is active. */ Pairing
+  | /** status 202 More than 50 invalid codes were tried across all addresses in 10 minutes. The station has
+the status `pairing`, and `pinKey` is withheld until an administrator confirms the phone.
+The station polls the heartbeat, then calls `completePairing`.
+ */ Pairing;
+export type PairDeviceApiArg = {
+  pairDeviceRequest: PairDeviceRequest;
+};
+export type CompletePairingApiResponse =
+  /** status 200 The PIN key. */ CompletedPairing;
+export type CompletePairingApiArg = void;
+export type ListDevicesApiResponse =
+  /** status 200 A page of stations. */ DeviceList;
+export type ListDevicesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type GetDeviceApiResponse = /** status 200 The station. */ DeviceDetail;
+export type GetDeviceApiArg = {
+  id: string;
+};
+export type UpdateDeviceApiResponse =
+  /** status 200 The changed station. */ Device;
+export type UpdateDeviceApiArg = {
+  id: string;
+  updateDeviceRequest: UpdateDeviceRequest;
+};
+export type GetRosterApiResponse =
+  /** status 200 A page of the roster. */ Roster;
+export type GetRosterApiArg = {
+  /** The `nextCursor` of the previous answer. */
+  cursor?: string;
+  /** The greatest number of employees in the page; 1,000 when omitted. */
+  limit?: number;
+};
+export type SendHeartbeatApiResponse =
+  /** status 200 The station's status and the server's time. */ Heartbeat;
+export type SendHeartbeatApiArg = {
+  heartbeatRequest: HeartbeatRequest;
+};
+export type VerifyAdminApiResponse = unknown;
+export type VerifyAdminApiArg = {
+  verifyAdminRequest: VerifyAdminRequest;
+};
+export type ChangePinAtStationApiResponse = unknown;
+export type ChangePinAtStationApiArg = {
+  changePinAtStationRequest: ChangePinAtStationRequest;
+};
+export type ReportLockoutApiResponse = unknown;
+export type ReportLockoutApiArg = {
+  reportLockoutRequest: ReportLockoutRequest;
 };
 export type GetOrgApiResponse = /** status 200 The organisation. */ Org;
 export type GetOrgApiArg = void;
@@ -332,6 +515,134 @@ export type CreateAdminRequest = {
   email: string;
   password: NewPassword;
 };
+export type PairingCode = {
+  id: string;
+  code: string;
+  expiresAt: string;
+  /** For a countdown that does not depend on the phone's clock. */
+  expiresInSeconds: number;
+};
+export type CreatePairingCodeRequest = {
+  siteId: string;
+  name: string;
+};
+export type DeviceStatus = "pairing" | "active" | "disabled" | "revoked";
+export type Device = {
+  id: string;
+  orgId: string;
+  siteId: string;
+  siteName: string;
+  name: string;
+  deviceUid: string;
+  model: string;
+  status: DeviceStatus;
+  pairingCodeId: string;
+  createdAt: string;
+  lastSeenAt: string | null;
+  queuedMarkCount: number;
+  setAsideMarkCount: number;
+  /** The phone's clock minus the server's at the last heartbeat. */
+  clockSkewSeconds: number | null;
+  batteryPercent: number | null;
+  appVersion: string | null;
+  lastLockoutAt: string | null;
+};
+export type Pairing = {
+  deviceToken: string;
+  /** 32 bytes as lower-case hex. Absent from a 202 answer. */
+  pinKey?: string;
+  device: Device;
+};
+export type PairDeviceRequest = {
+  code: string;
+  deviceUid: string;
+  model: string;
+};
+export type CompletedPairing = {
+  /** 32 bytes as lower-case hex. */
+  pinKey: string;
+  device: Device;
+};
+export type DeviceList = {
+  items: Device[];
+  nextCursor: string | null;
+};
+export type SetAsideMark = {
+  employeeName: string;
+  at: string;
+  errorCode: string;
+};
+export type Lockout = {
+  id: string;
+  /** Null for a code that no employee has. */
+  employeeId: string | null;
+  employeeName: string | null;
+  lockedAt: string;
+};
+export type DeviceDetail = {
+  device: Device;
+  setAsideMarks: SetAsideMark[];
+  /** The 20 latest lockouts of the last 7 days, newest first. */
+  lockouts: Lockout[];
+};
+export type UpdateDeviceRequest = {
+  name?: string;
+  status?: DeviceStatus;
+};
+export type MarkType = "in" | "out";
+export type LastMark = {
+  id: string;
+  at: string;
+  type: MarkType;
+  workDate: string;
+  shiftStartedAt: string;
+};
+export type RosterEmployee = {
+  id: string;
+  code: string;
+  name: string;
+  status: EmployeeStatus;
+  pinHash: string;
+  /** The latest non-voided mark. */
+  lastMark: LastMark | null;
+};
+export type Roster = {
+  org: OrgSettings;
+  device: Device;
+  items: RosterEmployee[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type Heartbeat = {
+  status: DeviceStatus;
+  serverTime: string;
+  device: Device;
+};
+export type HeartbeatRequest = {
+  queuedMarkCount: number;
+  setAsideMarkCount?: number;
+  /** The latest set-aside marks. */
+  setAsideMarks?: SetAsideMark[];
+  /** The phone's clock at sending. */
+  sentAt?: string;
+  batteryPercent?: number;
+  appVersion?: string;
+};
+export type VerifyAdminRequest = {
+  password: string;
+};
+export type ChangePinAtStationRequest = {
+  employeeId: string;
+  pinProof: string;
+  newPin: string;
+};
+export type ReportLockoutRequest = {
+  /** Generated by the station. */
+  id: string;
+  /** Omitted for a code that no employee has. */
+  employeeId?: string;
+  lockedAt: string;
+};
 export type Org = {
   id: string;
   name: string;
@@ -370,6 +681,21 @@ export const {
   useLazyListAdminsQuery,
   useCreateAdminMutation,
   useRemoveAdminMutation,
+  useCreatePairingCodeMutation,
+  useCancelPairingCodeMutation,
+  usePairDeviceMutation,
+  useCompletePairingMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useGetDeviceQuery,
+  useLazyGetDeviceQuery,
+  useUpdateDeviceMutation,
+  useGetRosterQuery,
+  useLazyGetRosterQuery,
+  useSendHeartbeatMutation,
+  useVerifyAdminMutation,
+  useChangePinAtStationMutation,
+  useReportLockoutMutation,
   useGetOrgQuery,
   useLazyGetOrgQuery,
   useUpdateOrgMutation,
