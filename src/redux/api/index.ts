@@ -12,6 +12,8 @@ export const allCacheTags: CacheTag[] = [...addTagTypes];
 export const api = generatedApi.enhanceEndpoints({
   endpoints: {
     getMe: { providesTags: ['auth', 'org'] },
+    // The time zone and the overnight switch change work dates and hours.
+    updateOrg: { invalidatesTags: allCacheTags },
     listAdmins: { extraOptions: { allPages: true } },
     listSites: { extraOptions: { allPages: true } },
   },

@@ -38,6 +38,21 @@ const sessionSlice = createSlice({
         state.account = action.payload;
       }
     });
+    builder.addMatcher(
+      api.endpoints.updateOrg.matchFulfilled,
+      (state, { payload }) => {
+        if (state.account?.org.id === payload.id) {
+          const { name, timeZone, employeeModeAllowed, overnightEnabled } =
+            payload;
+          Object.assign(state.account.org, {
+            name,
+            timeZone,
+            employeeModeAllowed,
+            overnightEnabled,
+          });
+        }
+      },
+    );
   },
   selectors: {
     selectAccount: state => state.account,

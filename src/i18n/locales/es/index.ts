@@ -3,6 +3,7 @@ import app from './app.json';
 import auth from './auth.json';
 import common from './common.json';
 import errors from './errors.json';
+import settings from './settings.json';
 import validation from './validation.json';
 
 export const es = {
@@ -11,5 +12,6 @@ export const es = {
   auth,
   common,
   errors,
+  settings,
   validation,
 };

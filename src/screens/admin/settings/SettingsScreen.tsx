@@ -6,6 +6,8 @@ import { TitleBar } from '../../../components/layout/TitleBar';
 import type { ScreenProps } from '../../../navigation/types';
 import { AccountSection } from '../../account/AccountSection';
 import { PreferencesSection } from '../../account/PreferencesSection';
+import { ClockingSection } from './ClockingSection';
+import { OrgSection } from './OrgSection';
 
 export function SettingsScreen({
   navigation,
@@ -15,6 +17,8 @@ export function SettingsScreen({
     <Screen>
       <TitleBar title={t('settings')} onBack={navigation.goBack} />
       <ScrollContent>
+        <OrgSection />
+        <ClockingSection />
         <PreferencesSection />
         <AccountSection />
       </ScrollContent>

@@ -1,0 +1,122 @@
+import Plus from 'lucide-react-native/icons/plus';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { Badge } from '../../../components/feedback/Badge';
+import { ErrorState } from '../../../components/feedback/ErrorState';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { Avatar } from '../../../components/images/Avatar';
+import { Card } from '../../../components/layout/Card';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { TitleBar } from '../../../components/layout/TitleBar';
+import { ListRow } from '../../../components/lists/ListRow';
+import { PullToRefresh } from '../../../components/lists/PullToRefresh';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { Typography } from '../../../components/text/Typography';
+import { useAccount } from '../../../hooks/useAccount';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import type { ScreenProps } from '../../../navigation/types';
+import {
+  useListAdminsQuery,
+  useRemoveAdminMutation,
+  type User,
+} from '../../../redux/api';
+import { AddAdminSheet } from './AddAdminSheet';
+
+export function AdminsScreen({
+  navigation,
+}: ScreenProps<'Admins'>): ReactElement {
+  const { t } = useTranslation('settings');
+  const getErrorMessage = useErrorMessage();
+  const { data, error, refetch } = useListAdminsQuery({});
+  const [isAdding, setIsAdding] = useState(false);
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('admins.add')}
+          icon={Plus}
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      <TitleBar title={t('admins.title')} onBack={navigation.goBack} />
+      {data && (
+        <ScrollContent refreshControl={<PullToRefresh onRefresh={refetch} />}>
+          <Typography color="textSecondary">
+            {t('admins.description')}
+          </Typography>
+          <Card isList>
+            {data.items.map(admin => (
+              <AdminRow key={admin.id} admin={admin} />
+            ))}
+          </Card>
+        </ScrollContent>
+      )}
+      {!data && error && (
+        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      )}
+      {!data && !error && <Skeleton rowCount={3} />}
+      {isAdding && <AddAdminSheet onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}
+
+/** Administrators remove only each other, so one always remains. */
+function AdminRow({ admin }: { admin: User }): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const isCurrentUser = useAccount().user.id === admin.id;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [removeAdmin, { isLoading, error, reset }] = useRemoveAdminMutation();
+  const { id, email } = admin;
+
+  function closeConfirmation(): void {
+    setIsConfirming(false);
+    reset();
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    const result = await removeAdmin({ id });
+    if (!result.error) {
+      closeConfirmation();
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        title={email}
+        leading={<Avatar name={email} size={40} />}
+        trailing={
+          isCurrentUser ? (
+            <Badge label={t('admins.you')} tone="success" />
+          ) : (
+            <IconButton
+              icon={UserMinus}
+              label={t('admins.removeLabel', { email })}
+              color="textSecondary"
+              onPress={() => setIsConfirming(true)}
+            />
+          )
+        }
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('admins.removeTitle')}
+          description={t('admins.removeDescription', { email })}
+          confirmLabel={t('common:remove')}
+          isDestructive
+          isBusy={isLoading}
+          errorMessage={error && getErrorMessage(error)}
+          onConfirm={confirmRemoval}
+          onClose={closeConfirmation}
+        />
+      )}
+    </>
+  );
+}

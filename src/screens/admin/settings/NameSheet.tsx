@@ -1,0 +1,57 @@
+import Joi from 'joi';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/inputs/FormTextField';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { nameSchema } from '../../../utils/fieldSchemas';
+
+const schema = Joi.object<{ name: string }>({ name: nameSchema });
+
+interface NameSheetProps {
+  title: string;
+  label: string;
+  initialName?: string;
+  onSave(name: string): Promise<unknown>;
+  onClose(): void;
+}
+
+/** Edits the name of the organisation or of a site. */
+export function NameSheet({
+  title,
+  label,
+  initialName = '',
+  onSave,
+  onClose,
+}: NameSheetProps): ReactElement {
+  const { t } = useTranslation('common');
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { name: initialName },
+    errorFields: { site_name_taken: 'name' },
+    onSubmit: async ({ name }) => {
+      await onSave(name);
+      onClose();
+    },
+  });
+
+  return (
+    <ConfirmSheet
+      title={title}
+      confirmLabel={t('save')}
+      isBusy={form.isSubmitting}
+      errorMessage={form.submitError}
+      onConfirm={form.submit}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={label}
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
+    </ConfirmSheet>
+  );
+}

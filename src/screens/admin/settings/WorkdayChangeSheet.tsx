@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/feedback/Banner';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import {
+  useUpdateOrgMutation,
+  type UpdateOrgRequest,
+} from '../../../redux/api';
+
+interface WorkdayChangeSheetProps {
+  title: string;
+  description: string;
+  confirmLabel: string;
+  change: Pick<UpdateOrgRequest, 'timeZone' | 'overnightEnabled'>;
+  onClose(): void;
+}
+
+/** Confirms and saves a setting that makes the server resolve recent marks again. */
+export function WorkdayChangeSheet({
+  change,
+  ...sheetProps
+}: WorkdayChangeSheetProps): ReactElement {
+  const { t } = useTranslation('settings');
+  const getErrorMessage = useErrorMessage();
+  const [updateOrg, { isLoading, error }] = useUpdateOrgMutation();
+
+  async function saveChange(): Promise<void> {
+    const result = await updateOrg({ updateOrgRequest: change });
+    if (!result.error) {
+      sheetProps.onClose();
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isBusy={isLoading}
+      errorMessage={error && getErrorMessage(error)}
+      onConfirm={saveChange}
+    >
+      <Banner tone="warning" message={t('recalculationWarning')} />
+    </ConfirmSheet>
+  );
+}
