@@ -24,10 +24,6 @@ module.exports = {
     '@shopify/flash-list/jestSetup.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-  // The package's CommonJS build breaks the worklets that Metro compiles from source.
-  moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
-  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')}))`,

@@ -5,4 +5,5 @@ import { allCacheTags, type CacheTag } from '.';
 export const eventTags: Partial<Record<RealtimeEventName, CacheTag[]>> = {
   // Any event may have been missed while the socket was down.
   ready: allCacheTags,
+  'org:updated': allCacheTags,
 };

@@ -2,6 +2,7 @@
 export interface RealtimeEvents {
   ready: undefined;
   pong: undefined;
+  'org:updated': unknown;
 }
 
 export type RealtimeEventName = keyof RealtimeEvents;
