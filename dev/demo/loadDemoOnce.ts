@@ -5,7 +5,7 @@ import { DEMO_ADMIN } from './testLogins';
 
 const HISTORY_DAY_COUNT = 21;
 
-/** Loads the demo organisation unless the database already has an organisation. */
+/** Loads the demo organisation unless the database already has a user. */
 export async function loadDemoOnce(
   api: ApiClient,
   databaseUrl: string,
@@ -15,10 +15,16 @@ export async function loadDemoOnce(
     return;
   }
   console.log('Loading the demo organisation…');
-  await createDemoOrg(api, {
-    admin: DEMO_ADMIN,
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    databaseUrl,
-    dayCount: HISTORY_DAY_COUNT,
-  });
+  try {
+    await createDemoOrg(api, {
+      admin: DEMO_ADMIN,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      databaseUrl,
+      dayCount: HISTORY_DAY_COUNT,
+    });
+  } catch (error) {
+    throw new Error(
+      `The demo organisation is incomplete; drop its database to load it again. ${error}`,
+    );
+  }
 }
