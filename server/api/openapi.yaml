@@ -425,6 +425,188 @@ paths:
           description: The lockout is stored. Sending the same `id` again changes nothing.
         default:
           $ref: '#/components/responses/Error'
+  /employees:
+    get:
+      operationId: listEmployees
+      tags: [employees]
+      summary: List employees of every status, by name
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of employees.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/EmployeeList'}
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createEmployee
+      tags: [employees]
+      summary: Add an active employee
+      description: A code that the organisation already uses, in any letter case, answers 409 `employee_code_taken`.
+      security: [{admin: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CreateEmployeeRequest'}
+      responses:
+        '201':
+          description: The employee, with a temporary PIN when the request had no `pin`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CreatedEmployee'}
+        default:
+          $ref: '#/components/responses/Error'
+  /employees/{id}:
+    get:
+      operationId: getEmployee
+      tags: [employees]
+      summary: Read an employee
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The employee.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Employee'}
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateEmployee
+      tags: [employees]
+      summary: Edit, deactivate or reactivate an employee
+      description: |
+        A code in use answers 409 `employee_code_taken`. The status of a pending or rejected employee
+        changes only through their enrollment: 409 `employee_not_approved`.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UpdateEmployeeRequest'}
+      responses:
+        '200':
+          description: The employee after the change.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Employee'}
+        default:
+          $ref: '#/components/responses/Error'
+  /employees/{id}/reset-pin:
+    post:
+      operationId: resetEmployeePin
+      tags: [employees]
+      summary: Replace an employee's PIN with a temporary one
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The new PIN, which cannot be read again.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ResetPin'}
+        default:
+          $ref: '#/components/responses/Error'
+  /employees/import/preview:
+    post:
+      operationId: previewImport
+      tags: [imports]
+      summary: Check a CSV file of employees without storing anything
+      description: |
+        A file that cannot be read answers 422 with one of `import_not_utf8`, `import_empty`,
+        `import_code_column_missing`, `import_name_column_missing`, `import_duplicate_column`,
+        `import_unclosed_quote` or `import_too_many_rows` (over 2,000). `fields.row` or `fields.column` says where.
+        A file over 5 MB answers 413.
+      security: [{admin: []}]
+      x-body-limit-bytes: 5308416
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+      responses:
+        '200':
+          description: The result that a commit would have.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportResult'}
+        default:
+          $ref: '#/components/responses/Error'
+  /employees/import/commit:
+    post:
+      operationId: commitImport
+      tags: [imports]
+      summary: Create the valid rows of a CSV file as active employees
+      description: |
+        All valid rows are created in one transaction. A file is refused as in the preview. Repeating a `batchId`
+        that was committed answers 409 `import_already_committed`; issue the batch's PINs again instead.
+      security: [{admin: []}]
+      x-body-limit-bytes: 5308416
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+                batchId: {type: string, format: uuid, description: Generated by the server when omitted.}
+      responses:
+        '200':
+          description: The rows, with a temporary PIN on each valid one.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportResult'}
+        default:
+          $ref: '#/components/responses/Error'
+  /import-batches:
+    get:
+      operationId: listImportBatches
+      tags: [imports]
+      summary: List committed imports, newest first
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of import batches.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportBatchList'}
+        default:
+          $ref: '#/components/responses/Error'
+  /import-batches/{id}/reissue-pins:
+    post:
+      operationId: reissueImportPins
+      tags: [imports]
+      summary: Replace the temporary PINs of an import
+      description: An employee who is no longer active, or whose PIN has been changed or reset since, is left out.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The employees with their new PINs, in file order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReissuedPins'}
+        default:
+          $ref: '#/components/responses/Error'
   /org:
     get:
       operationId: getOrg
@@ -587,6 +769,7 @@ paths:
         | `ready` | all | none |
         | `pong` | the client that sent the event `ping` | none |
         | `org:updated` | all | none; the settings or the sites changed |
+        | `employee:changed` | administrators, stations, the employee | none; an employee was added or changed, or a file was imported |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 
         The server closes with 4401 when the credential is invalid, has expired or has lost access,
@@ -941,6 +1124,111 @@ components:
         photoRef: {type: string, nullable: true, description: The photo taken at enrollment.}
         status: {$ref: '#/components/schemas/EmployeeStatus'}
         createdAt: {type: string, format: date-time}
+    EmployeeList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/Employee'}
+        nextCursor: {type: string, nullable: true}
+    CreateEmployeeRequest:
+      type: object
+      required: [code, name, siteId]
+      properties:
+        code: {type: string, description: 1–20 letters and digits.}
+        name: {type: string, description: 1–100 characters.}
+        siteId: {type: string, format: uuid}
+        email: {type: string, description: An e-mail address; empty for none.}
+        pin: {type: string, pattern: '^[0-9]{4,6}$'}
+    CreatedEmployee:
+      type: object
+      required: [employee]
+      properties:
+        employee: {$ref: '#/components/schemas/Employee'}
+        temporaryPin: {type: string}
+    UpdateEmployeeRequest:
+      type: object
+      properties:
+        code: {type: string, description: 1–20 letters and digits.}
+        name: {type: string, description: 1–100 characters.}
+        siteId: {type: string, format: uuid}
+        email:
+          type: string
+          nullable: true
+          description: An e-mail address. Null or an empty string removes it.
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: {path: github.com/oapi-codegen/nullable}
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        status: {$ref: '#/components/schemas/SettableEmployeeStatus'}
+    SettableEmployeeStatus:
+      type: string
+      enum: [active, inactive]
+    ResetPin:
+      type: object
+      required: [temporaryPin]
+      properties:
+        temporaryPin: {type: string}
+    ImportErrorCode:
+      type: string
+      enum: [extra_cells, invalid_code, duplicate_code, code_taken, empty_name, invalid_name, invalid_email, missing_site, unknown_site]
+    ImportRow:
+      type: object
+      required: [row, code, name, email, site]
+      properties:
+        row: {type: integer, description: The row number that a spreadsheet shows.}
+        code: {type: string}
+        name: {type: string}
+        email: {type: string}
+        site: {type: string}
+        error: {type: string, description: Why the row is rejected; absent on a valid row.}
+        errorCode: {$ref: '#/components/schemas/ImportErrorCode'}
+        duplicateOfRow: {type: integer, description: With `duplicate_code`; the earlier row that has the code.}
+        temporaryPin: {type: string}
+    ImportResult:
+      type: object
+      required: [accepted, rejected, rows]
+      properties:
+        batchId: {type: string, format: uuid, description: Absent from a preview.}
+        accepted: {type: integer}
+        rejected: {type: integer}
+        rows:
+          type: array
+          items: {$ref: '#/components/schemas/ImportRow'}
+    ImportBatchError:
+      type: object
+      required: [row, message]
+      properties:
+        row: {type: integer}
+        message: {type: string}
+    ImportBatch:
+      type: object
+      required: [id, rows, accepted, rejected, errors, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        rows: {type: integer}
+        accepted: {type: integer}
+        rejected: {type: integer}
+        errors:
+          type: array
+          items: {$ref: '#/components/schemas/ImportBatchError'}
+        createdAt: {type: string, format: date-time}
+    ImportBatchList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/ImportBatch'}
+        nextCursor: {type: string, nullable: true}
+    ReissuedPins:
+      type: object
+      required: [rows]
+      properties:
+        rows:
+          type: array
+          items: {$ref: '#/components/schemas/ImportRow'}
     MarkType:
       type: string
       enum: [in, out]

@@ -51,6 +51,7 @@ paths:
         | `ready` | all | none |
         | `pong` | the client that sent the event `ping` | none |
         | `org:updated` | all | none; the settings or the sites changed |
+        | `employee:changed` | administrators, stations, the employee | none; an employee was added or changed, or a file was imported |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 
         The server closes with 4401 when the credential is invalid, has expired or has lost access,

@@ -5,7 +5,9 @@ import (
 
 	"daymark/server/internal/access"
 	"daymark/server/internal/auth"
+	"daymark/server/internal/csvimport"
 	"daymark/server/internal/device"
+	"daymark/server/internal/employee"
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
@@ -39,6 +41,8 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	}
 	s.Devices = device.NewService(db, s.Clock, s.Limiter, s.Auth, options.Config.PINSecret)
 	s.TokenAuthenticators[access.StationTokenPrefix] = s.Devices.Authenticate
+	s.Employees = employee.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
+	s.Imports = csvimport.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
 
 	return s, nil
 }

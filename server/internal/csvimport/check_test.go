@@ -53,7 +53,7 @@ func TestCheckRows_RejectsRow(t *testing.T) {
 		"empty code":                    {",Ada,,Harbour", csvimport.InvalidCode},
 		"code of 21 characters":         {strings.Repeat("1", 21) + ",Ada,,Harbour", csvimport.InvalidCode},
 		"code in scientific notation":   {"1.2E+11,Ada,,Harbour", csvimport.InvalidCode},
-		"name of 201 characters":        {"1," + strings.Repeat("a", 201) + ",,Harbour", csvimport.InvalidName},
+		"name of 101 characters":        {"1," + strings.Repeat("a", 101) + ",,Harbour", csvimport.InvalidName},
 		"name with a lost letter":       {"1,Zo\ufffd,,Harbour", csvimport.InvalidName},
 		"unquoted delimiter":            {"1,Hallam, Jörg,,Harbour", csvimport.ExtraCells},
 		"empty site among several":      {"1,Ada,,", csvimport.MissingSite},

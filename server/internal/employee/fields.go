@@ -11,10 +11,10 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-const maxNameLength = 200
+const maxNameLength = 100
 
 // NameRule states what IsValidName requires, as a continuation of the field's name.
-const NameRule = "must have 1–200 characters, all of them readable"
+const NameRule = "must have 1–100 characters, all of them readable"
 
 var (
 	codePattern    = regexp.MustCompile(`^[A-Za-z0-9]{1,20}$`)
@@ -32,7 +32,7 @@ func IsValidCode(code string) bool {
 	return codePattern.MatchString(code)
 }
 
-// IsValidName reports whether name has 1–200 characters and none is unreadable.
+// IsValidName reports whether name has 1–100 characters and none is unreadable.
 func IsValidName(name string) bool {
 	return name != "" && utf8.RuneCountInString(name) <= maxNameLength && !strings.ContainsFunc(name, isUnreadable)
 }

@@ -2,7 +2,6 @@ package employee
 
 import (
 	"encoding/json"
-	"errors"
 	"fmt"
 	"time"
 
@@ -10,7 +9,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"daymark/server/internal/apperror"
+	"daymark/server/internal/database"
 	"daymark/server/internal/model"
 )
 
@@ -18,13 +17,7 @@ import (
 func Find(tx *gorm.DB, orgID, employeeID uuid.UUID) (model.Employee, error) {
 	var found model.Employee
 	err := tx.Where("org_id = ? AND id = ?", orgID, employeeID).Take(&found).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return found, apperror.NewNotFound("employee")
-	}
-	if err != nil {
-		return found, fmt.Errorf("find employee %s: %w", employeeID, err)
-	}
-	return found, nil
+	return found, database.TranslateNotFound(err, "employee")
 }
 
 // Lock reads an employee and holds the row until tx ends.

@@ -10,7 +10,9 @@ import (
 	"daymark/server/internal/access"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/clock"
+	"daymark/server/internal/csvimport"
 	"daymark/server/internal/device"
+	"daymark/server/internal/employee"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
@@ -29,7 +31,9 @@ type Server struct {
 	// TokenAuthenticators maps the prefix of an opaque token to its lookup.
 	TokenAuthenticators map[string]access.Authenticator
 
-	Auth    *auth.Service
-	Devices *device.Service
-	Orgs    *org.Service
+	Auth      *auth.Service
+	Devices   *device.Service
+	Orgs      *org.Service
+	Employees *employee.Service
+	Imports   *csvimport.Service
 }
