@@ -40,6 +40,9 @@ func serve(ctx context.Context, environ []string, logOutput io.Writer) (err erro
 		return err
 	}
 	defer func() { err = errors.Join(err, instance.Stop()) }()
+	if err := instance.StartJobs(ctx, settings.RedisURL); err != nil {
+		return err
+	}
 
 	listener, err := net.Listen("tcp", settings.HTTPAddress)
 	if err != nil {

@@ -30,7 +30,7 @@ type App struct {
 	stopWorkers []func()
 }
 
-// Start connects to the database, applies pending migrations and starts the background workers.
+// Start connects to the database, applies pending migrations and starts the event hub.
 func Start(ctx context.Context, options Options) (_ *App, err error) {
 	db, err := database.Open(options.Config.DatabaseURL, options.Config.DatabasePoolSize, options.Clock)
 	if err != nil {
@@ -49,6 +49,7 @@ func Start(ctx context.Context, options Options) (_ *App, err error) {
 	if err != nil {
 		return nil, err
 	}
+	registerJobs(services)
 	handler, err := httpapi.NewRouter(services, options.Config.TrustedProxies)
 	if err != nil {
 		return nil, err
@@ -58,6 +59,16 @@ func Start(ctx context.Context, options Options) (_ *App, err error) {
 		return nil, err
 	}
 	return &App{Handler: handler, Services: services, stopWorkers: []func(){stopHub}}, nil
+}
+
+// StartJobs starts running background jobs through the Redis at redisURL.
+func (a *App) StartJobs(ctx context.Context, redisURL string) error {
+	stop, err := a.Services.Jobs.Start(ctx, redisURL)
+	if err != nil {
+		return err
+	}
+	a.stopWorkers = append(a.stopWorkers, stop)
+	return nil
 }
 
 // Stop ends the background workers and the sockets, then closes the database. Call it after the

@@ -9,6 +9,8 @@ import (
 	"daymark/server/internal/device"
 	"daymark/server/internal/employee"
 	"daymark/server/internal/httpapi"
+	"daymark/server/internal/jobs"
+	"daymark/server/internal/mail"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
@@ -21,6 +23,10 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	if err != nil {
 		return nil, err
 	}
+	mailSender, err := mail.NewSender(options.Config.SMTPURL, options.Config.MailFrom)
+	if err != nil {
+		return nil, err
+	}
 	s := &httpapi.Server{
 		DB:                  db,
 		Clock:               options.Clock,
@@ -28,6 +34,8 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 		Hub:                 realtime.NewHub(options.Logger),
 		Limiter:             ratelimit.NewLimiter(db, options.Clock),
 		Photos:              photos,
+		Jobs:                jobs.NewRunner(db, options.Clock, options.Logger),
+		Mail:                mailSender,
 		TokenAuthenticators: map[string]access.Authenticator{},
 	}
 

@@ -13,6 +13,8 @@ import (
 	"daymark/server/internal/csvimport"
 	"daymark/server/internal/device"
 	"daymark/server/internal/employee"
+	"daymark/server/internal/jobs"
+	"daymark/server/internal/mail"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
@@ -27,6 +29,8 @@ type Server struct {
 	Hub     *realtime.Hub
 	Limiter *ratelimit.Limiter
 	Photos  *photo.Store
+	Jobs    *jobs.Runner
+	Mail    *mail.Sender
 
 	// TokenAuthenticators maps the prefix of an opaque token to its lookup.
 	TokenAuthenticators map[string]access.Authenticator

@@ -47,6 +47,13 @@ func (c *Client) WithServer(server *Server) *Client {
 	return &Client{Header: c.Header, server: server, getToken: c.getToken}
 }
 
+// WithHeader returns a client with the same credential that also sends the header.
+func (c *Client) WithHeader(name, value string) *Client {
+	header := c.Header.Clone()
+	header.Set(name, value)
+	return &Client{Header: header, server: c.server, getToken: c.getToken}
+}
+
 // GetToken returns the client's bearer token.
 func (c *Client) GetToken() string { return c.getToken() }
 

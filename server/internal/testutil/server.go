@@ -27,8 +27,9 @@ type Server struct {
 	// Stop shuts the instance down before the end of the test.
 	Stop func()
 
-	t       testing.TB
-	options app.Options
+	t        testing.TB
+	options  app.Options
+	instance *app.App
 }
 
 // NewServer starts a server on a new database. Each configure function may change its options.
@@ -78,6 +79,7 @@ func startServer(t testing.TB, options app.Options) *Server {
 		Stop:     stop,
 		t:        t,
 		options:  options,
+		instance: instance,
 	}
 }
 
