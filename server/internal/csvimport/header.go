@@ -79,7 +79,7 @@ func parseHeader(cells []string) header {
 func normaliseTitle(title string) string {
 	decomposed := norm.NFD.String(strings.ReplaceAll(title, "#", "number"))
 	return strings.Map(func(character rune) rune {
-		if unicode.IsLetter(character) || unicode.IsDigit(character) {
+		if isAlphanumeric(character) {
 			return unicode.ToLower(character)
 		}
 		return -1

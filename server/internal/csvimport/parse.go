@@ -51,13 +51,16 @@ func Parse(content []byte) ([]Row, error) {
 		return nil, ErrFileTooLarge
 	}
 	decoded, _, err := transform.Bytes(transform.Chain(textunicode.BOMOverride(transform.Nop), encoding.UTF8Validator), content)
-	if err != nil || slices.Contains(decoded, 0) {
+	if err != nil {
 		return nil, ErrNotUTF8
+	}
+	if slices.Contains(decoded, 0) {
+		return nil, ErrNotUTF8.WithMessage(`The file has NUL bytes, so it is not CSV text. Save it as "CSV UTF-8" and try again`)
 	}
 	text := lineEndings.Replace(string(decoded))
 	for line := range strings.Lines(text) {
 		if len(line) > maxLineBytes {
-			return nil, ErrNotUTF8
+			return nil, ErrNotUTF8.WithMessage(`The file has a line over the limit of 256 KB. Save it as "CSV UTF-8" and try again`)
 		}
 	}
 	reader, fileHeader, err := findHeader(text)

@@ -9,6 +9,7 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"unicode"
 )
 
 // record is one non-empty row of a file.
@@ -90,6 +91,11 @@ func (r record) checkQuotes() error {
 	return ErrUnclosedQuote.WithMessage("Row %d has an unclosed quote", r.number).WithField("row", strconv.Itoa(r.number))
 }
 
+// hasText is false for a cell without a letter or a digit, such as a line of dashes.
 func hasText(cell string) bool {
-	return cell != "" && cleanCell(cell) != ""
+	return strings.ContainsFunc(cell, isAlphanumeric)
+}
+
+func isAlphanumeric(character rune) bool {
+	return unicode.IsLetter(character) || unicode.IsDigit(character)
 }
