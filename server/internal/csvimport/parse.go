@@ -29,7 +29,8 @@ var (
 	// separatorLine matches the "sep=;" line that Excel reads and does not show as a row.
 	separatorLine = regexp.MustCompile(`^"?(?i:sep)=([,;\t|])[",;\t| ]*\n`)
 	// textCell matches ="0042" and '0042, which exports use to keep leading zeros in a spreadsheet.
-	textCell = regexp.MustCompile(`^(?:="(.*)"|'(.*))$`)
+	textCell   = regexp.MustCompile(`^(?:="(.*)"|'(.*))$`)
+	totalLabel = regexp.MustCompile(`(?i)^(?:grand |sub)?totals?\b`)
 )
 
 // Row is one row of a file, with its cells cleaned.
@@ -134,13 +135,14 @@ func readRows(reader *recordReader, fileHeader header) ([]Row, error) {
 		if err := current.checkQuotes(); err != nil {
 			return nil, err
 		}
-		if fileHeader.isRepeatedIn(current.cells) {
+		row := buildRow(current, fileHeader)
+		if fileHeader.isRepeatedIn(current.cells) || isTotalRow(row) {
 			continue
 		}
 		if len(rows) == MaxRowCount {
 			return nil, ErrTooManyRows
 		}
-		rows = append(rows, buildRow(current, fileHeader))
+		rows = append(rows, row)
 	}
 	if len(rows) == 0 {
 		return nil, ErrEmpty
@@ -158,6 +160,11 @@ func buildRow(source record, fileHeader header) Row {
 		Site:          fileHeader.getCell(source.cells, siteColumn),
 		HasExtraCells: slices.ContainsFunc(extraCells, hasText),
 	}
+}
+
+// isTotalRow matches a report's last row, which has at most a number where the name would be.
+func isTotalRow(row Row) bool {
+	return totalLabel.MatchString(row.Code) && !strings.ContainsFunc(row.Name, unicode.IsLetter)
 }
 
 // cleanCell also trims the zero-width characters that come with text pasted from a web page.

@@ -73,6 +73,7 @@ func TestParse_ReadsEveryFormLikeTheCleanFile(t *testing.T) {
 		"title rows":            "\"Staff; January\"\nName,Northwind Ltd\n\n" + cleanText,
 		"empty rows":            "\n" + headerLine + ",,,\n \n" + cleanRows + "\n\n",
 		"decorative lines":      "```\n" + headerLine + "----,----\n" + cleanRows + "```\n",
+		"total row":             cleanText + "Total,2,,\n",
 		"repeated header":       cleanText + headerLine,
 		"reordered columns":     "SITE,Notes,EMAIL,NAME,CODE\nMain site,\"a\nb\",zoe@example.com,Zoë Marlowe,0042\n,,,\"Hallam, Jörg\",E11\n",
 		"spaces around values":  "code , name , email\n 0042\u00a0, Zoë  Marlowe ,\u200bzoe@example.com\n \"E11\" , \"Hallam, Jörg\" , \n",
