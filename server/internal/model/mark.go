@@ -126,6 +126,20 @@ type LastMark struct {
 	LastShiftStartedAt *time.Time
 }
 
+// NewLastMark copies the fields of mark, which may be nil.
+func NewLastMark(mark *Mark) LastMark {
+	if mark == nil {
+		return LastMark{}
+	}
+	return LastMark{
+		LastMarkID:         &mark.ID,
+		LastMarkAt:         &mark.At,
+		LastMarkType:       &mark.Type,
+		LastWorkDate:       &mark.WorkDate,
+		LastShiftStartedAt: &mark.ShiftStartedAt,
+	}
+}
+
 // ToMark returns a mark with the copied fields set, or nil.
 func (l LastMark) ToMark() *Mark {
 	if l.LastMarkID == nil {

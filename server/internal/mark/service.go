@@ -1,0 +1,70 @@
+// Package mark records and reads marks. Editor is the only writer of marks and work days.
+package mark
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"daymark/server/internal/apperror"
+	"daymark/server/internal/clock"
+	"daymark/server/internal/model"
+	"daymark/server/internal/photo"
+	"daymark/server/internal/ratelimit"
+	"daymark/server/internal/timesheet"
+)
+
+// The years that a mark's time may have. The lower one admits a phone whose clock was reset.
+const (
+	minYear = 1969
+	maxYear = 2199
+)
+
+// ErrAlreadyMarked reports a duplicate of a non-voided mark.
+var ErrAlreadyMarked = apperror.New(apperror.Conflict, "already_marked", "Already marked")
+
+// Service records and reads marks.
+type Service struct {
+	db      *gorm.DB
+	clock   clock.Clock
+	photos  *photo.Store
+	limiter *ratelimit.Limiter
+}
+
+// NewService returns a service that keeps the photos of marks in photos.
+func NewService(db *gorm.DB, clk clock.Clock, photos *photo.Store, limiter *ratelimit.Limiter) *Service {
+	return &Service{db: db, clock: clk, photos: photos, limiter: limiter}
+}
+
+// FindRules returns the organisation's current timesheet rules.
+func FindRules(db *gorm.DB, orgID uuid.UUID) (timesheet.Rules, error) {
+	org, err := findOrg(db, orgID)
+	if err != nil {
+		return timesheet.Rules{}, err
+	}
+	return buildRules(org)
+}
+
+// NormalizeTime returns instant as PostgreSQL stores it, or an error that names field.
+func NormalizeTime(field string, instant time.Time) (time.Time, error) {
+	instant = instant.UTC().Truncate(time.Microsecond)
+	if instant.Year() < minYear || instant.Year() > maxYear {
+		return instant, apperror.NewInvalidField(field, fmt.Sprintf("must be in the years %d to %d", minYear, maxYear))
+	}
+	return instant, nil
+}
+
+func findOrg(db *gorm.DB, orgID uuid.UUID) (model.Organisation, error) {
+	var org model.Organisation
+	if err := db.Where("id = ?", orgID).Take(&org).Error; err != nil {
+		return org, fmt.Errorf("find organisation %s: %w", orgID, err)
+	}
+	return org, nil
+}
+
+func buildRules(org model.Organisation) (timesheet.Rules, error) {
+	location, err := clock.LoadLocation(org.TimeZone)
+	return timesheet.Rules{Location: location, OvernightEnabled: org.OvernightEnabled}, err
+}
