@@ -51,6 +51,8 @@ paths:
         | `ready` | all | none |
         | `pong` | the client that sent the event `ping` | none |
         | `org:updated` | all | none; the settings or the sites changed |
+        | `mark:created`, `mark:voided` | administrators, stations, the employee concerned | `MarkEvent` |
+        | `review:changed` | administrators | none; a correction or a review decision was saved |
         | `employee:changed` | administrators, stations, the employee | none; an employee was added or changed, or a file was imported |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 

@@ -5,16 +5,21 @@ import (
 
 	"daymark/server/internal/access"
 	"daymark/server/internal/auth"
+	"daymark/server/internal/correction"
 	"daymark/server/internal/csvimport"
 	"daymark/server/internal/device"
 	"daymark/server/internal/employee"
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/jobs"
 	"daymark/server/internal/mail"
+	"daymark/server/internal/mark"
+	"daymark/server/internal/model"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
 	"daymark/server/internal/realtime"
+	"daymark/server/internal/report"
+	"daymark/server/internal/review"
 )
 
 // newServices constructs the feature services in their import order.
@@ -39,7 +44,9 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 		TokenAuthenticators: map[string]access.Authenticator{},
 	}
 
-	s.Orgs = org.NewService(db, s.Hub)
+	s.Orgs = org.NewService(db, s.Hub, func(tx *gorm.DB, updated model.Organisation) error {
+		return mark.ResolveRecentMarks(tx, updated, s.Clock.Now())
+	})
 	s.Auth, err = auth.NewService(db, s.Clock, s.Limiter, s.Hub, auth.Options{
 		TokenSecret:      options.Config.TokenSecret,
 		PasswordHashCost: options.PasswordHashCost,
@@ -51,6 +58,11 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	s.TokenAuthenticators[access.StationTokenPrefix] = s.Devices.Authenticate
 	s.Employees = employee.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
 	s.Imports = csvimport.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
+
+	s.Marks = mark.NewService(db, s.Clock, photos, s.Limiter)
+	s.Corrections = correction.NewService(db, s.Clock)
+	s.Reviews = review.NewService(db, s.Clock)
+	s.Reports = report.NewService(db, s.Clock)
 
 	return s, nil
 }

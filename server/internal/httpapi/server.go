@@ -10,15 +10,19 @@ import (
 	"daymark/server/internal/access"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/clock"
+	"daymark/server/internal/correction"
 	"daymark/server/internal/csvimport"
 	"daymark/server/internal/device"
 	"daymark/server/internal/employee"
 	"daymark/server/internal/jobs"
 	"daymark/server/internal/mail"
+	"daymark/server/internal/mark"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
 	"daymark/server/internal/realtime"
+	"daymark/server/internal/report"
+	"daymark/server/internal/review"
 )
 
 // Server holds what the handlers use. Package app fills it.
@@ -35,9 +39,14 @@ type Server struct {
 	// TokenAuthenticators maps the prefix of an opaque token to its lookup.
 	TokenAuthenticators map[string]access.Authenticator
 
-	Auth      *auth.Service
-	Devices   *device.Service
-	Orgs      *org.Service
-	Employees *employee.Service
-	Imports   *csvimport.Service
+	Auth    *auth.Service
+	Devices *device.Service
+	Orgs    *org.Service
+
+	Marks       *mark.Service
+	Corrections *correction.Service
+	Reviews     *review.Service
+	Reports     *report.Service
+	Employees   *employee.Service
+	Imports     *csvimport.Service
 }

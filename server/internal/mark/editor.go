@@ -10,6 +10,7 @@ import (
 
 	"daymark/server/internal/employee"
 	"daymark/server/internal/model"
+	"daymark/server/internal/org"
 	"daymark/server/internal/timesheet"
 )
 
@@ -36,11 +37,11 @@ func OpenEditor(tx *gorm.DB, orgID, employeeID uuid.UUID, earliest time.Time) (*
 		return nil, err
 	}
 	// The settings are read after the lock, which ResolveRecentMarks holds while they change.
-	org, err := findOrg(tx, orgID)
+	organisation, err := org.Find(tx, orgID)
 	if err != nil {
 		return nil, err
 	}
-	rules, err := buildRules(org)
+	rules, err := buildRules(organisation)
 	if err != nil {
 		return nil, err
 	}
@@ -49,7 +50,7 @@ func OpenEditor(tx *gorm.DB, orgID, employeeID uuid.UUID, earliest time.Time) (*
 	if err != nil {
 		return nil, err
 	}
-	return newEditor(tx, org, rules, locked, marks), nil
+	return newEditor(tx, organisation, rules, locked, marks), nil
 }
 
 // OpenEditorForMark is OpenEditor for a change to a stored mark, which it also returns. otherTimes
@@ -71,12 +72,12 @@ func OpenEditorForMark(tx *gorm.DB, orgID, markID uuid.UUID, otherTimes ...time.
 	return editor, editor.Marks[index], nil
 }
 
-func newEditor(tx *gorm.DB, org model.Organisation, rules timesheet.Rules, locked model.Employee, marks []*model.Mark) *Editor {
+func newEditor(tx *gorm.DB, organisation model.Organisation, rules timesheet.Rules, locked model.Employee, marks []*model.Mark) *Editor {
 	storedByID := make(map[uuid.UUID]model.Mark, len(marks))
 	for _, mark := range marks {
 		storedByID[mark.ID] = *mark
 	}
-	return &Editor{Org: org, Employee: locked, Rules: rules, Marks: marks, tx: tx, storedByID: storedByID}
+	return &Editor{Org: organisation, Employee: locked, Rules: rules, Marks: marks, tx: tx, storedByID: storedByID}
 }
 
 func loadMarks(query *gorm.DB, firstDate time.Time) ([]*model.Mark, error) {

@@ -32,8 +32,9 @@ type LiveEntry struct {
 
 // Live is the state of the active employees, ordered by name.
 type Live struct {
-	Date    time.Time
-	Entries []LiveEntry
+	Date          time.Time
+	Entries       []LiveEntry
+	CountByStatus map[model.LiveStatus]int
 }
 
 // GetLive returns the state of the organisation's active employees, or of those at one site.
@@ -54,13 +55,14 @@ func (s *Service) GetLive(ctx context.Context, caller access.Caller, siteID *uui
 	if err != nil {
 		return Live{}, fmt.Errorf("list active employees: %w", err)
 	}
-	live := Live{Date: rules.GetLocalDate(now), Entries: make([]LiveEntry, len(employees))}
+	live := Live{Date: rules.GetLocalDate(now), Entries: make([]LiveEntry, len(employees)), CountByStatus: map[model.LiveStatus]int{}}
 	for index, active := range employees {
 		presence, err := findPresence(db, rules, active.ID, active.LastMark.ToMark(), now)
 		if err != nil {
 			return Live{}, err
 		}
 		live.Entries[index] = LiveEntry{Employee: active, Presence: presence}
+		live.CountByStatus[presence.Status]++
 	}
 	return live, nil
 }

@@ -13,6 +13,7 @@ import (
 	"daymark/server/internal/database"
 	"daymark/server/internal/employee"
 	"daymark/server/internal/model"
+	"daymark/server/internal/org"
 	"daymark/server/internal/timesheet"
 )
 
@@ -55,8 +56,8 @@ func (f Filter) Authorize(db *gorm.DB, caller access.Caller) (Filter, error) {
 		}
 	}
 	if f.SiteID != nil {
-		if err := db.Where("org_id = ? AND id = ?", caller.OrgID, *f.SiteID).Take(&model.Site{}).Error; err != nil {
-			return f, database.TranslateNotFound(err, "site")
+		if _, err := org.FindSite(db, caller.OrgID, *f.SiteID); err != nil {
+			return f, err
 		}
 	}
 	if caller.Kind != access.Employee {

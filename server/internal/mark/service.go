@@ -11,6 +11,7 @@ import (
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/clock"
 	"daymark/server/internal/model"
+	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
 	"daymark/server/internal/timesheet"
@@ -40,11 +41,11 @@ func NewService(db *gorm.DB, clk clock.Clock, photos *photo.Store, limiter *rate
 
 // FindRules returns the organisation's current timesheet rules.
 func FindRules(db *gorm.DB, orgID uuid.UUID) (timesheet.Rules, error) {
-	org, err := findOrg(db, orgID)
+	organisation, err := org.Find(db, orgID)
 	if err != nil {
 		return timesheet.Rules{}, err
 	}
-	return buildRules(org)
+	return buildRules(organisation)
 }
 
 // NormalizeTime returns instant as PostgreSQL stores it, or an error that names field.
@@ -56,15 +57,7 @@ func NormalizeTime(field string, instant time.Time) (time.Time, error) {
 	return instant, nil
 }
 
-func findOrg(db *gorm.DB, orgID uuid.UUID) (model.Organisation, error) {
-	var org model.Organisation
-	if err := db.Where("id = ?", orgID).Take(&org).Error; err != nil {
-		return org, fmt.Errorf("find organisation %s: %w", orgID, err)
-	}
-	return org, nil
-}
-
-func buildRules(org model.Organisation) (timesheet.Rules, error) {
-	location, err := clock.LoadLocation(org.TimeZone)
-	return timesheet.Rules{Location: location, OvernightEnabled: org.OvernightEnabled}, err
+func buildRules(organisation model.Organisation) (timesheet.Rules, error) {
+	location, err := clock.LoadLocation(organisation.TimeZone)
+	return timesheet.Rules{Location: location, OvernightEnabled: organisation.OvernightEnabled}, err
 }

@@ -32,13 +32,17 @@ var joinCodeNormalizer = strings.NewReplacer(" ", "", "-", "", "0", "O", "1", "I
 
 // Service changes organisations and their sites.
 type Service struct {
-	db  *gorm.DB
-	hub *realtime.Hub
+	db            *gorm.DB
+	hub           *realtime.Hub
+	onRulesChange RulesChangeFunc
 }
 
+// RulesChangeFunc runs in the transaction that changes the time zone or the overnight switch.
+type RulesChangeFunc func(tx *gorm.DB, updated model.Organisation) error
+
 // NewService returns a Service.
-func NewService(db *gorm.DB, hub *realtime.Hub) *Service {
-	return &Service{db: db, hub: hub}
+func NewService(db *gorm.DB, hub *realtime.Hub, onRulesChange RulesChangeFunc) *Service {
+	return &Service{db: db, hub: hub, onRulesChange: onRulesChange}
 }
 
 // Changes holds the settings to update. A nil field keeps its value.
@@ -90,7 +94,11 @@ func (s *Service) Update(ctx context.Context, orgID uuid.UUID, changes Changes) 
 			return err
 		}
 		updated = applyChanges(current, changes)
-		return tx.Select("name", "time_zone", "employee_mode_allowed", "overnight_enabled").Updates(&updated).Error
+		err = tx.Select("name", "time_zone", "employee_mode_allowed", "overnight_enabled").Updates(&updated).Error
+		if err != nil || (updated.TimeZone == current.TimeZone && updated.OvernightEnabled == current.OvernightEnabled) {
+			return err
+		}
+		return s.onRulesChange(tx, updated)
 	})
 	if err != nil {
 		return model.Organisation{}, fmt.Errorf("update organisation: %w", err)

@@ -4,12 +4,15 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"time"
 
 	"daymark/server/internal/access"
-	"daymark/server/internal/device"
 	"daymark/server/internal/model"
 	"daymark/server/internal/review"
 )
+
+// stationOfflineDelay is the time without a heartbeat after which a station is offline.
+const stationOfflineDelay = 15 * time.Minute
 
 // ExportCheck lists what could still change the hours of a report.
 type ExportCheck struct {
@@ -59,6 +62,6 @@ func (s scope) isSynced(station model.Device) bool {
 	if station.Status != model.DeviceActive || station.LastSeenAt == nil {
 		return true
 	}
-	isOnline := s.now.Sub(*station.LastSeenAt) <= device.OfflineAfter
+	isOnline := s.now.Sub(*station.LastSeenAt) <= stationOfflineDelay
 	return isOnline || s.rules.GetLocalDate(*station.LastSeenAt).After(*s.filter.To)
 }

@@ -57,12 +57,12 @@ func (s *Service) Accept(ctx context.Context, admin access.Caller, targets []Tar
 }
 
 // Void voids the mark of each item.
-func (s *Service) Void(ctx context.Context, admin access.Caller, targets []Target, reason string) (Outcome, error) {
-	if reason == "" {
+func (s *Service) Void(ctx context.Context, admin access.Caller, targets []Target, reason *string) (Outcome, error) {
+	if reason == nil || *reason == "" {
 		return Outcome{}, apperror.NewInvalidField("reason", "is required")
 	}
 	return s.decideEach(ctx, admin.OrgID, targets, func(tx *gorm.DB, target Target) ([]mark.Event, error) {
-		request := correction.Request{Action: model.CorrectionVoid, MarkID: &target.MarkID, Reason: reason}
+		request := correction.Request{Action: model.CorrectionVoid, MarkID: &target.MarkID, Reason: *reason}
 		result, err := correction.Apply(tx, admin, request, s.clock.Now())
 		return result.Events, err
 	})
