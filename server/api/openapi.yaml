@@ -191,6 +191,73 @@ paths:
           description: The administrator is removed.
         default:
           $ref: '#/components/responses/Error'
+  /corrections:
+    post:
+      operationId: createCorrection
+      tags: [corrections]
+      summary: Add a mark, void a mark or change a mark's time
+      description: >
+        `add` needs `employeeId`, `type` and `at`; `void` needs `markId`; `change_time` needs `markId` and `at`, and voids that mark and adds its replacement in one transaction. Refusals: 422 for a future `at`; 409 `mark_already_voided`; 409 `already_marked` for an identical mark.
+
+      security:
+        - admin: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectionRequest'
+      responses:
+        '201':
+          description: The added or voided mark.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionResult'
+        default:
+          $ref: '#/components/responses/Error'
+    get:
+      operationId: listCorrections
+      tags: [corrections]
+      summary: List corrections, newest first
+      security:
+        - admin: []
+      parameters:
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of corrections.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /corrections/preview:
+    post:
+      operationId: previewCorrection
+      tags: [corrections]
+      summary: Show the days that a correction would produce, without saving it
+      description: Takes the body of `POST /corrections`; `reason` may be left out.
+      security:
+        - admin: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectionRequest'
+      responses:
+        '200':
+          description: Every work date that would change, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionPreview'
+        default:
+          $ref: '#/components/responses/Error'
   /devices/pairing-codes:
     post:
       operationId: createPairingCode
@@ -607,6 +674,140 @@ paths:
               schema: {$ref: '#/components/schemas/ReissuedPins'}
         default:
           $ref: '#/components/responses/Error'
+  /live:
+    get:
+      operationId: getLive
+      tags: [live]
+      summary: List every active employee with their status in the current workday
+      description: Ordered by name. `siteId` filters by the employee's site.
+      security:
+        - admin: []
+      parameters:
+        - $ref: '#/components/parameters/SiteIdFilter'
+      responses:
+        '200':
+          description: Counts and rows.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Live'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/status:
+    get:
+      operationId: getOwnStatus
+      tags: [live]
+      summary: Get the calling employee's status and latest mark
+      security:
+        - employee: []
+      responses:
+        '200':
+          description: The status.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnStatus'
+        default:
+          $ref: '#/components/responses/Error'
+  /marks:
+    post:
+      operationId: createMark
+      tags: [marks]
+      summary: Record a mark from a station or from an employee's own phone
+      x-body-limit-bytes: 1114112
+      description: >
+        The server decides the type and the work date. Sending an id again returns the stored mark with 200. An offline mark that breaks a rule is stored voided with the flag `pending_review`. Refusals: 409 `already_marked`, `mark_id_conflict`; 403 `station_disabled`, `employee_not_allowed`, `employee_mode_disabled`, `invalid_pin`, `clock_skew_exceeded`; 429 past 200 marks a day from one employee account.
+
+      security:
+        - station: []
+        - employee: []
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MarkUpload'
+      responses:
+        '201':
+          description: The new mark.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Mark'
+        '200':
+          description: The mark that this caller stored earlier under the same id.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Mark'
+        default:
+          $ref: '#/components/responses/Error'
+    get:
+      operationId: listMarks
+      tags: [marks]
+      summary: List marks in time order, voided ones included
+      description: An employee reads only their own marks.
+      security:
+        - admin: []
+        - employee: []
+      parameters:
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - name: from
+          in: query
+          description: First work date, inclusive.
+          schema: {type: string, format: date}
+        - name: to
+          in: query
+          description: Last work date, inclusive.
+          schema: {type: string, format: date}
+        - name: order
+          in: query
+          description: '`asc` (the default) lists the oldest mark first.'
+          schema:
+            $ref: '#/components/schemas/MarkOrder'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of marks.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarkPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /photos/{photoRef}:
+    get:
+      operationId: getPhoto
+      tags: [marks]
+      summary: Download a mark's photo or an enrolled photo
+      description: An employee reads only their own photos. A photo never changes, so it may be cached.
+      security:
+        - admin: []
+        - employee: []
+      parameters:
+        - name: photoRef
+          in: path
+          required: true
+          schema: {type: string}
+        - name: size
+          in: query
+          description: '`thumbnail` is at most 160 px wide; `full` is the default.'
+          schema:
+            $ref: '#/components/schemas/PhotoSize'
+      responses:
+        '200':
+          description: The photo.
+          headers:
+            Cache-Control:
+              required: true
+              schema: {type: string}
+          content:
+            image/jpeg:
+              schema: {type: string, format: binary}
+        default:
+          $ref: '#/components/responses/Error'
   /org:
     get:
       operationId: getOrg
@@ -711,6 +912,160 @@ paths:
               schema: {$ref: '#/components/schemas/Site'}
         default:
           $ref: '#/components/responses/Error'
+  /reports:
+    get:
+      operationId: listReportRows
+      tags: [reports]
+      summary: List one row per employee and work date, newest date first, then by name
+      description: >
+        An employee reads only their own rows. A range over 31 days answers 422 `range_too_long`, a reversed one `range_reversed`. `siteId` filters by the site of the day's first mark.
+
+      security:
+        - admin: []
+        - employee: []
+      parameters:
+        - $ref: '#/components/parameters/ReportFrom'
+        - $ref: '#/components/parameters/ReportTo'
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of rows.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /reports/totals:
+    get:
+      operationId: getReportTotals
+      tags: [reports]
+      summary: Total the hours of a range, with one entry for each date
+      security:
+        - admin: []
+        - employee: []
+      parameters:
+        - $ref: '#/components/parameters/ReportFrom'
+        - $ref: '#/components/parameters/ReportTo'
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+      responses:
+        '200':
+          description: The totals.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportTotals'
+        default:
+          $ref: '#/components/responses/Error'
+  /reports/export-check:
+    get:
+      operationId: getExportCheck
+      tags: [reports]
+      summary: List what could still change the hours of a range
+      security:
+        - admin: []
+      parameters:
+        - $ref: '#/components/parameters/ReportFrom'
+        - $ref: '#/components/parameters/ReportTo'
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+      responses:
+        '200':
+          description: The open points.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportCheck'
+        default:
+          $ref: '#/components/responses/Error'
+  /reports/export:
+    get:
+      operationId: exportReport
+      tags: [reports]
+      summary: Download the rows as CSV, oldest date first
+      description: >
+        UTF-8 with a byte-order mark. Columns: date, code, name, site, first_in, last_out, worked_hours, flags (separated by spaces). Times are local.
+
+      security:
+        - admin: []
+      parameters:
+        - $ref: '#/components/parameters/ReportFrom'
+        - $ref: '#/components/parameters/ReportTo'
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+      responses:
+        '200':
+          description: The file.
+          content:
+            text/csv:
+              schema: {type: string}
+        default:
+          $ref: '#/components/responses/Error'
+  /review:
+    get:
+      operationId: listReviewItems
+      tags: [review]
+      summary: List flagged marks and faulty days, newest work date first
+      description: An open IN of the current workday is not listed.
+      security:
+        - admin: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of items.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /review/count:
+    get:
+      operationId: getReviewCount
+      tags: [review]
+      summary: Count the items to review
+      security:
+        - admin: []
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewCount'
+        default:
+          $ref: '#/components/responses/Error'
+  /review/decisions:
+    post:
+      operationId: decideReviewItems
+      tags: [review]
+      summary: Accept or void up to 200 review items
+      description: >
+        `accept` makes a pending mark count, and takes any other item off the list as it is. `void` needs a reason and voids the item's mark. Each item is decided on its own; one that cannot be is returned in `skipped`. Administrators receive the socket event `review:changed`.
+
+      security:
+        - admin: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewDecisionRequest'
+      responses:
+        '200':
+          description: The outcome.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewDecisionResult'
+        default:
+          $ref: '#/components/responses/Error'
   /healthz:
     get:
       operationId: getHealth
@@ -769,6 +1124,8 @@ paths:
         | `ready` | all | none |
         | `pong` | the client that sent the event `ping` | none |
         | `org:updated` | all | none; the settings or the sites changed |
+        | `mark:created`, `mark:voided` | administrators, stations, the employee concerned | `MarkEvent` |
+        | `review:changed` | administrators | none; a correction or a review decision was saved |
         | `employee:changed` | administrators, stations, the employee | none; an employee was added or changed, or a file was imported |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 
@@ -819,6 +1176,26 @@ components:
       in: query
       description: The `nextCursor` of the previous answer.
       schema: {type: string, maxLength: 16000}
+    EmployeeIdFilter:
+      name: employeeId
+      in: query
+      schema: {type: string, format: uuid}
+    SiteIdFilter:
+      name: siteId
+      in: query
+      schema: {type: string, format: uuid}
+    ReportFrom:
+      name: from
+      in: query
+      required: true
+      description: First work date, inclusive.
+      schema: {type: string, format: date}
+    ReportTo:
+      name: to
+      in: query
+      required: true
+      description: Last work date, inclusive.
+      schema: {type: string, format: date}
   responses:
     Error:
       description: The request failed. A 429 or 503 answer may carry `Retry-After`, in seconds.
@@ -925,6 +1302,86 @@ components:
           description: Null for an administrator, and for an employee until enrollment is approved.
           nullable: true
           allOf: [{$ref: '#/components/schemas/Employee'}]
+    CorrectionAction:
+      type: string
+      enum: [add, void, change_time]
+    CorrectionRequest:
+      type: object
+      required: [action]
+      properties:
+        action:
+          $ref: '#/components/schemas/CorrectionAction'
+        employeeId: {type: string, format: uuid}
+        markId: {type: string, format: uuid}
+        type:
+          $ref: '#/components/schemas/MarkType'
+        at: {type: string, format: date-time}
+        reason: {type: string, maxLength: 500, description: Required except in a preview.}
+    CorrectionResult:
+      type: object
+      required: [mark]
+      properties:
+        mark:
+          $ref: '#/components/schemas/Mark'
+    CorrectionPreview:
+      type: object
+      required: [markId, days]
+      properties:
+        markId: {type: string, format: uuid, description: The added or voided mark among `days`.}
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviewDay'
+    PreviewDay:
+      type: object
+      required: [workDate, previousWorkedHours, workedHours, flags, stillIn, intervals, marks]
+      properties:
+        workDate: {type: string, format: date}
+        previousWorkedHours: {type: number, format: double}
+        workedHours: {type: number, format: double}
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayFlag'
+        stillIn: {type: boolean}
+        intervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkInterval'
+        marks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Mark'
+    CorrectionKind:
+      type: string
+      description: '`accept` is a review decision that made a pending mark count.'
+      enum: [add, void, change_time, accept]
+    Correction:
+      type: object
+      required: [id, action, mark, previousAt, reason, author, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        action:
+          $ref: '#/components/schemas/CorrectionKind'
+        mark:
+          $ref: '#/components/schemas/Mark'
+        previousAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: For `change_time`, the time of the replaced mark.
+        reason: {type: string, nullable: true, description: Null only for `accept`.}
+        author: {type: string, description: The administrator's e-mail.}
+        createdAt: {type: string, format: date-time}
+    CorrectionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Correction'
+        nextCursor: {type: string, nullable: true}
     DeviceStatus:
       type: string
       enum: [pairing, active, disabled, revoked]
@@ -1229,9 +1686,180 @@ components:
         rows:
           type: array
           items: {$ref: '#/components/schemas/ImportRow'}
+    LiveStatus:
+      type: string
+      enum: [in, out, absent]
+    LiveCounts:
+      type: object
+      required: [in, out, absent]
+      properties:
+        in: {type: integer}
+        out: {type: integer}
+        absent: {type: integer}
+    LiveEntry:
+      type: object
+      required: [employeeId, code, name, siteId, photoRef, status, lastMarkAt]
+      properties:
+        employeeId: {type: string, format: uuid}
+        code: {type: string}
+        name: {type: string}
+        siteId: {type: string, format: uuid}
+        photoRef: {type: string, nullable: true}
+        status:
+          $ref: '#/components/schemas/LiveStatus'
+        lastMarkAt: {type: string, format: date-time, nullable: true, description: Null when absent.}
+    Live:
+      type: object
+      required: [date, counts, items]
+      properties:
+        date: {type: string, format: date, description: Today in the organisation's time zone.}
+        counts:
+          $ref: '#/components/schemas/LiveCounts'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LiveEntry'
+    OwnStatus:
+      type: object
+      required: [status]
+      properties:
+        status:
+          $ref: '#/components/schemas/LiveStatus'
+        lastMark:
+          $ref: '#/components/schemas/LastMark'
     MarkType:
       type: string
       enum: [in, out]
+    MarkSource:
+      type: string
+      enum: [station, employee, admin]
+    MarkFlag:
+      type: string
+      enum: [late_sync, clock_skew, unverified_time, type_changed, pending_review]
+    MarkOrder:
+      type: string
+      enum: [asc, desc]
+    PhotoSize:
+      type: string
+      enum: [full, thumbnail]
+    ReviewCause:
+      type: string
+      description: Why a mark was stored voided with `pending_review`.
+      enum:
+        - employee_not_active
+        - invalid_pin
+        - station_disabled
+        - station_revoked
+        - employee_mode_disabled
+        - future_time
+        - day_corrected
+    MarkUpload:
+      type: object
+      required: [id, type, at, sentAt, faceCount, offline, photo]
+      properties:
+        id: {type: string, format: uuid, description: Generated by the phone.}
+        employeeId:
+          type: string
+          format: uuid
+          description: Required from a station. An employee's id comes from their token.
+        type:
+          $ref: '#/components/schemas/MarkType'
+        at: {type: string, format: date-time, description: The phone's clock at marking.}
+        sentAt: {type: string, format: date-time, description: The phone's clock at sending.}
+        faceCount: {type: integer, description: Must be 1.}
+        offline: {type: boolean}
+        typeOverridden:
+          type: boolean
+          description: The person switched the type. Honoured while overnight shifts are on.
+        pinProof: {type: string, description: Required from a station; 64 lower-case hex digits.}
+        deviceId:
+          type: string
+          format: uuid
+          description: The station that took the mark, if the phone has been paired again since.
+        photo: {type: string, format: binary, description: 'JPEG, at most 1 MB and 2,000 px a side.'}
+    Mark:
+      type: object
+      required:
+        - id
+        - orgId
+        - employeeId
+        - employeeName
+        - employeeCode
+        - siteId
+        - type
+        - reportedType
+        - at
+        - receivedAt
+        - workDate
+        - shiftStartedAt
+        - source
+        - deviceId
+        - deviceName
+        - photoRef
+        - faceCount
+        - offline
+        - voided
+        - reason
+        - createdBy
+        - correctedBy
+        - correctedAt
+        - flags
+        - needsReview
+        - clockSkewSeconds
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        employeeId: {type: string, format: uuid}
+        employeeName: {type: string}
+        employeeCode: {type: string}
+        siteId: {type: string, format: uuid, description: "The station's site, else the employee's."}
+        type:
+          $ref: '#/components/schemas/MarkType'
+        reportedType:
+          $ref: '#/components/schemas/MarkType'
+        at: {type: string, format: date-time}
+        receivedAt: {type: string, format: date-time}
+        workDate: {type: string, format: date}
+        shiftStartedAt:
+          type: string
+          format: date-time
+          description: Time of the first mark of this mark's shift, or of its day without overnight shifts.
+        source:
+          $ref: '#/components/schemas/MarkSource'
+        deviceId: {type: string, format: uuid, nullable: true}
+        deviceName: {type: string, nullable: true}
+        photoRef: {type: string, nullable: true}
+        faceCount: {type: integer}
+        offline: {type: boolean}
+        voided: {type: boolean}
+        reason:
+          type: string
+          nullable: true
+          description: Reason of the latest correction that added or voided this mark.
+        createdBy: {type: string, format: uuid, description: Id of the station or user that sent the mark.}
+        correctedBy: {type: string, nullable: true, description: E-mail of that correction's author.}
+        correctedAt: {type: string, format: date-time, nullable: true}
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarkFlag'
+        needsReview: {type: boolean, description: The mark is in the review list.}
+        reviewCause:
+          $ref: '#/components/schemas/ReviewCause'
+        clockSkewSeconds:
+          type: integer
+          format: int64
+          nullable: true
+          description: With `clock_skew`, the phone's clock minus the server's.
+    MarkPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Mark'
+        nextCursor: {type: string, nullable: true}
     LastMark:
       type: object
       description: An employee's latest non-voided mark; enough to work out the next type offline.
@@ -1243,6 +1871,26 @@ components:
           $ref: '#/components/schemas/MarkType'
         workDate: {type: string, format: date}
         shiftStartedAt: {type: string, format: date-time}
+    MarkEvent:
+      type: object
+      description: >
+        Data of the socket events `mark:created` (also sent when a pending mark is accepted) and `mark:voided`. Administrators, stations and the employee concerned receive them. `status`, `lastMarkAt` and `lastMark` are the employee's state after the change.
+
+      required: [id, employeeId, type, at, workDate, voided, needsReview, status, lastMarkAt]
+      properties:
+        id: {type: string, format: uuid}
+        employeeId: {type: string, format: uuid}
+        type:
+          $ref: '#/components/schemas/MarkType'
+        at: {type: string, format: date-time}
+        workDate: {type: string, format: date}
+        voided: {type: boolean}
+        needsReview: {type: boolean}
+        status:
+          $ref: '#/components/schemas/LiveStatus'
+        lastMarkAt: {type: string, format: date-time, nullable: true}
+        lastMark:
+          $ref: '#/components/schemas/LastMark'
     TimeZone:
       type: string
       format: time-zone
@@ -1292,6 +1940,163 @@ components:
       required: [name]
       properties:
         name: {type: string, minLength: 1, maxLength: 100}
+    DayFlag:
+      type: string
+      enum: [ambiguous_pairs, long_interval, missing_in, missing_out]
+    WorkInterval:
+      type: object
+      description: An IN and its OUT. One end is null when that mark is missing.
+      required: [in, out]
+      properties:
+        in: {type: string, format: date-time, nullable: true}
+        out: {type: string, format: date-time, nullable: true}
+    ReportRow:
+      type: object
+      required: [workDate, employeeId, code, name, siteId, firstIn, lastOut, workedHours, workedSeconds, flags, stillIn, intervals]
+      properties:
+        workDate: {type: string, format: date}
+        employeeId: {type: string, format: uuid}
+        code: {type: string}
+        name: {type: string}
+        siteId: {type: string, format: uuid}
+        firstIn: {type: string, format: date-time, nullable: true}
+        lastOut: {type: string, format: date-time, nullable: true}
+        workedHours: {type: number, format: double}
+        workedSeconds: {type: integer}
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayFlag'
+        stillIn:
+          type: boolean
+          description: The last interval is an open IN of the current workday, so its `missing_out` is no fault.
+        intervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkInterval'
+    ReportPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRow'
+        nextCursor: {type: string, nullable: true}
+    DailyTotal:
+      type: object
+      required: [workDate, workedHours, employeeCount]
+      properties:
+        workDate: {type: string, format: date}
+        workedHours: {type: number, format: double}
+        employeeCount: {type: integer}
+    ReportTotals:
+      type: object
+      required: [workedHours, rowCount, missingOutCount, days]
+      properties:
+        workedHours: {type: number, format: double, description: The sum of the rounded days.}
+        rowCount: {type: integer}
+        missingOutCount: {type: integer, description: Employees who are still in are not counted.}
+        days:
+          type: array
+          description: Every date of the range, oldest first.
+          items:
+            $ref: '#/components/schemas/DailyTotal'
+    UnsyncedStation:
+      type: object
+      required: [id, name, queuedMarkCount, lastSeenAt]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        queuedMarkCount: {type: integer, description: As last reported.}
+        lastSeenAt: {type: string, format: date-time, nullable: true}
+    ExportCheck:
+      type: object
+      required: [missingOutCount, stillInCount, openReviewCount, stations]
+      properties:
+        missingOutCount: {type: integer}
+        stillInCount: {type: integer}
+        openReviewCount: {type: integer, description: Review items other than missing outs.}
+        stations:
+          type: array
+          description: Stations that report unsent marks, or that went offline before the range ended.
+          items:
+            $ref: '#/components/schemas/UnsyncedStation'
+    ReviewKind:
+      type: string
+      description: '`flagged_mark` is explained by the mark''s `flags` and `reviewCause`; the others are day flags.'
+      enum: [flagged_mark, missing_out, missing_in, long_interval]
+    ReviewItem:
+      type: object
+      required: [kind, mark, enrolledPhotoRef, workedHours, intervals]
+      description: >
+        Identified by `kind` and `mark.id`. For a day, `mark` is the IN without an OUT, the OUT without an IN, or the OUT that ends the long interval.
+
+      properties:
+        kind:
+          $ref: '#/components/schemas/ReviewKind'
+        mark:
+          $ref: '#/components/schemas/Mark'
+        enrolledPhotoRef: {type: string, nullable: true}
+        workedHours: {type: number, format: double, description: Hours of the mark's work date.}
+        intervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkInterval'
+        suggestedCorrection:
+          $ref: '#/components/schemas/CorrectionRequest'
+    ReviewPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewItem'
+        nextCursor: {type: string, nullable: true}
+    ReviewCount:
+      type: object
+      required: [count]
+      properties:
+        count: {type: integer}
+    ReviewDecision:
+      type: string
+      enum: [accept, void]
+    ReviewItemKey:
+      type: object
+      required: [kind, markId]
+      properties:
+        kind:
+          $ref: '#/components/schemas/ReviewKind'
+        markId: {type: string, format: uuid}
+    ReviewDecisionRequest:
+      type: object
+      required: [decision, items]
+      properties:
+        decision:
+          $ref: '#/components/schemas/ReviewDecision'
+        items:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            $ref: '#/components/schemas/ReviewItemKey'
+        reason: {type: string, maxLength: 500, description: Required for `void`.}
+    SkippedReviewItem:
+      type: object
+      required: [markId, code]
+      properties:
+        markId: {type: string, format: uuid}
+        code: {type: string, description: 'An error code, such as `already_marked`.'}
+    ReviewDecisionResult:
+      type: object
+      required: [decidedCount, skipped]
+      properties:
+        decidedCount: {type: integer}
+        skipped:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedReviewItem'
     Health:
       type: object
       required: [status]

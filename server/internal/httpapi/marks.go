@@ -134,19 +134,6 @@ func toMarkResponse(detail mark.Detail) gen.Mark {
 	}
 }
 
-func toLastMarkResponse(last *model.Mark) *gen.LastMark {
-	if last == nil {
-		return nil
-	}
-	return &gen.LastMark{
-		ID:             last.ID,
-		At:             last.At,
-		Type:           gen.MarkType(last.Type),
-		WorkDate:       types.Date{Time: last.WorkDate},
-		ShiftStartedAt: last.ShiftStartedAt,
-	}
-}
-
 func fromOptionalDate(date *types.Date) *time.Time {
 	if date == nil {
 		return nil

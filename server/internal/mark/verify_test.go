@@ -76,7 +76,7 @@ func TestCreateMark_CountsAnOfflineMarkMadeBeforeDeactivation(t *testing.T) {
 func TestCreateMark_CountsAnOfflineMarkMadeWithThePreviousPIN(t *testing.T) {
 	marker := testutil.NewMarker(t)
 	marker.SetClock("02 12:00")
-	marker.Org.Admin.Post("/employees/"+marker.EmployeeID.String()+"/reset-pin", testutil.Object{}).RequireStatus(http.StatusOK)
+	marker.Org.ResetPIN(marker.EmployeeID)
 
 	created := marker.Mark(testutil.Object{"at": testutil.ParseTime(t, "02 11:00"), "offline": true})
 

@@ -12,9 +12,6 @@ import (
 	"daymark/server/internal/httpapi/gen"
 )
 
-// MarkerPIN is the PIN of every employee that AddMarker creates.
-const MarkerPIN = "4821"
-
 // CorrectionReason is the reason of the corrections that a Marker makes.
 const CorrectionReason = "Forgot to clock"
 
@@ -38,9 +35,8 @@ func NewMarker(t testing.TB) *Marker {
 // AddMarker creates an employee at the organisation's first site who marks at station.
 func (o *Org) AddMarker(station *Station, code, name string) *Marker {
 	o.Server.t.Helper()
-	response := o.Admin.Post("/employees", Object{"code": code, "name": name, "siteId": o.SiteID, "pin": MarkerPIN})
-	created := Decode[struct{ Employee gen.Employee }](response, http.StatusCreated)
-	return &Marker{EmployeeID: created.Employee.ID, Org: o, Station: station, Clock: o.Server.Clock, t: o.Server.t}
+	created := o.CreateEmployee(Object{"code": code, "name": name})
+	return &Marker{EmployeeID: created.ID, Org: o, Station: station, Clock: o.Server.Clock, t: o.Server.t}
 }
 
 // ParseTime reads a UTC time in the month of StartTime, such as "02 17:30".
@@ -61,7 +57,7 @@ func (m *Marker) BuildForm(overrides Object) Object {
 		"sentAt":     m.Clock.Now(),
 		"faceCount":  1,
 		"offline":    false,
-		"pinProof":   m.Station.PINKey.ComputeProof(m.EmployeeID, MarkerPIN),
+		"pinProof":   m.Station.PINKey.ComputeProof(m.EmployeeID, PIN),
 		"photo":      EncodeJPEG(m.t, 48, 64),
 	}
 	maps.Copy(form, overrides)
@@ -98,7 +94,7 @@ func (m *Marker) SetClock(dayAndTime string) {
 // UpdateEmployee sends changes to PATCH /employees/{id}.
 func (m *Marker) UpdateEmployee(changes Object) {
 	m.t.Helper()
-	m.Org.Admin.Patch("/employees/"+m.EmployeeID.String(), changes).RequireStatus(http.StatusOK)
+	m.Org.UpdateEmployee(m.EmployeeID, changes)
 }
 
 // AddMark adds a mark as the administrator.

@@ -1,11 +1,16 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "auth",
+  "corrections",
   "devices",
   "stations",
   "employees",
   "imports",
+  "live",
+  "marks",
   "org",
+  "reports",
+  "review",
   "system",
 ] as const;
 const injectedRtkApi = api
@@ -96,6 +101,42 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["auth"],
+      }),
+      createCorrection: build.mutation<
+        CreateCorrectionApiResponse,
+        CreateCorrectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/corrections`,
+          method: "POST",
+          body: queryArg.correctionRequest,
+        }),
+        invalidatesTags: ["corrections"],
+      }),
+      listCorrections: build.query<
+        ListCorrectionsApiResponse,
+        ListCorrectionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/corrections`,
+          params: {
+            employeeId: queryArg.employeeId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["corrections"],
+      }),
+      previewCorrection: build.mutation<
+        PreviewCorrectionApiResponse,
+        PreviewCorrectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/corrections/preview`,
+          method: "POST",
+          body: queryArg.correctionRequest,
+        }),
+        invalidatesTags: ["corrections"],
       }),
       createPairingCode: build.mutation<
         CreatePairingCodeApiResponse,
@@ -304,6 +345,51 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["imports"],
       }),
+      getLive: build.query<GetLiveApiResponse, GetLiveApiArg>({
+        query: (queryArg) => ({
+          url: `/live`,
+          params: {
+            siteId: queryArg.siteId,
+          },
+        }),
+        providesTags: ["live"],
+      }),
+      getOwnStatus: build.query<GetOwnStatusApiResponse, GetOwnStatusApiArg>({
+        query: () => ({ url: `/me/status` }),
+        providesTags: ["live"],
+      }),
+      createMark: build.mutation<CreateMarkApiResponse, CreateMarkApiArg>({
+        query: (queryArg) => ({
+          url: `/marks`,
+          method: "POST",
+          body: queryArg.markUpload,
+        }),
+        invalidatesTags: ["marks"],
+      }),
+      listMarks: build.query<ListMarksApiResponse, ListMarksApiArg>({
+        query: (queryArg) => ({
+          url: `/marks`,
+          params: {
+            employeeId: queryArg.employeeId,
+            siteId: queryArg.siteId,
+            from: queryArg["from"],
+            to: queryArg.to,
+            order: queryArg.order,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["marks"],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.photoRef))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ["marks"],
+      }),
       getOrg: build.query<GetOrgApiResponse, GetOrgApiArg>({
         query: () => ({ url: `/org` }),
         providesTags: ["org"],
@@ -348,6 +434,96 @@ const injectedRtkApi = api
           body: queryArg.siteRequest,
         }),
         invalidatesTags: ["org"],
+      }),
+      listReportRows: build.query<
+        ListReportRowsApiResponse,
+        ListReportRowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      getReportTotals: build.query<
+        GetReportTotalsApiResponse,
+        GetReportTotalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/totals`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      getExportCheck: build.query<
+        GetExportCheckApiResponse,
+        GetExportCheckApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/export-check`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      exportReport: build.query<ExportReportApiResponse, ExportReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/export`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      listReviewItems: build.query<
+        ListReviewItemsApiResponse,
+        ListReviewItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/review`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["review"],
+      }),
+      getReviewCount: build.query<
+        GetReviewCountApiResponse,
+        GetReviewCountApiArg
+      >({
+        query: () => ({ url: `/review/count` }),
+        providesTags: ["review"],
+      }),
+      decideReviewItems: build.mutation<
+        DecideReviewItemsApiResponse,
+        DecideReviewItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/review/decisions`,
+          method: "POST",
+          body: queryArg.reviewDecisionRequest,
+        }),
+        invalidatesTags: ["review"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/healthz` }),
@@ -418,6 +594,25 @@ export type CreateAdminApiArg = {
 export type RemoveAdminApiResponse = unknown;
 export type RemoveAdminApiArg = {
   id: string;
+};
+export type CreateCorrectionApiResponse =
+  /** status 201 The added or voided mark. */ CorrectionResult;
+export type CreateCorrectionApiArg = {
+  correctionRequest: CorrectionRequest;
+};
+export type ListCorrectionsApiResponse =
+  /** status 200 One page of corrections. */ CorrectionPage;
+export type ListCorrectionsApiArg = {
+  employeeId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type PreviewCorrectionApiResponse =
+  /** status 200 Every work date that would change, oldest first. */ CorrectionPreview;
+export type PreviewCorrectionApiArg = {
+  correctionRequest: CorrectionRequest;
 };
 export type CreatePairingCodeApiResponse =
   /** status 201 The code to enter on the phone. */ PairingCode;
@@ -540,6 +735,40 @@ export type ReissueImportPinsApiResponse =
 export type ReissueImportPinsApiArg = {
   id: string;
 };
+export type GetLiveApiResponse = /** status 200 Counts and rows. */ Live;
+export type GetLiveApiArg = {
+  siteId?: string;
+};
+export type GetOwnStatusApiResponse = /** status 200 The status. */ OwnStatus;
+export type GetOwnStatusApiArg = void;
+export type CreateMarkApiResponse =
+  | /** status 200 The mark that this caller stored earlier under the same id. */ Mark
+  | /** status 201 The new mark. */ Mark;
+export type CreateMarkApiArg = {
+  markUpload: MarkUpload;
+};
+export type ListMarksApiResponse =
+  /** status 200 One page of marks. */ MarkPage;
+export type ListMarksApiArg = {
+  employeeId?: string;
+  siteId?: string;
+  /** First work date, inclusive. */
+  from?: string;
+  /** Last work date, inclusive. */
+  to?: string;
+  /** `asc` (the default) lists the oldest mark first. */
+  order?: MarkOrder;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type GetPhotoApiResponse = /** status 200 The photo. */ Blob;
+export type GetPhotoApiArg = {
+  photoRef: string;
+  /** `thumbnail` is at most 160 px wide; `full` is the default. */
+  size?: PhotoSize;
+};
 export type GetOrgApiResponse = /** status 200 The organisation. */ Org;
 export type GetOrgApiArg = void;
 export type UpdateOrgApiResponse =
@@ -565,6 +794,65 @@ export type RenameSiteApiResponse = /** status 200 The renamed site. */ Site;
 export type RenameSiteApiArg = {
   id: string;
   siteRequest: SiteRequest;
+};
+export type ListReportRowsApiResponse =
+  /** status 200 One page of rows. */ ReportPage;
+export type ListReportRowsApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
+  siteId?: string;
+  employeeId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type GetReportTotalsApiResponse =
+  /** status 200 The totals. */ ReportTotals;
+export type GetReportTotalsApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
+  siteId?: string;
+  employeeId?: string;
+};
+export type GetExportCheckApiResponse =
+  /** status 200 The open points. */ ExportCheck;
+export type GetExportCheckApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
+  siteId?: string;
+  employeeId?: string;
+};
+export type ExportReportApiResponse = /** status 200 The file. */ string;
+export type ExportReportApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
+  siteId?: string;
+  employeeId?: string;
+};
+export type ListReviewItemsApiResponse =
+  /** status 200 One page of items. */ ReviewPage;
+export type ListReviewItemsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type GetReviewCountApiResponse =
+  /** status 200 The count. */ ReviewCount;
+export type GetReviewCountApiArg = void;
+export type DecideReviewItemsApiResponse =
+  /** status 200 The outcome. */ ReviewDecisionResult;
+export type DecideReviewItemsApiArg = {
+  reviewDecisionRequest: ReviewDecisionRequest;
 };
 export type GetHealthApiResponse =
   /** status 200 The process is running. */ Health;
@@ -668,6 +956,108 @@ export type CreateAdminRequest = {
   email: string;
   password: NewPassword;
 };
+export type MarkType = "in" | "out";
+export type MarkSource = "station" | "employee" | "admin";
+export type MarkFlag =
+  | "late_sync"
+  | "clock_skew"
+  | "unverified_time"
+  | "type_changed"
+  | "pending_review";
+export type ReviewCause =
+  | "employee_not_active"
+  | "invalid_pin"
+  | "station_disabled"
+  | "station_revoked"
+  | "employee_mode_disabled"
+  | "future_time"
+  | "day_corrected";
+export type Mark = {
+  id: string;
+  orgId: string;
+  employeeId: string;
+  employeeName: string;
+  employeeCode: string;
+  /** The station's site, else the employee's. */
+  siteId: string;
+  type: MarkType;
+  reportedType: MarkType;
+  at: string;
+  receivedAt: string;
+  workDate: string;
+  /** Time of the first mark of this mark's shift, or of its day without overnight shifts. */
+  shiftStartedAt: string;
+  source: MarkSource;
+  deviceId: string | null;
+  deviceName: string | null;
+  photoRef: string | null;
+  faceCount: number;
+  offline: boolean;
+  voided: boolean;
+  /** Reason of the latest correction that added or voided this mark. */
+  reason: string | null;
+  /** Id of the station or user that sent the mark. */
+  createdBy: string;
+  /** E-mail of that correction's author. */
+  correctedBy: string | null;
+  correctedAt: string | null;
+  flags: MarkFlag[];
+  /** The mark is in the review list. */
+  needsReview: boolean;
+  reviewCause?: ReviewCause;
+  /** With `clock_skew`, the phone's clock minus the server's. */
+  clockSkewSeconds: number | null;
+};
+export type CorrectionResult = {
+  mark: Mark;
+};
+export type CorrectionAction = "add" | "void" | "change_time";
+export type CorrectionRequest = {
+  action: CorrectionAction;
+  employeeId?: string;
+  markId?: string;
+  type?: MarkType;
+  at?: string;
+  /** Required except in a preview. */
+  reason?: string;
+};
+export type CorrectionKind = "add" | "void" | "change_time" | "accept";
+export type Correction = {
+  id: string;
+  action: CorrectionKind;
+  mark: Mark;
+  /** For `change_time`, the time of the replaced mark. */
+  previousAt: string | null;
+  /** Null only for `accept`. */
+  reason: string | null;
+  /** The administrator's e-mail. */
+  author: string;
+  createdAt: string;
+};
+export type CorrectionPage = {
+  items: Correction[];
+  nextCursor: string | null;
+};
+export type DayFlag =
+  "ambiguous_pairs" | "long_interval" | "missing_in" | "missing_out";
+export type WorkInterval = {
+  in: string | null;
+  out: string | null;
+};
+export type PreviewDay = {
+  workDate: string;
+  previousWorkedHours: number;
+  workedHours: number;
+  flags: DayFlag[];
+  stillIn: boolean;
+  intervals: WorkInterval[];
+  marks: Mark[];
+};
+export type CorrectionPreview = {
+  /** The added or voided mark among `days`. */
+  markId: string;
+  days: PreviewDay[];
+};
 export type PairingCode = {
   id: string;
   code: string;
@@ -742,7 +1132,6 @@ export type UpdateDeviceRequest = {
   name?: string;
   status?: DeviceStatus;
 };
-export type MarkType = "in" | "out";
 export type LastMark = {
   id: string;
   at: string;
@@ -878,6 +1267,60 @@ export type ImportBatchList = {
 export type ReissuedPins = {
   rows: ImportRow[];
 };
+export type LiveCounts = {
+  in: number;
+  out: number;
+  absent: number;
+};
+export type LiveStatus = "in" | "out" | "absent";
+export type LiveEntry = {
+  employeeId: string;
+  code: string;
+  name: string;
+  siteId: string;
+  photoRef: string | null;
+  status: LiveStatus;
+  /** Null when absent. */
+  lastMarkAt: string | null;
+};
+export type Live = {
+  /** Today in the organisation's time zone. */
+  date: string;
+  counts: LiveCounts;
+  items: LiveEntry[];
+};
+export type OwnStatus = {
+  status: LiveStatus;
+  lastMark?: LastMark;
+};
+export type MarkUpload = {
+  /** Generated by the phone. */
+  id: string;
+  /** Required from a station. An employee's id comes from their token. */
+  employeeId?: string;
+  type: MarkType;
+  /** The phone's clock at marking. */
+  at: string;
+  /** The phone's clock at sending. */
+  sentAt: string;
+  /** Must be 1. */
+  faceCount: number;
+  offline: boolean;
+  /** The person switched the type. Honoured while overnight shifts are on. */
+  typeOverridden?: boolean;
+  /** Required from a station; 64 lower-case hex digits. */
+  pinProof?: string;
+  /** The station that took the mark, if the phone has been paired again since. */
+  deviceId?: string;
+  /** JPEG, at most 1 MB and 2,000 px a side. */
+  photo: Blob;
+};
+export type MarkPage = {
+  items: Mark[];
+  nextCursor: string | null;
+};
+export type MarkOrder = "asc" | "desc";
+export type PhotoSize = "full" | "thumbnail";
 export type Org = {
   id: string;
   name: string;
@@ -900,6 +1343,92 @@ export type SiteList = {
 export type SiteRequest = {
   name: string;
 };
+export type ReportRow = {
+  workDate: string;
+  employeeId: string;
+  code: string;
+  name: string;
+  siteId: string;
+  firstIn: string | null;
+  lastOut: string | null;
+  workedHours: number;
+  workedSeconds: number;
+  flags: DayFlag[];
+  /** The last interval is an open IN of the current workday, so its `missing_out` is no fault. */
+  stillIn: boolean;
+  intervals: WorkInterval[];
+};
+export type ReportPage = {
+  items: ReportRow[];
+  nextCursor: string | null;
+};
+export type DailyTotal = {
+  workDate: string;
+  workedHours: number;
+  employeeCount: number;
+};
+export type ReportTotals = {
+  /** The sum of the rounded days. */
+  workedHours: number;
+  rowCount: number;
+  /** Employees who are still in are not counted. */
+  missingOutCount: number;
+  /** Every date of the range, oldest first. */
+  days: DailyTotal[];
+};
+export type UnsyncedStation = {
+  id: string;
+  name: string;
+  /** As last reported. */
+  queuedMarkCount: number;
+  lastSeenAt: string | null;
+};
+export type ExportCheck = {
+  missingOutCount: number;
+  stillInCount: number;
+  /** Review items other than missing outs. */
+  openReviewCount: number;
+  /** Stations that report unsent marks, or that went offline before the range ended. */
+  stations: UnsyncedStation[];
+};
+export type ReviewKind =
+  "flagged_mark" | "missing_out" | "missing_in" | "long_interval";
+export type ReviewItem = {
+  kind: ReviewKind;
+  mark: Mark;
+  enrolledPhotoRef: string | null;
+  /** Hours of the mark's work date. */
+  workedHours: number;
+  intervals: WorkInterval[];
+  suggestedCorrection?: CorrectionRequest;
+};
+export type ReviewPage = {
+  items: ReviewItem[];
+  nextCursor: string | null;
+};
+export type ReviewCount = {
+  count: number;
+};
+export type SkippedReviewItem = {
+  markId: string;
+  /** An error code, such as `already_marked`. */
+  code: string;
+};
+export type ReviewDecisionResult = {
+  decidedCount: number;
+  skipped: SkippedReviewItem[];
+};
+export type ReviewDecision = "accept" | "void";
+export type ReviewItemKey = {
+  kind: ReviewKind;
+  markId: string;
+};
+export type ReviewDecisionRequest = {
+  decision: ReviewDecision;
+  items: ReviewItemKey[];
+  /** Required for `void`. */
+  reason?: string;
+};
 export type Health = {
   status: string;
 };
@@ -916,6 +1445,10 @@ export const {
   useLazyListAdminsQuery,
   useCreateAdminMutation,
   useRemoveAdminMutation,
+  useCreateCorrectionMutation,
+  useListCorrectionsQuery,
+  useLazyListCorrectionsQuery,
+  usePreviewCorrectionMutation,
   useCreatePairingCodeMutation,
   useCancelPairingCodeMutation,
   usePairDeviceMutation,
@@ -943,6 +1476,15 @@ export const {
   useListImportBatchesQuery,
   useLazyListImportBatchesQuery,
   useReissueImportPinsMutation,
+  useGetLiveQuery,
+  useLazyGetLiveQuery,
+  useGetOwnStatusQuery,
+  useLazyGetOwnStatusQuery,
+  useCreateMarkMutation,
+  useListMarksQuery,
+  useLazyListMarksQuery,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
   useGetOrgQuery,
   useLazyGetOrgQuery,
   useUpdateOrgMutation,
@@ -951,6 +1493,19 @@ export const {
   useLazyListSitesQuery,
   useCreateSiteMutation,
   useRenameSiteMutation,
+  useListReportRowsQuery,
+  useLazyListReportRowsQuery,
+  useGetReportTotalsQuery,
+  useLazyGetReportTotalsQuery,
+  useGetExportCheckQuery,
+  useLazyGetExportCheckQuery,
+  useExportReportQuery,
+  useLazyExportReportQuery,
+  useListReviewItemsQuery,
+  useLazyListReviewItemsQuery,
+  useGetReviewCountQuery,
+  useLazyGetReviewCountQuery,
+  useDecideReviewItemsMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetReadinessQuery,
