@@ -1,9 +1,14 @@
 import type { RealtimeEventName } from '../../services/realtime/events';
 import { allCacheTags, type CacheTag } from '.';
 
-/** The cached queries that each WebSocket event makes stale. */
+/**
+ * The cached queries that each WebSocket event makes stale. Mark events are too
+ * frequent to refetch on: a screen that needs them calls `useRealtimeEvent`.
+ */
 export const eventTags: Partial<Record<RealtimeEventName, CacheTag[]>> = {
   // Any event may have been missed while the socket was down.
   ready: allCacheTags,
   'org:updated': allCacheTags,
+  'employee:changed': ['employees'],
+  'review:changed': ['review', 'corrections', 'marks', 'reports'],
 };

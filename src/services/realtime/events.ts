@@ -1,8 +1,14 @@
+import type { MarkEvent } from '../../redux/api';
+
 /** The `data` of each WebSocket event, by event name. */
 export interface RealtimeEvents {
   ready: undefined;
   pong: undefined;
   'org:updated': unknown;
+  'employee:changed': unknown;
+  'review:changed': unknown;
+  'mark:created': MarkEvent;
+  'mark:voided': MarkEvent;
 }
 
 export type RealtimeEventName = keyof RealtimeEvents;
