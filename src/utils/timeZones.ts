@@ -5,7 +5,9 @@ export interface TimeZoneDescription {
   name: string;
   /** New York */
   city: string;
-  /** America · GMT-05:00, with the current offset */
+  /** The current offset: GMT-05:00 */
+  offset: string;
+  /** America · GMT-05:00 */
   detail: string;
 }
 
@@ -16,7 +18,7 @@ export function isKnownTimeZone(name: string): boolean {
 export function describeTimeZone(name: string): TimeZoneDescription {
   const [city, ...regions] = name.replaceAll('_', ' ').split('/').reverse();
   const offset = `GMT${moment.tz(name).format('Z')}`;
-  return { name, city, detail: [...regions, offset].join(' · ') };
+  return { name, city, offset, detail: [...regions, offset].join(' · ') };
 }
 
 /** The zones of every country, and UTC, by city. Legacy aliases are left out. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { Logo } from '../../components/images/Logo';
@@ -12,6 +12,8 @@ import { TitleBar } from '../../components/layout/TitleBar';
 import { Typography } from '../../components/text/Typography';
 import type { ValidatedForm } from '../../hooks/useValidatedForm';
 import { spacing } from '../../themes';
+
+const minHeightForLogo = 700;
 
 interface AuthFormLayoutProps<Values extends FieldValues> {
   title: string;
@@ -32,6 +34,7 @@ export function AuthFormLayout<Values extends FieldValues>({
 }: AuthFormLayoutProps<Values>): ReactElement {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
+  const hasRoomForLogo = useWindowDimensions().height >= minHeightForLogo;
 
   return (
     <Screen
@@ -51,7 +54,7 @@ export function AuthFormLayout<Values extends FieldValues>({
       <TitleBar onBack={navigation.goBack} />
       <ScrollContent>
         <View style={styles.header}>
-          <Logo size={64} />
+          {hasRoomForLogo && <Logo size={64} />}
           <Typography
             role="heading"
             variant="title"

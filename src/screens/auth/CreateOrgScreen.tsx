@@ -49,7 +49,7 @@ export function CreateOrgScreen(): ReactElement {
     onSubmit: values => dispatch(registerOrg(values)),
   });
   const timeZone = useController({ control: form.control, name: 'timeZone' });
-  const { city, detail } = describeTimeZone(timeZone.field.value);
+  const { city, offset } = describeTimeZone(timeZone.field.value);
 
   return (
     <AuthFormLayout
@@ -72,7 +72,7 @@ export function CreateOrgScreen(): ReactElement {
       <SelectField
         label={t('app:timeZone.label')}
         icon={Globe}
-        value={`${city} · ${detail}`}
+        value={`${city} · ${offset}`}
         error={timeZone.fieldState.error?.message}
         onPress={() => setIsTimeZoneSheetOpen(true)}
       />
