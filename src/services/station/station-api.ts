@@ -1,0 +1,92 @@
+import type {
+  ChangePinAtStationRequest,
+  CompletedPairing,
+  DeviceStatus,
+  Heartbeat,
+  HeartbeatRequest,
+  ReportLockoutRequest,
+  Roster,
+} from 'GEN';
+import {
+  ApiError,
+  type HttpClient,
+  type HttpRequest,
+  type HttpResponse,
+} from '../http';
+
+/** The status that `error` says the station has, if it refuses the station itself. */
+function getRefusedStatus(error: unknown): DeviceStatus | undefined {
+  if (!(error instanceof ApiError)) {
+    return undefined;
+  }
+  if (error.code === 'station_disabled') {
+    return (error.fields?.status as DeviceStatus | undefined) ?? 'disabled';
+  }
+  // The server no longer knows the token, as after the organisation's deletion.
+  return error.code === 'unauthenticated' ? 'revoked' : undefined;
+}
+
+/** The calls that a station makes with its device token. */
+export class StationApi {
+  constructor(
+    private readonly http: HttpClient,
+    private readonly token: string,
+    private readonly onStationRefused: (status: DeviceStatus) => void,
+  ) {}
+
+  sendRequest = async <Data>(request: HttpRequest): Promise<Data> =>
+    (await this.sendAsStation<Data>(request)).data;
+
+  getRosterPage(cursor?: string): Promise<Roster> {
+    return this.sendRequest({ url: '/devices/roster', params: { cursor } });
+  }
+
+  sendHeartbeat(body: HeartbeatRequest): Promise<Heartbeat> {
+    const url = '/devices/heartbeat';
+    return this.sendRequest({ url, method: 'POST', body });
+  }
+
+  completePairing(): Promise<CompletedPairing> {
+    const url = '/devices/complete-pairing';
+    return this.sendRequest({ url, method: 'POST' });
+  }
+
+  verifyAdmin(password: string): Promise<void> {
+    return this.sendCommand('/devices/verify-admin', { password });
+  }
+
+  changePin(body: ChangePinAtStationRequest): Promise<void> {
+    return this.sendCommand('/devices/change-pin', body);
+  }
+
+  reportLockout(body: ReportLockoutRequest): Promise<void> {
+    return this.sendCommand('/devices/lockouts', body);
+  }
+
+  /** Requires 204, so that a captive portal's empty 200 does not count as success. */
+  private async sendCommand(url: string, body: unknown): Promise<void> {
+    const { status } = await this.sendAsStation({ url, method: 'POST', body });
+    if (status !== 204) {
+      throw new ApiError({
+        kind: 'no_connection',
+        code: 'no_connection',
+        message: `unexpected status from ${url}: expected 204, got ${status}`,
+      });
+    }
+  }
+
+  private async sendAsStation<Data>(
+    request: HttpRequest,
+  ): Promise<HttpResponse<Data>> {
+    try {
+      const credential = { token: this.token };
+      return await this.http.send<Data>({ ...request, credential });
+    } catch (error) {
+      const status = getRefusedStatus(error);
+      if (status) {
+        this.onStationRefused(status);
+      }
+      throw error;
+    }
+  }
+}
