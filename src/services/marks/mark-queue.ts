@@ -101,8 +101,13 @@ export class MarkQueue {
     await this.flush();
   }
 
-  listMarks(): Promise<QueuedMark[]> {
-    return this.options.store.listMarks(this.options.ownerKey);
+  countMarks(): Promise<QueueCounts> {
+    return this.options.store.countMarks(this.options.ownerKey);
+  }
+
+  /** Set-aside marks first, then the newest. */
+  listLatestMarks(limit: number): Promise<QueuedMark[]> {
+    return this.options.store.listLatestMarks(this.options.ownerKey, limit);
   }
 
   async getMarkHistory(
@@ -136,7 +141,7 @@ export class MarkQueue {
       if (isDuplicateMark(history, mark.at)) {
         return { kind: 'refused', code: 'already_marked' };
       }
-      const { queuedCount } = await store.countMarks(ownerKey);
+      const { queuedCount } = await this.countMarks();
       // Registered before the insert, because a running flush may pick the mark up at once.
       const answer =
         this.isConnected && queuedCount === 0
@@ -241,9 +246,7 @@ export class MarkQueue {
 
   /** Keeps the previous counts when the database cannot be read. */
   private async refreshStatus(): Promise<void> {
-    const { store, ownerKey } = this.options;
-    const { queuedCount, setAsideCount } = await store
-      .countMarks(ownerKey)
+    const { queuedCount, setAsideCount } = await this.countMarks()
       .catch(() => this.status.getValue());
     const isOffline = !this.isConnected || this.failedFlushCount > 0;
     this.status.setValue({ queuedCount, setAsideCount, isOffline });

@@ -29,6 +29,12 @@ export interface UnresolvedMark {
   chosenType?: MarkType;
 }
 
+export interface MarkChoice {
+  type: MarkType;
+  /** The person switched the type in the photo step. */
+  typeOverridden: boolean;
+}
+
 /** What a phone knows of one employee's marks. */
 export interface MarkHistory {
   lastStoredMark: ResolvedMark | null;

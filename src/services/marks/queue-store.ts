@@ -4,17 +4,15 @@ import type {
   SqlDatabase,
   SqlValue,
 } from '../../platform/types';
-import type { MarkType } from './mark-rules';
+import type { MarkChoice } from './mark-rules';
 import { migrateQueueSchema } from './queue-schema';
 
 const photoDirectory = 'queued-photos';
 
-export interface NewMark {
+export interface NewMark extends MarkChoice {
   id: string;
   employeeId: string;
   employeeName: string;
-  type: MarkType;
-  typeOverridden: boolean;
   at: string;
   faceCount: number;
   /** Null on an employee's own phone, like `deviceId`. */
@@ -94,8 +92,12 @@ export class QueueStore {
     return mark;
   }
 
-  listMarks(ownerKey: string): Promise<QueuedMark[]> {
-    return this.selectMarks('owner_key = ? ORDER BY sequence', [ownerKey]);
+  /** Set-aside marks first, then the newest. */
+  listLatestMarks(ownerKey: string, limit: number): Promise<QueuedMark[]> {
+    return this.selectMarks(
+      'owner_key = ? ORDER BY rejection_code IS NULL, sequence DESC LIMIT ?',
+      [ownerKey, limit],
+    );
   }
 
   listEmployeeMarks(

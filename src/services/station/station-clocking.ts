@@ -4,6 +4,7 @@ import type { MarkOutcome, MarkQueue } from '../marks/mark-queue';
 import {
   isDuplicateMark,
   resolveNextType,
+  type MarkChoice,
   type MarkType,
   type WorkdayRules,
 } from '../marks/mark-rules';
@@ -94,7 +95,7 @@ export class StationClocking {
 
   recordMark(
     employee: VerifiedEmployee,
-    choice: { type: MarkType; typeOverridden: boolean },
+    choice: MarkChoice,
     photoUri: string,
   ): Promise<MarkOutcome> {
     const { queue, random, deviceId } = this.options;

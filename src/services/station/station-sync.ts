@@ -124,17 +124,16 @@ export class StationSync {
   private async createHeartbeat(): Promise<HeartbeatRequest> {
     const { queue, platform } = this.options;
     const batteryLevel = await platform.deviceInfo.getBatteryLevel();
-    const marks = await queue.listMarks();
+    const marks = await queue.listLatestMarks(maxReportedSetAsideCount);
     const setAsideMarks = marks.flatMap(({ employeeName, at, rejectionCode }) =>
       rejectionCode ? [{ employeeName, at, errorCode: rejectionCode }] : [],
     );
-    const setAsideCount = setAsideMarks.length;
-    const queuedCount = marks.length - setAsideCount;
+    const { queuedCount, setAsideCount } = await queue.countMarks();
     this.reportedCounts = { queuedCount, setAsideCount };
     return {
       queuedMarkCount: queuedCount,
       setAsideMarkCount: setAsideCount,
-      setAsideMarks: setAsideMarks.slice(-maxReportedSetAsideCount),
+      setAsideMarks,
       batteryPercent:
         batteryLevel === null ? undefined : Math.round(batteryLevel * 100),
       appVersion: platform.deviceInfo.appVersion,

@@ -1,0 +1,5 @@
+export type StationRoutes = {
+  StationHome: undefined;
+  StationStatus: undefined;
+  StationSetupAgain: undefined;
+};

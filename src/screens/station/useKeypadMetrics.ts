@@ -1,0 +1,31 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '../../themes';
+
+interface KeypadMetrics {
+  isLandscape: boolean;
+  /** There is no room for decoration. */
+  isShort: boolean;
+  keyHeight: number;
+  columnWidth: number;
+  clockFontSize: number;
+}
+
+function clampValue(value: number, min: number, max: number): number {
+  return Math.round(Math.min(Math.max(value, min), max));
+}
+
+/** The sizes of the keypad screens, from a small phone to a tablet. */
+export function useKeypadMetrics(): KeypadMetrics {
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isTablet = Math.min(width, height) >= 600;
+  const keyHeight = isLandscape ? height / 6.5 : (height - 300) / 7;
+  const clockFontSize = Math.min(width / (isLandscape ? 9 : 4.3), height / 8);
+  return {
+    isLandscape,
+    isShort: height < 700,
+    keyHeight: clampValue(keyHeight, sizes.touchTarget, isTablet ? 92 : 68),
+    columnWidth: isTablet ? 480 : 400,
+    clockFontSize: clampValue(clockFontSize, 56, 140),
+  };
+}
