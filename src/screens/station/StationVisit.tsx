@@ -7,7 +7,7 @@ import { MarkRefusal } from '../../components/marks/MarkRefusal';
 import { TimedResult } from '../../components/marks/TimedResult';
 import { Typography } from '../../components/text/Typography';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import type { OrgSettings } from 'GEN';
+import type { OrgSettings } from '../../redux/api';
 import type { MarkChoice, MarkType } from '../../services/marks/mark-rules';
 import type { StationProfile } from '../../services/station/station-binding';
 import type { VerifiedEmployee } from '../../services/station/station-clocking';

@@ -1,5 +1,5 @@
 import type { PlatformAdapters, Unsubscribe } from '../../platform/types';
-import type { Mark } from 'GEN';
+import type { Mark } from '../../redux/api';
 import { createSerialTask } from '../../utils/createSerialTask';
 import { ObservableValue } from '../../utils/observableValue';
 import {

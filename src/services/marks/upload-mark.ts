@@ -1,5 +1,5 @@
 import type { FileStorage } from '../../platform/types';
-import type { Mark } from 'GEN';
+import type { Mark } from '../../redux/api';
 import { ApiError, type HttpRequest } from '../http';
 import type { QueuedMark } from './queue-store';
 

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../platform/types';
-import type { ReportLockoutRequest } from 'GEN';
+import type { ReportLockoutRequest } from '../../redux/api';
 
 const reportsKey = 'lockoutReports';
 

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../platform/types';
-import type { Roster as RosterPage, RosterEmployee, RosterMark } from 'GEN';
+import type { Roster as RosterPage, RosterEmployee, RosterMark } from '../../redux/api';
 
 const cursorKey = 'cursor';
 

@@ -6,7 +6,7 @@ import type {
   HeartbeatRequest,
   ReportLockoutRequest,
   Roster,
-} from 'GEN';
+} from '../../redux/api';
 import {
   ApiError,
   type HttpClient,

@@ -1,5 +1,5 @@
 import type { RandomSource } from '../../platform/types';
-import type { RosterEmployee } from 'GEN';
+import type { RosterEmployee } from '../../redux/api';
 import type { MarkOutcome, MarkQueue } from '../marks/mark-queue';
 import {
   isDuplicateMark,

@@ -1,4 +1,4 @@
-import type { Pairing } from 'GEN';
+import type { Pairing } from '../../redux/api';
 import type { ObservableValue } from '../../utils/observableValue';
 import { StationBinding, type StationProfile } from './station-binding';
 import { StationSession, type StationDependencies } from './station-session';

@@ -1,5 +1,5 @@
 import type { PlatformAdapters, Unsubscribe } from '../../platform/types';
-import type { HeartbeatRequest } from 'GEN';
+import type { HeartbeatRequest } from '../../redux/api';
 import { createSerialTask } from '../../utils/createSerialTask';
 import { ApiError } from '../http';
 import type { MarkQueue } from '../marks/mark-queue';
