@@ -5,16 +5,22 @@ import { useAppSelector } from '../hooks/useStore';
 import { usePlatform } from '../platform/PlatformContext';
 import type { RootState } from '../redux/rootReducer';
 import { selectRole } from '../redux/slices/sessionSlice';
+import { selectIsStationMode } from '../redux/slices/stationSlice';
 import { AdminNavigator } from './AdminNavigator';
 import { authScreens } from './authRoutes';
 import { ScreenStack } from './ScreenStack';
+import { StationNavigator } from './StationNavigator';
 
 const navigators = {
   auth: AuthNavigator,
   admin: AdminNavigator,
+  station: StationNavigator,
 } satisfies Record<string, ComponentType>;
 
 function selectNavigatorName(state: RootState): keyof typeof navigators {
+  if (selectIsStationMode(state)) {
+    return 'station';
+  }
   return selectRole(state) === 'admin' ? 'admin' : 'auth';
 }
 

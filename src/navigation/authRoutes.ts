@@ -1,16 +1,19 @@
 import { CreateOrgScreen } from '../screens/auth/CreateOrgScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { StationSetupScreen } from '../screens/station/StationSetupScreen';
 import type { ScreenMap } from './types';
 
 export type AuthParamList = {
   Welcome: undefined;
   SignIn: undefined;
   CreateOrg: undefined;
+  StationSetup: undefined;
 };
 
 export const authScreens: ScreenMap<AuthParamList> = {
   Welcome: WelcomeScreen,
   SignIn: SignInScreen,
   CreateOrg: CreateOrgScreen,
+  StationSetup: StationSetupScreen,
 };

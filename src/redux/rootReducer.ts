@@ -2,11 +2,13 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { api } from './api';
 import { sessionReducer } from './slices/sessionSlice';
 import { settingsReducer } from './slices/settingsSlice';
+import { stationReducer } from './slices/stationSlice';
 
 export const rootReducer = combineReducers({
   [api.reducerPath]: api.reducer,
   session: sessionReducer,
   settings: settingsReducer,
+  station: stationReducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,7 +1,9 @@
 import type { PlatformAdapters } from '../platform/types';
 import { SessionService } from './auth/session-service';
 import { createTransport, HttpClient, type Transport } from './http';
+import { QueueStore } from './marks/queue-store';
 import { RealtimeClient } from './realtime/realtime-client';
+import { StationService } from './station/station-service';
 
 /** Thunks receive this as their extra argument; components call `useServices`. */
 export interface Services {
@@ -9,6 +11,8 @@ export interface Services {
   http: HttpClient;
   session: SessionService;
   realtime: RealtimeClient;
+  queueStore: QueueStore;
+  station: StationService;
 }
 
 /** How the services reach the server. */
@@ -34,5 +38,7 @@ export function createServices(
   const session = new SessionService(platform.secureStorage, transport);
   const http = new HttpClient(transport, session);
   const realtime = new RealtimeClient(createSocket);
-  return { platform, http, session, realtime };
+  const queueStore = new QueueStore(platform);
+  const station = new StationService({ platform, http, realtime, queueStore });
+  return { platform, http, session, realtime, queueStore, station };
 }

@@ -67,7 +67,7 @@ export function mockApi(routes: Record<string, unknown> = {}) {
       if (data instanceof Error) {
         throw data;
       }
-      return { status: 200, data };
+      return { status: data === undefined ? 204 : 200, data };
     },
   };
 }

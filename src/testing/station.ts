@@ -1,8 +1,5 @@
 import { createServices } from '../services';
-import {
-  computePinHash,
-  computePinProof,
-} from '../services/station/pin-proof';
+import { computePinHash, computePinProof } from '../services/station/pin-proof';
 import { createAccount } from './accounts';
 import { createFakeAdapters } from './fakeAdapters';
 import { createMarkServer } from './markServer';

@@ -128,7 +128,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  texts: { flexShrink: 1, alignItems: 'center', gap: spacing.sm, maxWidth: 420 },
+  texts: {
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: 420,
+  },
   track: {
     alignSelf: 'center',
     width: progressWidth,

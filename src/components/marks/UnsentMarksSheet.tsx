@@ -64,7 +64,9 @@ export function UnsentMarksSheet({
             <ListRow
               key={mark.id}
               title={mark.employeeName}
-              subtitle={`${t(`type.${mark.type}`)} · ${formatDateTime(mark.at)}`}
+              subtitle={`${t(`type.${mark.type}`)} · ${formatDateTime(
+                mark.at,
+              )}`}
               trailing={
                 mark.rejectionCode ? (
                   <Badge tone="danger" label={t('sync.notAccepted')} />

@@ -1,4 +1,5 @@
 import Building from 'lucide-react-native/icons/building';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,6 +47,12 @@ export function WelcomeScreen({
             variant="secondary"
             icon={Building}
             onPress={() => navigation.navigate('CreateOrg')}
+          />
+          <Button
+            label={t('welcome.setUpStation')}
+            variant="secondary"
+            icon={Smartphone}
+            onPress={() => navigation.navigate('StationSetup')}
           />
         </View>
       </ScrollContent>

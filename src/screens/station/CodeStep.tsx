@@ -60,7 +60,12 @@ export function CodeStep({
         onSubmit={onSubmit}
         onActivity={onActivity}
       />
-      {isExitOpen && <KioskExitSheet onClose={() => setIsExitOpen(false)} onActivity={onActivity} />}
+      {isExitOpen && (
+        <KioskExitSheet
+          onClose={() => setIsExitOpen(false)}
+          onActivity={onActivity}
+        />
+      )}
     </Screen>
   );
 }

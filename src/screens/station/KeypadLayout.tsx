@@ -42,7 +42,11 @@ export function KeypadLayout({
 const styles = StyleSheet.create({
   content: { alignItems: 'center', paddingTop: 0, paddingHorizontal: 20 },
   short: { gap: spacing.md, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', justifyContent: 'space-evenly', gap: spacing.xl },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    gap: spacing.xl,
+  },
   column: { width: '100%', gap: spacing.sm },
   half: { flex: 1 },
   grow: { flexGrow: 1 },

@@ -50,13 +50,23 @@ export function PinPrompt({
         {t('pin.code', { code })}
       </Typography>
       {isLocked ? (
-        <Typography role="timer" variant="heading" color="danger" align="center">
+        <Typography
+          role="timer"
+          variant="heading"
+          color="danger"
+          align="center"
+        >
           {t('pin.lockedTime', { time: formatCountdown(lockedSeconds) })}
         </Typography>
       ) : (
         <PinDots digitCount={digitCount} />
       )}
-      <Typography role="alert" color="danger" align="center" style={styles.error}>
+      <Typography
+        role="alert"
+        color="danger"
+        align="center"
+        style={styles.error}
+      >
         {isLocked ? '' : errorMessage}
       </Typography>
     </View>

@@ -19,7 +19,9 @@ export function StationClock({
 }: StationClockProps): ReactElement {
   const { formatTime, formatLongDate } = useDateFormat(timeZone);
   const { clockFontSize: fontSize } = useKeypadMetrics();
-  const now = usePolledValue(() => Math.floor(Date.now() / minuteMs) * minuteMs);
+  const now = usePolledValue(
+    () => Math.floor(Date.now() / minuteMs) * minuteMs,
+  );
   const [time, meridiem] = formatTime(now).split(' ');
 
   return (

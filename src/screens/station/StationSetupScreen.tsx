@@ -31,7 +31,10 @@ export function StationSetupScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectStationProfile);
-  const keptProfile = profile?.isKioskActive === false && profile.status !== 'revoked' ? profile : null;
+  const keptProfile =
+    profile?.isKioskActive === false && profile.status !== 'revoked'
+      ? profile
+      : null;
   const form = useValidatedForm({
     schema,
     defaultValues: { code: '' },

@@ -40,7 +40,9 @@ export function StationStatusScreen({
   const closeExit = useCallback(() => setIsExitOpen(false), []);
   const restartIdleTimer = useIdleTimer(closeExit);
 
-  useAndroidBackButton(() => navigation.navigate('StationStatus', undefined, { pop: true }));
+  useAndroidBackButton(() =>
+    navigation.navigate('StationStatus', undefined, { pop: true }),
+  );
 
   function openExit(): void {
     // A revoked station has no token with which to check a password.

@@ -151,7 +151,12 @@ function createStep(action, value, weight = 1) {
   return { arbitrary, weight };
 }
 
-const employeeKinds = fc.constantFrom('active', 'active', 'inactive', 'invalid');
+const employeeKinds = fc.constantFrom(
+  'active',
+  'active',
+  'inactive',
+  'invalid',
+);
 const steps = fc.array(
   fc.oneof(
     createStep('recordMark', employeeKinds, 5),
@@ -231,7 +236,9 @@ it('ends with only the invalid marks and their photos, set aside', () =>
       ownerKey,
       100,
     );
-    const photoNames = await phone.adapters.files.listDocuments('queued-photos');
+    const photoNames = await phone.adapters.files.listDocuments(
+      'queued-photos',
+    );
 
     expect(
       marks.filter(mark => !mark.rejectionCode || !isInvalid(mark.employeeId)),
@@ -241,5 +248,7 @@ it('ends with only the invalid marks and their photos, set aside', () =>
         listEmployeeIds(phone, 'confirmed').filter(isInvalid),
       ),
     );
-    expect(photoNames.sort()).toEqual(marks.map(({ id }) => `${id}.jpg`).sort());
+    expect(photoNames.sort()).toEqual(
+      marks.map(({ id }) => `${id}.jpg`).sort(),
+    );
   }));

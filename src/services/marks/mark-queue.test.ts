@@ -200,11 +200,20 @@ describe('sync', () => {
 
   it.each([
     ["a captive portal's 200", async () => ({ success: true })],
-    ["a proxy's 403", rejectAfter(0, createApiError(403, 'unexpected_response'))],
-    ['a truncated body', rejectAfter(0, createApiError(400, 'malformed_request'))],
+    [
+      "a proxy's 403",
+      rejectAfter(0, createApiError(403, 'unexpected_response')),
+    ],
+    [
+      'a truncated body',
+      rejectAfter(0, createApiError(400, 'malformed_request')),
+    ],
     ['a 500', rejectAfter(0, createApiError(500, 'internal_error'))],
     ['a rate limit', rejectAfter(0, createApiError(429, 'rate_limited'))],
-    ['a disabled station', rejectAfter(0, createApiError(403, 'station_disabled'))],
+    [
+      'a disabled station',
+      rejectAfter(0, createApiError(403, 'station_disabled')),
+    ],
   ])('keeps a confirmed mark queued after %s', async (_name, answerRequest) => {
     const context = await startQueue();
     await context.recordOfflineMarks(1);
@@ -218,7 +227,9 @@ describe('sync', () => {
   });
 
   it('drops a mark that the server has as a duplicate', async () => {
-    const server = createMarkServer(() => createApiError(409, 'already_marked'));
+    const server = createMarkServer(() =>
+      createApiError(409, 'already_marked'),
+    );
     const context = await startQueue({ server });
     await context.recordOfflineMarks(1);
 
@@ -272,7 +283,10 @@ describe('sync', () => {
     queue.stop();
     adapters.network.setConnected(true);
 
-    const { sendRequest } = await startQueue({ adapters, ownerKey: 'org:org-2' });
+    const { sendRequest } = await startQueue({
+      adapters,
+      ownerKey: 'org:org-2',
+    });
 
     expect(sendRequest).not.toHaveBeenCalled();
     expect(await queue.countMarks()).toMatchObject({ queuedCount: 1 });

@@ -151,7 +151,10 @@ export class MarkQueue {
           : undefined;
       await store.insertMark(ownerKey, mark, photoUri);
       void this.flush();
-      return getOutcome(mark, answer && (await this.waitForAnswer(mark.id, answer)));
+      return getOutcome(
+        mark,
+        answer && (await this.waitForAnswer(mark.id, answer)),
+      );
     } catch (error) {
       this.unconfirmedMarks.delete(mark.id);
       platform.crashReporter.captureError(error);
@@ -246,8 +249,9 @@ export class MarkQueue {
 
   /** Keeps the previous counts when the database cannot be read. */
   private async refreshStatus(): Promise<void> {
-    const { queuedCount, setAsideCount } = await this.countMarks()
-      .catch(() => this.status.getValue());
+    const { queuedCount, setAsideCount } = await this.countMarks().catch(() =>
+      this.status.getValue(),
+    );
     const isOffline = !this.isConnected || this.failedFlushCount > 0;
     this.status.setValue({ queuedCount, setAsideCount, isOffline });
   }

@@ -9,40 +9,49 @@ const casesInArrivalOrder = attendanceCases.filter(({ events }) =>
   ),
 );
 
-describe.each(casesInArrivalOrder)('$name', ({ events, expected, ...rules }) => {
-  /** Takes the case's marks; `addMark` puts an accepted one in the history. */
-  function takeMarks(addMark) {
-    const history = { lastStoredMark: null, queuedMarks: [] };
-    const result = { marks: [], rejected: [] };
-    for (const { at } of events) {
-      if (isDuplicateMark(history, at)) {
-        result.rejected.push(at);
-      } else {
-        result.marks.push({ at, type: resolveNextType(history, at, rules) });
-        addMark(history, { at });
+describe.each(casesInArrivalOrder)(
+  '$name',
+  ({ events, expected, ...rules }) => {
+    /** Takes the case's marks; `addMark` puts an accepted one in the history. */
+    function takeMarks(addMark) {
+      const history = { lastStoredMark: null, queuedMarks: [] };
+      const result = { marks: [], rejected: [] };
+      for (const { at } of events) {
+        if (isDuplicateMark(history, at)) {
+          result.rejected.push(at);
+        } else {
+          result.marks.push({ at, type: resolveNextType(history, at, rules) });
+          addMark(history, { at });
+        }
       }
+      return result;
     }
-    return result;
-  }
-  const expectedResult = {
-    marks: expected.marks.map(({ at, type }) => ({ at, type })),
-    rejected: expected.rejected,
-  };
+    const expectedResult = {
+      marks: expected.marks.map(({ at, type }) => ({ at, type })),
+      rejected: expected.rejected,
+    };
 
-  it('agrees with the server while the marks are queued', () => {
-    const result = takeMarks((history, mark) => history.queuedMarks.push(mark));
+    it('agrees with the server while the marks are queued', () => {
+      const result = takeMarks((history, mark) =>
+        history.queuedMarks.push(mark),
+      );
 
-    expect(result).toEqual(expectedResult);
-  });
-
-  it('agrees with the server when each mark is stored at once', () => {
-    const result = takeMarks((history, mark) => {
-      history.lastStoredMark = resolveMark(history.lastStoredMark, mark, rules);
+      expect(result).toEqual(expectedResult);
     });
 
-    expect(result).toEqual(expectedResult);
-  });
-});
+    it('agrees with the server when each mark is stored at once', () => {
+      const result = takeMarks((history, mark) => {
+        history.lastStoredMark = resolveMark(
+          history.lastStoredMark,
+          mark,
+          rules,
+        );
+      });
+
+      expect(result).toEqual(expectedResult);
+    });
+  },
+);
 
 const dayRules = { timeZone: 'UTC', overnightEnabled: false };
 const shiftRules = { timeZone: 'UTC', overnightEnabled: true };
@@ -67,7 +76,9 @@ it('counts a mark once when it is both stored and still queued', () => {
     queuedMarks: [{ at }],
   };
 
-  expect(resolveNextType(history, '2026-07-13T13:00:00Z', dayRules)).toBe('out');
+  expect(resolveNextType(history, '2026-07-13T13:00:00Z', dayRules)).toBe(
+    'out',
+  );
 });
 
 it('ignores a later mark after the clock was set back', () => {

@@ -36,7 +36,9 @@ export async function migrateQueueSchema(database: SqlDatabase): Promise<void> {
   for (let index = version; index < migrations.length; index += 1) {
     try {
       await database.execute(
-        `BEGIN; ${migrations[index]} PRAGMA user_version = ${index + 1}; COMMIT;`,
+        `BEGIN; ${migrations[index]} PRAGMA user_version = ${
+          index + 1
+        }; COMMIT;`,
       );
     } catch (error) {
       // ROLLBACK fails when SQLite has already rolled back, as on a full disk.

@@ -22,7 +22,11 @@ it('keeps a mark across a restart', async () => {
 
 it('deletes only the photos without a mark at the next start', async () => {
   const adapters = createFakeAdapters();
-  await new QueueStore(adapters).insertMark(ownerKey, createNewMark(1), photoUri);
+  await new QueueStore(adapters).insertMark(
+    ownerKey,
+    createNewMark(1),
+    photoUri,
+  );
   await adapters.files.moveToDocuments(photoUri, 'queued-photos/orphan.jpg');
 
   await new QueueStore(adapters).countMarks('user:another-owner');
@@ -60,7 +64,9 @@ it('opens the database again after a failure', async () => {
 
 it('refuses a database from a later release', async () => {
   const adapters = createFakeAdapters();
-  await (await adapters.openQueueDatabase()).execute('PRAGMA user_version = 99');
+  await (
+    await adapters.openQueueDatabase()
+  ).execute('PRAGMA user_version = 99');
 
   await expect(new QueueStore(adapters).countMarks(ownerKey)).rejects.toThrow(
     'unsupported queue schema version: expected at most 1, got 99',

@@ -1,7 +1,11 @@
 import { createFakeAdapters } from '../../testing/fakeAdapters';
 import { captureFacePhoto } from './face-photo';
 
-const original = { uri: 'file:///cache/original.jpg', width: 3024, height: 4032 };
+const original = {
+  uri: 'file:///cache/original.jpg',
+  width: 3024,
+  height: 4032,
+};
 const cameraHandle = { capturePhoto: async () => original };
 
 function createAdapters(faceCount) {
@@ -12,10 +16,12 @@ function createAdapters(faceCount) {
 }
 
 it('resizes the photo to 480 px wide in proportion', async () => {
-  expect(await captureFacePhoto(cameraHandle, createAdapters(1))).toMatchObject({
-    faceStatus: 'one',
-    photo: { width: 480, height: 640 },
-  });
+  expect(await captureFacePhoto(cameraHandle, createAdapters(1))).toMatchObject(
+    {
+      faceStatus: 'one',
+      photo: { width: 480, height: 640 },
+    },
+  );
 });
 
 it('deletes only the full-size photo of one face', async () => {
@@ -32,6 +38,8 @@ it.each([
 ])('discards a photo with %d faces', async (faceCount, faceStatus) => {
   const adapters = createAdapters(faceCount);
 
-  expect(await captureFacePhoto(cameraHandle, adapters)).toEqual({ faceStatus });
+  expect(await captureFacePhoto(cameraHandle, adapters)).toEqual({
+    faceStatus,
+  });
   expect(adapters.files.deleteFile).toHaveBeenCalledTimes(2);
 });

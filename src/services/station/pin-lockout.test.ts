@@ -9,7 +9,9 @@ function createLockout(storage = createFakeKeyValueStorage()) {
 }
 
 function recordFailures(lockout, count, code = 'a1') {
-  return Array.from({ length: count }, () => lockout.recordFailure(code, 'hash'));
+  return Array.from({ length: count }, () =>
+    lockout.recordFailure(code, 'hash'),
+  );
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,5 +1,9 @@
 import type { KeyValueStorage } from '../../platform/types';
-import type { Roster as RosterPage, RosterEmployee, RosterMark } from '../../redux/api';
+import type {
+  Roster as RosterPage,
+  RosterEmployee,
+  RosterMark,
+} from '../../redux/api';
 
 const cursorKey = 'cursor';
 

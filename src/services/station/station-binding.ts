@@ -1,6 +1,11 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { KeyValueStorage, PlatformAdapters } from '../../platform/types';
-import type { Device, DeviceStatus, OrgSettings, Pairing } from '../../redux/api';
+import type {
+  Device,
+  DeviceStatus,
+  OrgSettings,
+  Pairing,
+} from '../../redux/api';
 import { ObservableValue } from '../../utils/observableValue';
 
 const profileKey = 'station.profile';

@@ -109,7 +109,10 @@ describe('heartbeat', () => {
 
   it('lists the set-aside marks', async () => {
     const context = await startStationWithQueuedMark();
-    context.api.routes['POST /marks'] = createApiError(422, 'validation_failed');
+    context.api.routes['POST /marks'] = createApiError(
+      422,
+      'validation_failed',
+    );
 
     await reconnectNetwork(context);
 
@@ -195,7 +198,10 @@ describe('a revoked station', () => {
 
   it('sends its queue with the original device id after pairing again', async () => {
     expect(await pairAgain('org-1')).toMatchObject([
-      { token: 'token-of-device-2', form: { fields: { deviceId: 'device-1' } } },
+      {
+        token: 'token-of-device-2',
+        form: { fields: { deviceId: 'device-1' } },
+      },
     ]);
   });
 

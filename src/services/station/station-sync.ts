@@ -100,7 +100,10 @@ export class StationSync {
       roster.applyPage(page);
       hasMore = page.hasMore;
       if (!hasMore) {
-        binding.updateProfile({ org: page.org, siteName: page.device.siteName });
+        binding.updateProfile({
+          org: page.org,
+          siteName: page.device.siteName,
+        });
       }
     }
   });

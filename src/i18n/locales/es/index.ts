@@ -4,6 +4,8 @@ import auth from './auth.json';
 import common from './common.json';
 import errors from './errors.json';
 import settings from './settings.json';
+import marking from './marking.json';
+import station from './station.json';
 import validation from './validation.json';
 
 export const es = {
@@ -13,5 +15,7 @@ export const es = {
   common,
   errors,
   settings,
+  marking,
+  station,
   validation,
 };
