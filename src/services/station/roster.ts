@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../../platform/types';
 import type {
   Roster as RosterPage,
   RosterEmployee,
-  RosterMark,
+  LastMark,
 } from '../../redux/api';
 
 const cursorKey = 'cursor';
@@ -54,17 +54,17 @@ export class Roster {
   }
 
   /** Makes `mark` the employee's last mark, unless the roster holds a later one. */
-  applyMark(employeeId: string, mark: RosterMark): void {
+  applyMark(employeeId: string, mark: LastMark): void {
     const employee = this.findById(employeeId);
     if (!employee) {
       return;
     }
     const { lastMark } = employee;
     if (!lastMark || Date.parse(lastMark.at) <= Date.parse(mark.at)) {
-      const { type, at, workDate, shiftStartedAt } = mark;
+      const { id, type, at, workDate, shiftStartedAt } = mark;
       this.saveEmployee({
         ...employee,
-        lastMark: { type, at, workDate, shiftStartedAt },
+        lastMark: { id, type, at, workDate, shiftStartedAt },
       });
     }
   }
