@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type {
   CameraViewProps,
   FileStorage,

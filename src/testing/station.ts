@@ -65,6 +65,8 @@ export async function launchStation({
   api = mockStationApi(),
   adapters = createFakeAdapters(),
 } = {}) {
+  // SQLite loads outside Jest's fake timers.
+  await adapters.openQueueDatabase();
   const { station } = createServices(adapters, api);
   await station.restore();
   return { station, api, adapters };

@@ -35,7 +35,6 @@ export function FaceFrame({
 
   return (
     <View
-      aria-hidden
       style={styles.area}
       onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
     >

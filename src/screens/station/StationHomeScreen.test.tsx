@@ -81,7 +81,7 @@ describe('keypad', () => {
   it('responds while 1,000 queued marks drain in order', async () => {
     const { api, services } = await renderStation();
     const marks = Array.from({ length: 1_000 }, (_, index) =>
-      createNewMark(index),
+      createNewMark(index, { employeeId: `colleague-${index}` }),
     );
     for (const mark of marks) {
       await services.queueStore.insertMark('org:org-1', mark, 'file:///photo');
