@@ -182,8 +182,8 @@ describe('sync', () => {
   });
 
   it('doubles the delay after each failure', async () => {
-    jest.spyOn(Math, 'random').mockReturnValue(1);
     const { sendRequest, recordMark } = await startQueue();
+    jest.spyOn(Math, 'random').mockReturnValue(1);
     const startMs = Date.now();
     const attemptTimesMs = [];
     sendRequest.mockImplementation(async () => {
