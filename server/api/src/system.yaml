@@ -61,7 +61,13 @@ paths:
       security: []
       responses:
         '101':
-          description: The connection is upgraded.
+          description: The connection is upgraded. The schema lists the `data` that events carry.
+          content:
+            application/json:
+              schema:
+                oneOf:
+                  - $ref: '#/components/schemas/MarkEvent'
+                  - $ref: '#/components/schemas/Device'
 components:
   schemas:
     Health:

@@ -1432,6 +1432,18 @@ export type ReviewDecisionRequest = {
 export type Health = {
   status: string;
 };
+export type MarkEvent = {
+  id: string;
+  employeeId: string;
+  type: MarkType;
+  at: string;
+  workDate: string;
+  voided: boolean;
+  needsReview: boolean;
+  status: LiveStatus;
+  lastMarkAt: string | null;
+  lastMark?: LastMark;
+};
 export const {
   useRegisterOrgMutation,
   useJoinOrgMutation,

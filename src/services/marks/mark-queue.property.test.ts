@@ -205,7 +205,9 @@ beforeEach(() => {
   jest.useFakeTimers();
   // Repeatable retry jitter. The values must differ: sql.js names its databases by them.
   let callCount = 0;
-  jest.spyOn(Math, 'random').mockImplementation(() => (++callCount * Math.SQRT2) % 1);
+  jest
+    .spyOn(Math, 'random')
+    .mockImplementation(() => (++callCount * Math.SQRT2) % 1);
 });
 
 afterEach(() => {

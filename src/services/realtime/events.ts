@@ -1,4 +1,4 @@
-import type { MarkEvent } from '../../redux/api';
+import type { Device, MarkEvent } from '../../redux/api';
 
 /** The `data` of each WebSocket event, by event name. */
 export interface RealtimeEvents {
@@ -7,6 +7,7 @@ export interface RealtimeEvents {
   'org:updated': unknown;
   'employee:changed': unknown;
   'review:changed': unknown;
+  'device:status': Device;
   'mark:created': MarkEvent;
   'mark:voided': MarkEvent;
 }
