@@ -15,10 +15,14 @@ import (
 	"daymark/server/internal/ratelimit"
 )
 
+// The refusals that a PIN change and a mark share.
 var (
-	errWrongPassword      = apperror.New(apperror.Forbidden, "wrong_password", "The password is not an administrator's")
-	errInvalidPIN         = apperror.New(apperror.Forbidden, "invalid_pin", "Wrong code or PIN")
-	errEmployeeNotAllowed = apperror.New(apperror.Forbidden, "employee_not_allowed", "Not allowed – contact your administrator")
+	ErrInvalidPIN         = apperror.New(apperror.Forbidden, "invalid_pin", "Wrong code or PIN")
+	ErrEmployeeNotAllowed = apperror.New(apperror.Forbidden, "employee_not_allowed", "Not allowed – contact your administrator")
+)
+
+var (
+	errWrongPassword = apperror.New(apperror.Forbidden, "wrong_password", "The password is not an administrator's")
 
 	failedKioskExitsRule = ratelimit.Rule{Name: "failed kiosk exits", Limit: 5, Window: 15 * time.Minute}
 	failedPINChangesRule = ratelimit.Rule{Name: "failed PIN changes", Limit: 5, Window: 5 * time.Minute}
@@ -64,10 +68,10 @@ func (s *Service) ChangePIN(ctx context.Context, caller access.Caller, employeeI
 			return err
 		}
 		if !pin.VerifyProof(pinProof, current.PINHash) {
-			return errInvalidPIN
+			return ErrInvalidPIN
 		}
 		if current.Status != model.EmployeeActive {
-			return errEmployeeNotAllowed
+			return ErrEmployeeNotAllowed
 		}
 		state := model.EmployeeState{Status: current.Status, PINHash: pinKey.ComputeHash(employeeID, newPIN)}
 		return employee.UpdateState(tx, caller.OrgID, employeeID, state, s.clock.Now())

@@ -20,7 +20,8 @@ type Editor struct {
 	Org      model.Organisation
 	Employee model.Employee
 	Rules    timesheet.Rules
-	// Marks holds, in time order, every mark from the first loaded work date on.
+	// Marks holds, in time order, every mark from the first loaded work date on. A stored mark has only
+	// the fields that loadMarks reads.
 	Marks []*model.Mark
 
 	tx *gorm.DB
@@ -80,13 +81,29 @@ func newEditor(tx *gorm.DB, organisation model.Organisation, rules timesheet.Rul
 	return &Editor{Org: organisation, Employee: locked, Rules: rules, Marks: marks, tx: tx, storedByID: storedByID}
 }
 
+// loadMarks reads only the columns that resolving and Save use. It scans them by hand because GORM's
+// reflection is most of the cost of resolving a whole organisation.
 func loadMarks(query *gorm.DB, firstDate time.Time) ([]*model.Mark, error) {
-	var marks []*model.Mark
-	err := filterByWorkDate(query, &firstDate, nil).Order("at, received_at, id").Find(&marks).Error
+	rows, err := filterByWorkDate(query.Table("marks"), &firstDate, nil).
+		Select(`id, org_id, employee_id, site_id, type, reported_type, type_fixed, type_changed, at, work_date,
+			shift_started_at, voided, needs_review, review_cause, reason, corrected_by, corrected_at`).
+		Order("employee_id, at, received_at, id").Rows()
 	if err != nil {
 		return nil, fmt.Errorf("load marks from %s: %w", firstDate.Format(time.DateOnly), err)
 	}
-	return marks, nil
+	defer rows.Close()
+
+	var marks []*model.Mark
+	for rows.Next() {
+		m := &model.Mark{}
+		err := rows.Scan(&m.ID, &m.OrgID, &m.EmployeeID, &m.SiteID, &m.Type, &m.ReportedType, &m.TypeFixed, &m.TypeChanged, &m.At, &m.WorkDate,
+			&m.ShiftStartedAt, &m.Voided, &m.NeedsReview, &m.ReviewCause, &m.Reason, &m.CorrectedBy, &m.CorrectedAt)
+		if err != nil {
+			return nil, fmt.Errorf("scan mark: %w", err)
+		}
+		marks = append(marks, m)
+	}
+	return marks, rows.Err()
 }
 
 // Insert adds a mark, setting its type and work date, and resolves the later marks.

@@ -22,8 +22,6 @@ const (
 )
 
 var (
-	errEmployeeNotAllowed   = apperror.New(apperror.Forbidden, "employee_not_allowed", "Not allowed – contact your administrator")
-	errInvalidPIN           = apperror.New(apperror.Forbidden, "invalid_pin", "The PIN is wrong")
 	errEmployeeModeDisabled = apperror.New(apperror.Forbidden, "employee_mode_disabled", "Clocking from your own phone is switched off")
 	errClockSkewExceeded    = apperror.New(apperror.Forbidden, "clock_skew_exceeded", "Your phone's clock is wrong")
 
@@ -31,8 +29,8 @@ var (
 	refusalByCause = map[model.ReviewCause]error{
 		model.CauseStationRevoked:       device.ErrStationDisabled,
 		model.CauseStationDisabled:      device.ErrStationDisabled,
-		model.CauseEmployeeNotActive:    errEmployeeNotAllowed,
-		model.CauseInvalidPIN:           errInvalidPIN,
+		model.CauseEmployeeNotActive:    device.ErrEmployeeNotAllowed,
+		model.CauseInvalidPIN:           device.ErrInvalidPIN,
 		model.CauseEmployeeModeDisabled: errEmployeeModeDisabled,
 		model.CauseFutureTime:           errClockSkewExceeded,
 	}
@@ -51,7 +49,7 @@ func validateUpload(caller access.Caller, upload Upload) (Upload, error) {
 	case upload.FaceCount != 1:
 		return upload, apperror.NewInvalidField("faceCount", "must be 1")
 	case caller.Kind == access.Employee && caller.EmployeeID == nil:
-		return upload, errEmployeeNotAllowed
+		return upload, device.ErrEmployeeNotAllowed
 	case caller.Kind == access.Employee:
 		upload.EmployeeID = caller.EmployeeID
 	case upload.EmployeeID == nil:
