@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import { devicesTab } from '../screens/admin/devices/routes';
 import {
   settingsScreens,
   type SettingsParamList,
@@ -6,7 +7,7 @@ import {
 import type { AdminTab, AdminTabParamList, ScreenMap } from './types';
 
 /** In display order. */
-export const adminTabs: AdminTab[] = [];
+export const adminTabs: AdminTab[] = [devicesTab];
 
 /** The screens that open above the tabs. */
 type AreaParamList = SettingsParamList;

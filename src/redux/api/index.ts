@@ -1,4 +1,5 @@
 import { addTagTypes, generatedApi } from './endpoints.gen';
+import { followDeviceEvents } from './followDeviceEvents';
 
 export * from './endpoints.gen';
 
@@ -15,6 +16,10 @@ export const api = generatedApi.enhanceEndpoints({
     // The time zone and the overnight switch change work dates and hours.
     updateOrg: { invalidatesTags: allCacheTags },
     listAdmins: { extraOptions: { allPages: true } },
+    listDevices: {
+      extraOptions: { allPages: true },
+      onCacheEntryAdded: followDeviceEvents,
+    },
     listSites: { extraOptions: { allPages: true } },
   },
 });

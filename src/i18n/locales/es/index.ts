@@ -2,6 +2,7 @@ import account from './account.json';
 import app from './app.json';
 import auth from './auth.json';
 import common from './common.json';
+import devices from './devices.json';
 import errors from './errors.json';
 import settings from './settings.json';
 import marking from './marking.json';
@@ -13,6 +14,7 @@ export const es = {
   app,
   auth,
   common,
+  devices,
   errors,
   settings,
   marking,
