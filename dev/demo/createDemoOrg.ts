@@ -7,8 +7,16 @@ import { DEMO_SITES, type DemoSite } from './demoSites';
 import { planMarks } from './planMarks';
 import { DEMO_PIN } from './testLogins';
 
+const CORRECTION_REASONS = [
+  'Took a delivery before clocking in',
+  'Queue at the station during the safety briefing',
+  'Opened up before the tablet was switched on',
+];
+
 export interface DemoOptions {
   admin: LoginRequest;
+  /** Joins the organisation as an employee's account. */
+  employeeLogin?: LoginRequest;
   timeZone: string;
   databaseUrl: string;
   /** How many days of history precede today. */
@@ -26,7 +34,7 @@ export async function createDemoOrg(
   api: ApiClient,
   options: DemoOptions,
 ): Promise<DemoOrg> {
-  const { admin, timeZone, databaseUrl, dayCount } = options;
+  const { admin, employeeLogin, timeZone, databaseUrl, dayCount } = options;
   const org = await OrgClient.register(api, {
     ...admin,
     orgName: 'Harbour Foods',
@@ -39,6 +47,13 @@ export async function createDemoOrg(
     await populateSite(demo, demoSite, dayCount);
   }
   await backdateMarkArrival(databaseUrl, org.details.id);
+  await correctMarks(demo);
+  if (employeeLogin !== undefined) {
+    await api.post('/auth/join', {
+      ...employeeLogin,
+      joinCode: org.details.joinCode,
+    });
+  }
   await Promise.all(
     demo.stations.map((station, index) =>
       station.api.post('/devices/heartbeat', {
@@ -96,6 +111,23 @@ async function populateSite(
   demo.sites.push(site);
   demo.stations.push(...stations);
   demo.employees.push(...employees);
+}
+
+/** Moves the oldest mark of a few employees 15 minutes earlier. */
+async function correctMarks({ org, employees }: DemoOrg): Promise<void> {
+  for (const [index, reason] of CORRECTION_REASONS.entries()) {
+    const marks = await org.listMarks(employees[index * 20 + 3]);
+    const mark = marks.at(0);
+    if (mark !== undefined) {
+      const at = new Date(Date.parse(mark.at) - 15 * 60_000);
+      await org.api.post('/corrections', {
+        action: 'change_time',
+        markId: mark.id,
+        at,
+        reason,
+      });
+    }
+  }
 }
 
 function createEmail(name: string): string {

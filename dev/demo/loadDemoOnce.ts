@@ -1,7 +1,7 @@
 import type { ApiClient } from '../api/ApiClient';
 import { runQuery } from '../runner/database';
 import { createDemoOrg } from './createDemoOrg';
-import { DEMO_ADMIN } from './testLogins';
+import { DEMO_ADMIN, DEMO_EMPLOYEE } from './testLogins';
 
 const HISTORY_DAY_COUNT = 21;
 
@@ -18,6 +18,7 @@ export async function loadDemoOnce(
   try {
     await createDemoOrg(api, {
       admin: DEMO_ADMIN,
+      employeeLogin: DEMO_EMPLOYEE,
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       databaseUrl,
       dayCount: HISTORY_DAY_COUNT,

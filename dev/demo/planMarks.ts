@@ -4,7 +4,7 @@ import type { MarkType } from '../../src/redux/api/endpoints.gen';
 import type { DemoShift } from './demoSites';
 
 const ABSENCE_RATE = 0.04;
-const MISSING_OUT_RATE = 0.008;
+const MISSING_OUT_RATE = 0.012;
 
 export interface PlannedMark {
   type: MarkType;

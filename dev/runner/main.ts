@@ -2,7 +2,7 @@ import concurrently from 'concurrently';
 import path from 'node:path';
 import { ApiClient } from '../api/ApiClient';
 import { loadDemoOnce } from '../demo/loadDemoOnce';
-import { DEMO_ADMIN, DEMO_PIN } from '../demo/testLogins';
+import { DEMO_ADMIN, DEMO_EMPLOYEE, DEMO_PIN } from '../demo/testLogins';
 import { getDevDatabaseUrl } from './database';
 import { ROOT_DIRECTORY } from './paths';
 import {
@@ -18,10 +18,14 @@ import {
   waitForServer,
 } from './server';
 
+const serverHost = process.env.SERVER_HOST ?? '127.0.0.1';
 const serverPort = Number(process.env.SERVER_PORT ?? 8080);
 const metroPort = Number(process.env.METRO_PORT ?? 8081);
 const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
-const serverUrl = `http://127.0.0.1:${serverPort}`;
+const serverUrl = `http://${serverHost.replace(
+  '0.0.0.0',
+  '127.0.0.1',
+)}:${serverPort}`;
 const redisUrl = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379';
 
 async function checkPrerequisites(databaseUrl: string): Promise<void> {
@@ -48,7 +52,7 @@ function startProcesses(databaseUrl: string): ReturnType<typeof concurrently> {
           LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
           ...DEV_SECRETS,
           DATABASE_URL: databaseUrl,
-          HTTP_ADDRESS: `127.0.0.1:${serverPort}`,
+          HTTP_ADDRESS: `${serverHost}:${serverPort}`,
           PHOTO_DIRECTORY: path.join(ROOT_DIRECTORY, 'server/photos'),
           REDIS_URL: redisUrl,
         },
@@ -80,6 +84,7 @@ Daymark is running. Press Ctrl-C to stop.
   Metro          http://127.0.0.1:${metroPort} (npm run android, npm run ios)
 
   Administrator  ${DEMO_ADMIN.email} / ${DEMO_ADMIN.password}
+  Employee       ${DEMO_EMPLOYEE.email} / ${DEMO_EMPLOYEE.password}
   Station        pair it from the administrator's Devices tab,
                  then use a code from 1001 to 1048 with PIN ${DEMO_PIN}
 `);
