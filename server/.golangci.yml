@@ -84,7 +84,7 @@ linters:
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/httpapi, desc: it is in a later layer}
-            - {pkg: daymark/server/internal/app, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/app$, desc: it is in a later layer}
             - {pkg: daymark/server/internal/testutil, desc: it is in a later layer}
 
 formatters:
