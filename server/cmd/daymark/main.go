@@ -14,7 +14,7 @@ const usage = `usage: daymark <command>
 
   serve    apply pending migrations and serve the API
 
-Settings come from environment variables; DATABASE_URL, TOKEN_SECRET and PIN_SECRET are required.`
+required environment variables: DATABASE_URL, TOKEN_SECRET, PIN_SECRET`
 
 func main() {
 	if err := runCommand(os.Args[1:]); err != nil {

@@ -6,6 +6,9 @@ import (
 	"regexp"
 	"sync"
 	"time"
+
+	// The system's zone files come first. Some systems omit aliases that phones report, such as Asia/Calcutta.
+	_ "time/tzdata"
 )
 
 // Clock returns the current time. Tests inject a fake.

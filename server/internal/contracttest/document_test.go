@@ -100,7 +100,7 @@ func (d document) resolveOperation(o operation) operation {
 		body := d.resolveSchema(media.Schema)
 		for _, name := range slices.Sorted(maps.Keys(body.Properties)) {
 			o.Inputs = append(o.Inputs, input{
-				Name: name, In: "body", Required: slices.Contains(body.Required, name), Schema: d.resolveSchema(body.Properties[name]),
+				Name: name, In: "body", Required: slices.Contains(body.Required, name), Schema: body.Properties[name],
 			})
 		}
 	}
@@ -115,6 +115,9 @@ func (d document) resolveSchema(s schema) schema {
 		return d.resolveSchema(s.AllOf[0])
 	case s.Items != nil:
 		s.Items = new(d.resolveSchema(*s.Items))
+	}
+	for name, property := range s.Properties {
+		s.Properties[name] = d.resolveSchema(property)
 	}
 	return s
 }

@@ -90,6 +90,12 @@ func createSample(t *testing.T, s schema) any {
 		return s.Enum[0]
 	case s.Type == "array":
 		return []any{createSample(t, *s.Items)}
+	case s.Type == "object":
+		sample := testutil.Object{}
+		for _, name := range s.Required {
+			sample[name] = createSample(t, s.Properties[name])
+		}
+		return sample
 	case s.Type == "boolean":
 		return false
 	case s.Type == "integer" || s.Type == "number":

@@ -18,6 +18,12 @@ import (
 	"daymark/server/internal/httpapi/gen"
 )
 
+// The years allowed in a request. JSON cannot encode an instant that a zone offset moves past 9999.
+const (
+	minYear = 1900
+	maxYear = 2999
+)
+
 // structValidator checks the validate tags that cmd/mergeapi derives from the OpenAPI constraints.
 var structValidator = newStructValidator()
 
@@ -66,9 +72,9 @@ func validateRequest(next gen.StrictHandlerFunc, _ string) gen.StrictHandlerFunc
 	}
 }
 
-// validateStruct normalizes the text in the struct that pointer refers to, then checks its tags.
+// validateStruct sanitizes the struct that pointer refers to, then checks its tags.
 func validateStruct(pointer any) error {
-	if err := normalizeText(reflect.ValueOf(pointer), reflect.StructField{}); err != nil {
+	if err := sanitizeValue(reflect.ValueOf(pointer), reflect.StructField{}); err != nil {
 		return err
 	}
 	err := structValidator.Struct(pointer)
@@ -83,8 +89,9 @@ func validateStruct(pointer any) error {
 	return invalid
 }
 
-// normalizeText trims every string at or below value, and refuses what PostgreSQL cannot store.
-func normalizeText(value reflect.Value, field reflect.StructField) error {
+// sanitizeValue trims every string at or below value, and refuses text and times that could not
+// be stored and sent back.
+func sanitizeValue(value reflect.Value, field reflect.StructField) error {
 	switch value.Kind() {
 	case reflect.String:
 		text := value.String()
@@ -95,19 +102,23 @@ func normalizeText(value reflect.Value, field reflect.StructField) error {
 			value.SetString(strings.TrimSpace(text))
 		}
 	case reflect.Pointer:
-		return normalizeText(value.Elem(), field)
+		return sanitizeValue(value.Elem(), field)
 	case reflect.Struct:
+		// Both time.Time and the generated date type have this method.
+		if date, ok := value.Interface().(interface{ Year() int }); ok && (date.Year() < minYear || date.Year() > maxYear) {
+			return apperror.NewInvalidField(getFieldName(field), fmt.Sprintf("must be in the years %d to %d", minYear, maxYear))
+		}
 		for definition, child := range value.Fields() {
 			if !definition.IsExported() {
 				continue
 			}
-			if err := normalizeText(child, definition); err != nil {
+			if err := sanitizeValue(child, definition); err != nil {
 				return err
 			}
 		}
 	case reflect.Slice:
 		for _, element := range value.Seq2() {
-			if err := normalizeText(element, field); err != nil {
+			if err := sanitizeValue(element, field); err != nil {
 				return err
 			}
 		}
@@ -115,7 +126,7 @@ func normalizeText(value reflect.Value, field reflect.StructField) error {
 		for key, element := range value.Seq2() {
 			addressable := reflect.New(element.Type()).Elem()
 			addressable.Set(element)
-			if err := normalizeText(addressable, field); err != nil {
+			if err := sanitizeValue(addressable, field); err != nil {
 				return err
 			}
 			value.SetMapIndex(key, addressable)
