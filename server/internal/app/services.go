@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"daymark/server/internal/access"
+	"daymark/server/internal/apikey"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/correction"
 	"daymark/server/internal/csvimport"
@@ -54,6 +55,8 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	if err != nil {
 		return nil, err
 	}
+	s.APIKeys = apikey.NewService(db, s.Clock, s.Limiter)
+	s.TokenAuthenticators[access.APIKeyPrefix] = s.APIKeys.Authenticate
 	s.Devices = device.NewService(db, s.Clock, s.Limiter, s.Auth, options.Config.PINSecret)
 	s.TokenAuthenticators[access.StationTokenPrefix] = s.Devices.Authenticate
 	s.Employees = employee.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)

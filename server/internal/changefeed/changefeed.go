@@ -21,7 +21,8 @@ const defaultLimit = 1000
 type Page[T any] struct {
 	Items      []T
 	NextCursor string
-	HasMore    bool
+	// HasMore is false once the client has every change committed before the request.
+	HasMore bool
 }
 
 // position is the decoded form of a cursor.
@@ -68,9 +69,11 @@ func ReadPage[T any](db *gorm.DB, table string, orgID uuid.UUID, request databas
 		return Page[T]{}, fmt.Errorf("read changes of %s: %w", table, err)
 	}
 
-	page := Page[T]{HasMore: len(rows) > limit}
+	isPassUnfinished := len(rows) > limit
+	// A pass that began in an earlier request ends at an old snapshot, so a new pass must follow it.
+	page := Page[T]{HasMore: isPassUnfinished || current.LastID != uuid.Nil}
 	next := position{Since: current.Until}
-	if page.HasMore {
+	if isPassUnfinished {
 		rows = rows[:limit]
 		next = current
 		next.LastXID, next.LastID = rows[limit-1].FeedXID, rows[limit-1].FeedID

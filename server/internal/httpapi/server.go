@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"daymark/server/internal/access"
+	"daymark/server/internal/apikey"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/clock"
 	"daymark/server/internal/correction"
@@ -39,6 +40,7 @@ type Server struct {
 	// TokenAuthenticators maps the prefix of an opaque token to its lookup.
 	TokenAuthenticators map[string]access.Authenticator
 
+	APIKeys *apikey.Service
 	Auth    *auth.Service
 	Devices *device.Service
 	Orgs    *org.Service

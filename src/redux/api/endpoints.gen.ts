@@ -6,6 +6,8 @@ export const addTagTypes = [
   "stations",
   "employees",
   "imports",
+  "apiKeys",
+  "integration",
   "live",
   "marks",
   "org",
@@ -344,6 +346,108 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["imports"],
+      }),
+      listApiKeys: build.query<ListApiKeysApiResponse, ListApiKeysApiArg>({
+        query: (queryArg) => ({
+          url: `/api-keys`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["apiKeys"],
+      }),
+      createApiKey: build.mutation<CreateApiKeyApiResponse, CreateApiKeyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/api-keys`,
+            method: "POST",
+            body: queryArg.createApiKeyRequest,
+          }),
+          invalidatesTags: ["apiKeys"],
+        },
+      ),
+      revokeApiKey: build.mutation<RevokeApiKeyApiResponse, RevokeApiKeyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/api-keys/${encodeURIComponent(String(queryArg.id))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["apiKeys"],
+        },
+      ),
+      listIntegrationMarks: build.query<
+        ListIntegrationMarksApiResponse,
+        ListIntegrationMarksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/api/v1/attendance`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["integration"],
+      }),
+      listIntegrationEmployees: build.query<
+        ListIntegrationEmployeesApiResponse,
+        ListIntegrationEmployeesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/api/v1/employees`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["integration"],
+      }),
+      listIntegrationSites: build.query<
+        ListIntegrationSitesApiResponse,
+        ListIntegrationSitesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/api/v1/sites`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["integration"],
+      }),
+      listIntegrationTimesheets: build.query<
+        ListIntegrationTimesheetsApiResponse,
+        ListIntegrationTimesheetsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/api/v1/timesheets`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["integration"],
+      }),
+      listIntegrationChanges: build.query<
+        ListIntegrationChangesApiResponse,
+        ListIntegrationChangesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/api/v1/changes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["integration"],
       }),
       getLive: build.query<GetLiveApiResponse, GetLiveApiArg>({
         query: (queryArg) => ({
@@ -734,6 +838,75 @@ export type ReissueImportPinsApiResponse =
   /** status 200 The employees with their new PINs, in file order. */ ReissuedPins;
 export type ReissueImportPinsApiArg = {
   id: string;
+};
+export type ListApiKeysApiResponse =
+  /** status 200 A page of keys. */ ApiKeyList;
+export type ListApiKeysApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type CreateApiKeyApiResponse =
+  /** status 201 The new key. This is the only answer that holds its full text. */ CreatedApiKey;
+export type CreateApiKeyApiArg = {
+  createApiKeyRequest: CreateApiKeyRequest;
+};
+export type RevokeApiKeyApiResponse = unknown;
+export type RevokeApiKeyApiArg = {
+  id: string;
+};
+export type ListIntegrationMarksApiResponse =
+  /** status 200 A page of marks. */ MarkPage;
+export type ListIntegrationMarksApiArg = {
+  /** First work date, inclusive. */
+  from?: string;
+  /** Last work date, inclusive. */
+  to?: string;
+  siteId?: string;
+  employeeId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type ListIntegrationEmployeesApiResponse =
+  /** status 200 A page of employees. */ EmployeeList;
+export type ListIntegrationEmployeesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type ListIntegrationSitesApiResponse =
+  /** status 200 A page of sites. */ SiteList;
+export type ListIntegrationSitesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type ListIntegrationTimesheetsApiResponse =
+  /** status 200 A page of rows. */ ReportPage;
+export type ListIntegrationTimesheetsApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
+  siteId?: string;
+  employeeId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type ListIntegrationChangesApiResponse =
+  /** status 200 A page of the feed. */ MarkChanges;
+export type ListIntegrationChangesApiArg = {
+  /** The `nextCursor` of the previous answer. */
+  cursor?: string;
+  /** The greatest number of marks in the page; 1,000 when omitted. */
+  limit?: number;
 };
 export type GetLiveApiResponse = /** status 200 Counts and rows. */ Live;
 export type GetLiveApiArg = {
@@ -1267,6 +1440,62 @@ export type ImportBatchList = {
 export type ReissuedPins = {
   rows: ImportRow[];
 };
+export type ApiKey = {
+  id: string;
+  /** The first characters of the key. */
+  prefix: string;
+  label: string;
+  createdAt: string;
+  lastUsedAt: string | null;
+  revokedAt: string | null;
+};
+export type ApiKeyList = {
+  items: ApiKey[];
+  nextCursor: string | null;
+};
+export type CreatedApiKey = {
+  id: string;
+  prefix: string;
+  label: string;
+  key: string;
+};
+export type CreateApiKeyRequest = {
+  label: string;
+};
+export type MarkPage = {
+  items: Mark[];
+  nextCursor: string | null;
+};
+export type SiteList = {
+  items: Site[];
+  nextCursor: string | null;
+};
+export type ReportRow = {
+  workDate: string;
+  employeeId: string;
+  code: string;
+  name: string;
+  siteId: string;
+  firstIn: string | null;
+  lastOut: string | null;
+  workedHours: number;
+  workedSeconds: number;
+  flags: DayFlag[];
+  /** The last interval is an open IN of the current workday, so its `missing_out` is no fault. */
+  stillIn: boolean;
+  intervals: WorkInterval[];
+};
+export type ReportPage = {
+  items: ReportRow[];
+  nextCursor: string | null;
+};
+export type MarkChanges = {
+  items: Mark[];
+  /** Never null, so that a client can always resume. */
+  nextCursor: string;
+  /** False once the client has every change committed before the request. */
+  hasMore: boolean;
+};
 export type LiveCounts = {
   in: number;
   out: number;
@@ -1315,10 +1544,6 @@ export type MarkUpload = {
   /** JPEG, at most 1 MB and 2,000 px a side. */
   photo: Blob;
 };
-export type MarkPage = {
-  items: Mark[];
-  nextCursor: string | null;
-};
 export type MarkOrder = "asc" | "desc";
 export type PhotoSize = "full" | "thumbnail";
 export type Org = {
@@ -1336,31 +1561,8 @@ export type UpdateOrgRequest = {
   employeeModeAllowed?: boolean;
   overnightEnabled?: boolean;
 };
-export type SiteList = {
-  items: Site[];
-  nextCursor: string | null;
-};
 export type SiteRequest = {
   name: string;
-};
-export type ReportRow = {
-  workDate: string;
-  employeeId: string;
-  code: string;
-  name: string;
-  siteId: string;
-  firstIn: string | null;
-  lastOut: string | null;
-  workedHours: number;
-  workedSeconds: number;
-  flags: DayFlag[];
-  /** The last interval is an open IN of the current workday, so its `missing_out` is no fault. */
-  stillIn: boolean;
-  intervals: WorkInterval[];
-};
-export type ReportPage = {
-  items: ReportRow[];
-  nextCursor: string | null;
 };
 export type DailyTotal = {
   workDate: string;
@@ -1488,6 +1690,20 @@ export const {
   useListImportBatchesQuery,
   useLazyListImportBatchesQuery,
   useReissueImportPinsMutation,
+  useListApiKeysQuery,
+  useLazyListApiKeysQuery,
+  useCreateApiKeyMutation,
+  useRevokeApiKeyMutation,
+  useListIntegrationMarksQuery,
+  useLazyListIntegrationMarksQuery,
+  useListIntegrationEmployeesQuery,
+  useLazyListIntegrationEmployeesQuery,
+  useListIntegrationSitesQuery,
+  useLazyListIntegrationSitesQuery,
+  useListIntegrationTimesheetsQuery,
+  useLazyListIntegrationTimesheetsQuery,
+  useListIntegrationChangesQuery,
+  useLazyListIntegrationChangesQuery,
   useGetLiveQuery,
   useLazyGetLiveQuery,
   useGetOwnStatusQuery,

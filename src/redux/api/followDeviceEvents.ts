@@ -6,7 +6,7 @@ interface CacheEntry {
   extra: unknown;
   cacheEntryRemoved: Promise<void>;
   dispatch(action: UnknownAction): unknown;
-  getCacheEntry(): { isLoading: boolean };
+  getCacheEntry(): { isLoading: boolean; data?: DeviceList };
   updateCachedData(update: (list: DeviceList) => void): unknown;
 }
 
@@ -22,14 +22,17 @@ export async function followDeviceEvents(
     if (message.event !== 'device:status') {
       return;
     }
-    if (entry.getCacheEntry().isLoading) {
+    const { isLoading, data } = entry.getCacheEntry();
+    if (isLoading) {
       // The answer in flight may predate the event and would overwrite it.
       entry.dispatch(generatedApi.util.invalidateTags(['devices']));
     }
-    entry.updateCachedData(({ items }) => {
-      const index = items.findIndex(({ id }) => id === message.data.id);
-      items[index < 0 ? items.length : index] = message.data;
-    });
+    if (data) {
+      entry.updateCachedData(({ items }) => {
+        const index = items.findIndex(({ id }) => id === message.data.id);
+        items[index < 0 ? items.length : index] = message.data;
+      });
+    }
   });
   await entry.cacheEntryRemoved;
   unsubscribe();
