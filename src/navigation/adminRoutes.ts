@@ -1,4 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import {
+  apiKeysScreens,
+  type ApiKeysParamList,
+} from '../screens/admin/apiKeys/routes';
 import { devicesTab } from '../screens/admin/devices/routes';
 import {
   settingsScreens,
@@ -10,9 +14,10 @@ import type { AdminTab, AdminTabParamList, ScreenMap } from './types';
 export const adminTabs: AdminTab[] = [devicesTab];
 
 /** The screens that open above the tabs. */
-type AreaParamList = SettingsParamList;
+type AreaParamList = ApiKeysParamList & SettingsParamList;
 
 export const adminScreens: ScreenMap<AreaParamList> = {
+  ...apiKeysScreens,
   ...settingsScreens,
 };
 

@@ -16,6 +16,7 @@ export const api = generatedApi.enhanceEndpoints({
     // The time zone and the overnight switch change work dates and hours.
     updateOrg: { invalidatesTags: allCacheTags },
     listAdmins: { extraOptions: { allPages: true } },
+    listApiKeys: { extraOptions: { allPages: true } },
     listDevices: {
       extraOptions: { allPages: true },
       onCacheEntryAdded: followDeviceEvents,

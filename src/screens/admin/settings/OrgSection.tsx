@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +14,7 @@ import { NameSheet } from './NameSheet';
 import { TimeZoneRow } from './TimeZoneRow';
 
 export function OrgSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'auth']);
+  const { t } = useTranslation(['settings', 'apiKeys', 'auth']);
   const navigation = useNavigation();
   const { org, sites } = useAccount();
   const [updateOrg] = useUpdateOrgMutation();
@@ -39,6 +40,11 @@ export function OrgSection(): ReactElement {
           title={t('admins.title')}
           icon={ShieldCheck}
           onPress={() => navigation.navigate('Admins')}
+        />
+        <ListRow
+          title={t('apiKeys:title')}
+          icon={KeyRound}
+          onPress={() => navigation.navigate('ApiKeys')}
         />
       </Card>
       {isRenaming && (

@@ -1,0 +1,56 @@
+import Joi from 'joi';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/inputs/FormTextField';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import {
+  useCreateApiKeyMutation,
+  type CreateApiKeyRequest,
+  type CreatedApiKey,
+} from '../../../redux/api';
+import { nameSchema } from '../../../utils/fieldSchemas';
+import { NewApiKeySheet } from './NewApiKeySheet';
+
+const schema = Joi.object<CreateApiKeyRequest>({ label: nameSchema });
+
+/** Asks for a label, then shows the new key. */
+export function CreateApiKeySheet({
+  onClose,
+}: {
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation('apiKeys');
+  const [createApiKey] = useCreateApiKeyMutation();
+  const [createdKey, setCreatedKey] = useState<CreatedApiKey>();
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { label: '' },
+    onSubmit: async createApiKeyRequest =>
+      setCreatedKey(await createApiKey({ createApiKeyRequest }).unwrap()),
+  });
+
+  if (createdKey) {
+    return <NewApiKeySheet createdKey={createdKey} onClose={onClose} />;
+  }
+  return (
+    <ConfirmSheet
+      title={t('create.title')}
+      description={t('create.description')}
+      confirmLabel={t('create.confirm')}
+      isBusy={form.isSubmitting}
+      errorMessage={form.submitError}
+      onConfirm={form.submit}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="label"
+        label={t('create.label')}
+        placeholder={t('create.placeholder')}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
+    </ConfirmSheet>
+  );
+}
