@@ -17,13 +17,19 @@ import { Typography } from '../text/Typography';
 import { FaceFrame } from './FaceFrame';
 import { useFaceCapture, type CaptureStatus } from './useFaceCapture';
 
-const statusColors: Record<CaptureStatus, ColorName> = {
+const ringColors: Record<CaptureStatus, ColorName> = {
   starting: 'border',
-  none: 'warning',
+  none: 'warningFill',
   several: 'danger',
   one: 'primary',
   captured: 'primary',
 };
+
+const iconColors = {
+  none: 'warning',
+  several: 'danger',
+  one: 'success',
+} as const;
 
 export interface FaceCameraProps {
   title: string;
@@ -71,7 +77,7 @@ export function FaceCamera({
   return (
     <View style={[styles.container, isLandscape && styles.row]}>
       {!isLandscape && heading}
-      <FaceFrame ringColor={statusColors[status]}>
+      <FaceFrame ringColor={ringColors[status]}>
         <CameraView
           ref={cameraRef}
           isActive
@@ -108,7 +114,7 @@ function StatusPill({ status }: { status: CaptureStatus }): ReactElement {
         <Icon
           icon={status === 'several' ? Users : ScanFace}
           size={22}
-          color={status === 'one' ? 'success' : statusColors[status]}
+          color={iconColors[status]}
         />
       )}
       <Typography variant="button" style={styles.message}>

@@ -58,7 +58,7 @@ export function TimedResult({
   const scale = useSharedValue(0.7);
   const progress = useSharedValue(0);
   const fill = colors[toneFills[tone]];
-  const ringSize = Math.min(176, Math.round(height * 0.3));
+  const ringSize = Math.min(176, Math.round(Math.min(width, height) * 0.44));
 
   const startResult = useEffectEvent(() => {
     haptics.trigger(tone === 'success' ? 'success' : 'error');
@@ -89,7 +89,10 @@ export function TimedResult({
         contentContainerStyle={[styles.content, width > height && styles.row]}
       >
         <View>
-          <Glow color={toneFills[tone]} size={ringSize * 3} />
+          <Glow
+            color={toneFills[tone]}
+            size={Math.min(ringSize * 3, height * 0.55)}
+          />
           <Animated.View
             style={[
               styles.ring,

@@ -1,13 +1,8 @@
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/feedback/Banner';
 import { Screen } from '../../components/layout/Screen';
 import { SyncIndicator } from '../../components/marks/SyncIndicator';
 import type { MarkQueue } from '../../services/marks/mark-queue';
 import type { StationProfile } from '../../services/station/station-binding';
-import { sizes, spacing } from '../../themes';
 import { CodeEntry } from './CodeEntry';
 import { KioskExitSheet } from './KioskExitSheet';
 import { LanguageSwitch } from './LanguageSwitch';
@@ -32,7 +27,6 @@ export function CodeStep({
   onSubmit,
   onActivity,
 }: CodeStepProps): ReactElement {
-  const { t } = useTranslation('station');
   const [isExitOpen, setIsExitOpen] = useState(false);
 
   function openExit(): void {
@@ -45,15 +39,14 @@ export function CodeStep({
       <StationHeader siteName={profile.siteName} onLongPress={openExit}>
         <SyncIndicator queue={queue} timeZone={timeZone} onOpen={onActivity} />
       </StationHeader>
-      {Math.abs(profile.clockSkewSeconds) > maxClockSkewSeconds && (
-        <View style={styles.notice}>
-          <Banner tone="warning" icon={ClockAlert} message={t('wrongClock')} />
-        </View>
-      )}
       <CodeEntry
         display={
           <>
-            <StationClock timeZone={timeZone} onLongPress={openExit} />
+            <StationClock
+              timeZone={timeZone}
+              isWrong={Math.abs(profile.clockSkewSeconds) > maxClockSkewSeconds}
+              onLongPress={openExit}
+            />
             <LanguageSwitch onSwitch={onActivity} />
           </>
         }
@@ -69,7 +62,3 @@ export function CodeStep({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
-});

@@ -41,7 +41,7 @@ export function KeypadLayout({
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', paddingTop: 0, paddingHorizontal: 20 },
-  short: { gap: spacing.md, paddingBottom: spacing.md },
+  short: { gap: spacing.sm, paddingBottom: spacing.xs },
   row: {
     flexDirection: 'row',
     justifyContent: 'space-evenly',

@@ -1,5 +1,8 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/feedback/Badge';
 import { Typography } from '../../components/text/Typography';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePolledValue } from '../../hooks/usePolledValue';
@@ -10,13 +13,17 @@ const minuteMs = 60_000;
 
 interface StationClockProps {
   timeZone: string;
+  /** Puts a notice in place of the date. */
+  isWrong: boolean;
   onLongPress(): void;
 }
 
 export function StationClock({
   timeZone,
+  isWrong,
   onLongPress,
 }: StationClockProps): ReactElement {
+  const { t } = useTranslation('station');
   const { formatTime, formatLongDate } = useDateFormat(timeZone);
   const { clockFontSize: fontSize } = useKeypadMetrics();
   const now = usePolledValue(
@@ -39,9 +46,15 @@ export function StationClock({
           </Typography>
         ) : null}
       </View>
-      <Typography color="textSecondary" align="center" style={styles.date}>
-        {formatLongDate(now)}
-      </Typography>
+      {isWrong ? (
+        <View role="alert" style={styles.notice}>
+          <Badge tone="warning" icon={ClockAlert} label={t('wrongClock')} />
+        </View>
+      ) : (
+        <Typography color="textSecondary" align="center" style={styles.date}>
+          {formatLongDate(now)}
+        </Typography>
+      )}
     </Pressable>
   );
 }
@@ -54,5 +67,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   digits: { fontFamily: fonts.medium, letterSpacing: -2 },
+  notice: { alignSelf: 'center' },
   date: { fontSize: 18, lineHeight: 24 },
 });

@@ -52,6 +52,7 @@ export function StationSetupScreen(): ReactElement {
       footer={
         <Button
           label={t(form.canRetry ? 'common:tryAgain' : 'setup.submit')}
+          variant={keptProfile ? 'secondary' : 'primary'}
           isBusy={form.isSubmitting}
           onPress={form.submit}
         />
@@ -60,7 +61,9 @@ export function StationSetupScreen(): ReactElement {
       <TitleBar onBack={navigation.goBack} />
       <ScrollContent>
         <View style={styles.heading}>
-          <IconCircle icon={TabletSmartphone} size={72} tone="success" />
+          {!keptProfile && (
+            <IconCircle icon={TabletSmartphone} size={72} tone="success" />
+          )}
           <Typography role="heading" variant="title" align="center">
             {t('setup.title')}
           </Typography>

@@ -20,12 +20,15 @@ export function useKeypadMetrics(): KeypadMetrics {
   const isLandscape = width > height;
   const isTablet = Math.min(width, height) >= 600;
   const keyHeight = isLandscape ? height / 6.5 : (height - 300) / 7;
-  const clockFontSize = Math.min(width / (isLandscape ? 9 : 4.3), height / 8);
+  const clockFontSize = Math.min(
+    width / (isLandscape ? 9 : 4.3),
+    isLandscape ? height / 5 : (height - 400) / 4,
+  );
   return {
     isLandscape,
     isShort: height < 700,
     keyHeight: clampValue(keyHeight, sizes.touchTarget, isTablet ? 92 : 68),
-    columnWidth: isTablet ? 480 : 400,
+    columnWidth: isTablet ? 440 : 400,
     clockFontSize: clampValue(clockFontSize, 56, 140),
   };
 }

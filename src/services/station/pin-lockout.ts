@@ -1,9 +1,9 @@
 import type { KeyValueStorage, MonotonicClock } from '../../platform/types';
 import { normalizeCode } from './roster';
 
-export const maxFailedAttemptCount = 5;
+const maxFailedAttemptCount = 5;
 export const lockoutDurationMs = 5 * 60_000;
-export const checkpointIntervalMs = 5_000;
+const checkpointIntervalMs = 5_000;
 
 const locksKey = 'locks';
 
@@ -32,7 +32,9 @@ export class PinLockout {
     for (const [code, remainingMs] of locks) {
       this.deadlines.set(code, clock.getElapsedMs() + remainingMs);
     }
-    this.saveLocks();
+    if (locks.length > 0) {
+      this.scheduleCheckpoint();
+    }
   }
 
   /** Zero when `code` is not locked. */
@@ -79,14 +81,17 @@ export class PinLockout {
       .map(([code, deadline]) => [code, deadline - nowMs] as const)
       .filter(([, remainingMs]) => remainingMs > 0);
     this.storage.setString(locksKey, JSON.stringify(locks));
-
-    clearTimeout(this.checkpointTimer);
     if (locks.length > 0) {
-      this.checkpointTimer = setTimeout(
-        () => this.saveLocks(),
-        checkpointIntervalMs,
-      );
+      this.scheduleCheckpoint();
     }
+  }
+
+  private scheduleCheckpoint(): void {
+    clearTimeout(this.checkpointTimer);
+    this.checkpointTimer = setTimeout(
+      () => this.saveLocks(),
+      checkpointIntervalMs,
+    );
   }
 }
 

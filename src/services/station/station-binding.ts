@@ -64,7 +64,7 @@ export class StationBinding {
     const profile: StationProfile = JSON.parse(profileJson);
     const secretsJson = await this.platform.secureStorage.getItem(secretsKey);
     this.secrets = secretsJson ? JSON.parse(secretsJson) : undefined;
-    this.saveProfile(
+    this.profile.setValue(
       this.secrets ? profile : { ...profile, status: 'revoked' },
     );
   }

@@ -60,6 +60,7 @@ export class StationService {
 
   /** Catches up after the app has been in the background. */
   synchronize(): void {
+    this.dependencies.realtime.checkConnection();
     void this.session?.queue.flush();
     void this.session?.sync.synchronize();
   }

@@ -48,6 +48,7 @@ export class StationSync {
       queue.status.subscribe(() => this.reportQueueChange()),
       platform.network.subscribe(isConnected => {
         this.isConnected = isConnected;
+        realtime.checkConnection();
         void this.synchronize();
       }),
     ];
