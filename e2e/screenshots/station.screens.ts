@@ -1,5 +1,5 @@
 import type { OrgClient } from '../../dev/api/OrgClient';
-import { test as baseTest } from '../support/fixtures';
+import { expect, test as baseTest } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import {
   enterCodeAndPin,
@@ -147,6 +147,9 @@ test('full disk', async ({ phone, org }) => {
   await phone.showPicture('drawnFace');
   await enterCodeAndPin(phone, employee);
   await captureText(phone, 'This phone’s storage is full', 'disk-full');
+  expect(phone.consoleProblems.splice(0)).toEqual([
+    expect.stringContaining('ENOSPC'),
+  ]);
 });
 
 test('offline', async ({ phone, org }) => {

@@ -201,13 +201,14 @@ function listStoredEmployeeIds(phone) {
 
 const isInvalid = employeeId => employeeId.startsWith('invalid');
 
+let randomCallCount = 0;
+
 beforeEach(() => {
   jest.useFakeTimers();
   // Repeatable retry jitter. The values must differ: sql.js names its databases by them.
-  let callCount = 0;
   jest
     .spyOn(Math, 'random')
-    .mockImplementation(() => (++callCount * Math.SQRT2) % 1);
+    .mockImplementation(() => (++randomCallCount * Math.SQRT2) % 1);
 });
 
 afterEach(() => {
