@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../components/images/IconCircle';
 import { Typography } from '../../components/text/Typography';
 import { radii, spacing, useThemeColors } from '../../themes';
+import { moment } from '../../utils/moment';
 import { useKeypadMetrics } from './useKeypadMetrics';
 
 export const minPinLength = 4;
@@ -18,10 +19,6 @@ interface PinPromptProps {
   /** Zero when the code is not locked. */
   lockedSeconds: number;
   errorMessage?: string;
-}
-
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 export function PinPrompt({
@@ -56,7 +53,9 @@ export function PinPrompt({
           color="danger"
           align="center"
         >
-          {t('pin.lockedTime', { time: formatCountdown(lockedSeconds) })}
+          {t('pin.lockedTime', {
+            time: moment.utc(lockedSeconds * 1000).format('m:ss'),
+          })}
         </Typography>
       ) : (
         <PinDots digitCount={digitCount} />
