@@ -5,19 +5,25 @@ import {
 } from '../screens/admin/apiKeys/routes';
 import { devicesTab } from '../screens/admin/devices/routes';
 import {
+  employeesScreens,
+  employeesTab,
+  type EmployeesParamList,
+} from '../screens/admin/employees/routes';
+import {
   settingsScreens,
   type SettingsParamList,
 } from '../screens/admin/settings/routes';
 import type { AdminTab, AdminTabParamList, ScreenMap } from './types';
 
 /** In display order. */
-export const adminTabs: AdminTab[] = [devicesTab];
+export const adminTabs: AdminTab[] = [employeesTab, devicesTab];
 
 /** The screens that open above the tabs. */
-type AreaParamList = ApiKeysParamList & SettingsParamList;
+type AreaParamList = ApiKeysParamList & EmployeesParamList & SettingsParamList;
 
 export const adminScreens: ScreenMap<AreaParamList> = {
   ...apiKeysScreens,
+  ...employeesScreens,
   ...settingsScreens,
 };
 

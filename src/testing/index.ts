@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './createTestStore';
+export * from './employees';
 export * from './fakeAdapters';
 export * from './mockApi';
 export * from './renderScreen';

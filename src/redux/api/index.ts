@@ -21,6 +21,8 @@ export const api = generatedApi.enhanceEndpoints({
       extraOptions: { allPages: true },
       onCacheEntryAdded: followDeviceEvents,
     },
+    listEmployees: { extraOptions: { allPages: true } },
+    listMarks: { extraOptions: { allPages: true } },
     listSites: { extraOptions: { allPages: true } },
   },
 });

@@ -4,7 +4,10 @@ import app from './app.json';
 import auth from './auth.json';
 import common from './common.json';
 import devices from './devices.json';
+import employees from './employees.json';
 import errors from './errors.json';
+import importTexts from './import.json';
+import markRow from './markRow.json';
 import marking from './marking.json';
 import settings from './settings.json';
 import station from './station.json';
@@ -17,7 +20,10 @@ export const es = {
   auth,
   common,
   devices,
+  employees,
   errors,
+  import: importTexts,
+  markRow,
   marking,
   settings,
   station,

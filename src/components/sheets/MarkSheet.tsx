@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useMarkText } from '../../hooks/useMarkText';
+import { usePhotoSource } from '../../hooks/usePhotoSource';
+import type { Mark } from '../../redux/api';
+import { radii, useThemeColors } from '../../themes';
+import { joinDetails } from '../../utils/joinDetails';
+import { Button } from '../buttons/Button';
+import { Banner } from '../feedback/Banner';
+import { Card } from '../layout/Card';
+import { ListRow } from '../lists/ListRow';
+import { Sheet } from './Sheet';
+
+interface MarkSheetProps {
+  mark: Mark;
+  onClose(): void;
+  /** Buttons that act on the mark. */
+  children?: ReactNode;
+}
+
+/** The evidence for one mark: its full photo, origin and time of arrival. */
+export function MarkSheet({
+  mark,
+  onClose,
+  children,
+}: MarkSheetProps): ReactElement {
+  const { t } = useTranslation(['markRow', 'common']);
+  const colors = useThemeColors();
+  const { formatLongDate, formatShortDate, formatTimeWithSeconds } =
+    useDateFormat();
+  const { title, origin, correction } = useMarkText(mark);
+  const thumbnail = usePhotoSource(mark.photoRef);
+  const photo = usePhotoSource(mark.photoRef, 'full') ?? thumbnail;
+
+  return (
+    <Sheet
+      title={title}
+      description={joinDetails(mark.employeeName, formatLongDate(mark.at))}
+      onClose={onClose}
+    >
+      {mark.photoRef && (
+        <View style={[styles.photo, { backgroundColor: colors.avatar }]}>
+          {photo && (
+            <Image
+              source={photo}
+              alt={t('photo')}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
+      )}
+      {correction && <Banner message={correction} />}
+      <Card isList>
+        <ListRow title={t('origin')} value={origin} />
+        <ListRow
+          title={t(mark.offline ? 'syncedAt' : 'receivedAt')}
+          value={`${formatShortDate(mark.receivedAt)}, ${formatTimeWithSeconds(
+            mark.receivedAt,
+          )}`}
+        />
+      </Card>
+      {children}
+      <Button label={t('common:close')} variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {
+    alignSelf: 'center',
+    width: 210,
+    height: 280,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,94 @@
+import { createSelector, current } from '@reduxjs/toolkit';
+import type { RootState } from '../rootReducer';
+import type { AppThunk } from '../thunks';
+import { api, type Live, type LiveEntry, type MarkEvent } from '.';
+
+/** `GET /live`, arranged so that an event replaces one entry and nothing else. */
+export interface LiveBoard {
+  date: string;
+  entries: LiveEntry[];
+  indexByEmployeeId: Record<string, number>;
+  /** `entries` as of the last sort, latest mark first. Events leave it unchanged. */
+  sortedEntries: LiveEntry[];
+}
+
+/** The sort is stable, so absent employees keep the server's order by name. */
+function sortByLatestMark(entries: LiveEntry[]): LiveEntry[] {
+  return entries
+    .map(entry => ({
+      entry,
+      markTime: entry.lastMarkAt ? Date.parse(entry.lastMarkAt) : 0,
+    }))
+    .sort((first, second) => second.markTime - first.markTime)
+    .map(({ entry }) => entry);
+}
+
+function createLiveBoard({ date, items }: Live): LiveBoard {
+  return {
+    date,
+    entries: items,
+    indexByEmployeeId: Object.fromEntries(
+      items.map(({ employeeId }, index) => [employeeId, index]),
+    ),
+    sortedEntries: sortByLatestMark(items),
+  };
+}
+
+const liveApi = api.injectEndpoints({
+  endpoints: build => ({
+    getLiveBoard: build.query<LiveBoard, void>({
+      query: () => ({ url: '/live' }),
+      transformResponse: createLiveBoard,
+      providesTags: ['live', 'employees'],
+    }),
+  }),
+});
+
+export const { useGetLiveBoardQuery } = liveApi;
+
+const selectLiveBoard = createSelector(
+  liveApi.endpoints.getLiveBoard.select(),
+  result => result.data,
+);
+
+export function selectLiveEntries(state: RootState): LiveEntry[] | undefined {
+  return selectLiveBoard(state)?.entries;
+}
+
+export function selectLiveEntry(
+  state: RootState,
+  employeeId: string,
+): LiveEntry | undefined {
+  const board = selectLiveBoard(state);
+  return board?.entries[board.indexByEmployeeId[employeeId]];
+}
+
+export function applyMarkEvent({
+  employeeId,
+  status,
+  lastMarkAt,
+}: MarkEvent): AppThunk<Promise<void>> {
+  return async dispatch => {
+    // An answer still in flight may predate the event and would overwrite it.
+    await dispatch(liveApi.util.getRunningQueryThunk('getLiveBoard', undefined));
+    dispatch(
+      liveApi.util.updateQueryData('getLiveBoard', undefined, board => {
+        const entry = board.entries[board.indexByEmployeeId[employeeId]];
+        if (entry) {
+          entry.status = status;
+          entry.lastMarkAt = lastMarkAt;
+        }
+      }),
+    );
+  };
+}
+
+export function sortLiveBoard(): AppThunk {
+  return dispatch => {
+    dispatch(
+      liveApi.util.updateQueryData('getLiveBoard', undefined, board => {
+        board.sortedEntries = sortByLatestMark(current(board.entries));
+      }),
+    );
+  };
+}

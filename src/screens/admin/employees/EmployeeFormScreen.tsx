@@ -1,0 +1,213 @@
+import Joi from 'joi';
+import Hash from 'lucide-react-native/icons/hash';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import User from 'lucide-react-native/icons/user';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LeaveGuard } from '../../../components/app/LeaveGuard';
+import { Button } from '../../../components/buttons/Button';
+import { Banner } from '../../../components/feedback/Banner';
+import { useToast } from '../../../components/feedback/Toast';
+import { emailInputProps } from '../../../components/inputs/credentialInputProps';
+import { FormTextField } from '../../../components/inputs/FormTextField';
+import { SelectField } from '../../../components/inputs/SelectField';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { TitleBar } from '../../../components/layout/TitleBar';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { useAccount } from '../../../hooks/useAccount';
+import { useSiteName } from '../../../hooks/useSiteName';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../../navigation/types';
+import {
+  useCreateEmployeeMutation,
+  useUpdateEmployeeMutation,
+  type CreateEmployeeRequest,
+} from '../../../redux/api';
+import {
+  emailSchema,
+  employeeCodeSchema,
+  nameSchema,
+  pinSchema,
+  requiredTextSchema,
+} from '../../../utils/fieldSchemas';
+import { TemporaryPinSheet } from './TemporaryPinSheet';
+import type { IssuedPin } from './useSharePin';
+
+type FormValues = Required<CreateEmployeeRequest>;
+
+const schema = Joi.object<FormValues>({
+  name: nameSchema,
+  code: employeeCodeSchema,
+  siteId: requiredTextSchema,
+  email: emailSchema.allow(''),
+  pin: pinSchema.allow(''),
+});
+
+const emptyValues = { name: '', code: '', email: '', pin: '' };
+
+export function EmployeeFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'EmployeeForm'>): ReactElement {
+  const { t } = useTranslation(['employees', 'common']);
+  const showToast = useToast();
+  const { sites } = useAccount();
+  const [createEmployee] = useCreateEmployeeMutation();
+  const [updateEmployee] = useUpdateEmployeeMutation();
+  const [isSiteSheetOpen, setIsSiteSheetOpen] = useState(false);
+  const [issuedPin, setIssuedPin] = useState<IssuedPin>();
+  const [isFinished, setIsFinished] = useState(false);
+  const employee = route.params?.employee;
+
+  async function saveEmployee({ pin, ...profile }: FormValues): Promise<void> {
+    if (employee) {
+      await updateEmployee({
+        id: employee.id,
+        updateEmployeeRequest: profile,
+      }).unwrap();
+    } else {
+      const { temporaryPin } = await createEmployee({
+        createEmployeeRequest: { ...profile, pin: pin || undefined },
+      }).unwrap();
+      if (temporaryPin) {
+        setIssuedPin({ ...profile, temporaryPin });
+        return;
+      }
+    }
+    showToast(t('common:saved'));
+    setIsFinished(true);
+  }
+
+  const form = useValidatedForm<FormValues>({
+    schema,
+    defaultValues: employee
+      ? {
+          name: employee.name,
+          code: employee.code,
+          siteId: employee.siteId,
+          email: employee.email ?? '',
+          pin: '',
+        }
+      : { ...emptyValues, siteId: sites.length === 1 ? sites[0].id : '' },
+    errorFields: { employee_code_taken: 'code' },
+    onSubmit: saveEmployee,
+  });
+  const site = useController({ control: form.control, name: 'siteId' });
+  const siteName = useSiteName(site.field.value);
+
+  // Leaves from an effect, so that the LeaveGuard is already inactive.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
+
+  function startNextEmployee(): void {
+    form.reset({ ...emptyValues, siteId: site.field.value });
+    setIssuedPin(undefined);
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {form.submitError && (
+            <Banner tone="danger" message={form.submitError} />
+          )}
+          <Button
+            label={t(employee ? 'common:save' : 'add')}
+            isBusy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <TitleBar
+        title={t(employee ? 'form.editTitle' : 'form.addTitle')}
+        onBack={navigation.goBack}
+      />
+      <ScrollContent>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('fields.name')}
+          icon={User}
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('code')}
+        />
+        <FormTextField
+          control={form.control}
+          name="code"
+          label={t('fields.code')}
+          hint={t('fields.codeHint')}
+          icon={Hash}
+          autoCapitalize="characters"
+          keyboardType="ascii-capable"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <SelectField
+          label={t('fields.site')}
+          icon={MapPin}
+          value={siteName}
+          placeholder={t('fields.sitePlaceholder')}
+          error={site.fieldState.error && t('fields.sitePlaceholder')}
+          onPress={() => setIsSiteSheetOpen(true)}
+        />
+        <FormTextField
+          {...emailInputProps}
+          control={form.control}
+          name="email"
+          label={t('fields.email')}
+          // Autofill would offer the administrator's own address.
+          autoComplete="off"
+          textContentType="none"
+        />
+        {!employee && (
+          <FormTextField
+            control={form.control}
+            name="pin"
+            label={t('fields.pin')}
+            hint={t('fields.pinHint')}
+            icon={KeyRound}
+            keyboardType="number-pad"
+            maxLength={6}
+          />
+        )}
+      </ScrollContent>
+      {isSiteSheetOpen && (
+        <OptionSheet
+          title={t('fields.site')}
+          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          selectedValue={site.field.value}
+          onSelect={site.field.onChange}
+          onClose={() => setIsSiteSheetOpen(false)}
+        />
+      )}
+      {issuedPin && !isFinished && (
+        <TemporaryPinSheet
+          issuedPin={issuedPin}
+          onClose={() => setIsFinished(true)}
+        >
+          <Button
+            label={t('form.addAnother')}
+            variant="secondary"
+            onPress={startNextEmployee}
+          />
+        </TemporaryPinSheet>
+      )}
+      <LeaveGuard
+        isActive={form.formState.isDirty && !isFinished}
+        title={t('form.discardTitle')}
+        description={t('form.discardDescription')}
+        confirmLabel={t('form.discard')}
+      />
+    </Screen>
+  );
+}

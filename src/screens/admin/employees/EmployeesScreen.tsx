@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { SettingsButton } from '../../../components/buttons/SettingsButton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ErrorState } from '../../../components/feedback/ErrorState';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { TitleBar } from '../../../components/layout/TitleBar';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useListEmployeesQuery } from '../../../redux/api';
+import { EmployeeDirectory } from './EmployeeDirectory';
+
+export function EmployeesScreen(): ReactElement {
+  const { t } = useTranslation('employees');
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  const { data, error, refetch } = useListEmployeesQuery({});
+  const employees = data?.items ?? [];
+  const activeCount = employees.filter(
+    ({ status }) => status === 'active',
+  ).length;
+  const openImport = (): void => navigation.navigate('ImportEmployees');
+  const openForm = (): void => navigation.navigate('EmployeeForm');
+
+  function renderBody(): ReactElement {
+    if (!data) {
+      return error ? (
+        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      ) : (
+        <Skeleton cardHeights={[52]} />
+      );
+    }
+    if (employees.length === 0) {
+      return (
+        <ScrollContent>
+          <EmptyState
+            icon={Users}
+            title={t('empty.title')}
+            description={t('empty.description')}
+          >
+            <Button label={t('import')} icon={FileUp} onPress={openImport} />
+            <Button
+              label={t('add')}
+              icon={UserPlus}
+              variant="secondary"
+              onPress={openForm}
+            />
+          </EmptyState>
+        </ScrollContent>
+      );
+    }
+    return (
+      <EmployeeDirectory
+        employees={employees}
+        refreshError={error && getErrorMessage(error)}
+        onRefresh={refetch}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <TitleBar
+        title={t('title')}
+        subtitle={
+          employees.length > 0
+            ? t('activeCount', { count: activeCount })
+            : undefined
+        }
+        actions={
+          <>
+            {employees.length > 0 && (
+              <>
+                <IconButton
+                  icon={FileUp}
+                  label={t('import')}
+                  onPress={openImport}
+                />
+                <IconButton
+                  icon={UserPlus}
+                  label={t('add')}
+                  color="success"
+                  onPress={openForm}
+                />
+              </>
+            )}
+            <SettingsButton />
+          </>
+        }
+      />
+      {renderBody()}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import {
+  useReissueImportPinsMutation,
+  type ImportRow,
+} from '../../../../redux/api';
+import { useCommitImportFileMutation } from '../../../../redux/api/importApi';
+import type { PickedImport } from '../../../../services/employees/import-files';
+import { isApiError } from '../../../../services/http';
+
+interface ImportCommit {
+  commit(): Promise<void>;
+  isCommitting: boolean;
+  error: unknown;
+}
+
+/** Commits a file. After a lost answer, committing it again issues the batch's PINs again. */
+export function useImportCommit(
+  pickedImport: PickedImport,
+  onPinsIssued: (rows: ImportRow[]) => void,
+): ImportCommit {
+  const [commitFile] = useCommitImportFileMutation();
+  const [reissuePins] = useReissueImportPinsMutation();
+  const [isCommitting, setIsCommitting] = useState(false);
+  const [error, setError] = useState<unknown>();
+
+  async function requestRows(): Promise<ImportRow[]> {
+    try {
+      return (await commitFile(pickedImport).unwrap()).rows;
+    } catch (commitError) {
+      if (
+        isApiError(commitError) &&
+        commitError.code === 'import_already_committed'
+      ) {
+        return (await reissuePins({ id: pickedImport.batchId }).unwrap()).rows;
+      }
+      throw commitError;
+    }
+  }
+
+  async function commit(): Promise<void> {
+    setIsCommitting(true);
+    try {
+      onPinsIssued(await requestRows());
+    } catch (requestError) {
+      setError(requestError);
+    } finally {
+      setIsCommitting(false);
+    }
+  }
+
+  return { commit, isCommitting, error };
+}
