@@ -26,7 +26,7 @@ linters:
     #   2. infrastructure: database, changefeed, ratelimit, photo, realtime, jobs, mail
     #   3. accounts: org, auth, apikey, webhook
     #   4. directory: employee, csvimport, enrollment, device, shift
-    #   5. attendance: mark, correction, review, report, payperiod, alert
+    #   5. attendance: mark, correction, markrequest, review, report, payperiod, alert
     #   6. transport: httpapi, app, testutil
     # Each rule names one layer and the earlier packages that must not import it.
     depguard:
@@ -73,6 +73,7 @@ linters:
           deny:
             - {pkg: daymark/server/internal/mark, desc: it is in a later layer}
             - {pkg: daymark/server/internal/correction, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/markrequest, desc: it is in a later layer}
             - {pkg: daymark/server/internal/review, desc: it is in a later layer}
             - {pkg: daymark/server/internal/report, desc: it is in a later layer}
             - {pkg: daymark/server/internal/payperiod, desc: it is in a later layer}
@@ -80,7 +81,7 @@ linters:
         transport:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,mark,correction,review,report,payperiod,alert}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,mark,correction,markrequest,review,report,payperiod,alert}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/httpapi, desc: it is in a later layer}

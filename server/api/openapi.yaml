@@ -583,6 +583,102 @@ paths:
               schema: {$ref: '#/components/schemas/ResetPin'}
         default:
           $ref: '#/components/responses/Error'
+  /enrollments:
+    post:
+      operationId: createEnrollment
+      tags: [enrollments]
+      summary: Ask an administrator to link the caller's account to an employee
+      x-body-limit-bytes: 1114112
+      description: >
+        The enrollment matches an employee without an account, by e-mail address or else by code, and otherwise creates a pending employee. The answer does not say which. Refusals: 409 `already_enrolled`, `enrollment_pending`, `employee_code_taken`; 429 past 20 attempts an hour.
+
+      security: [{employee: []}]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/EnrollmentUpload'}
+      responses:
+        '201':
+          description: The pending enrollment.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OwnEnrollment'}
+        default:
+          $ref: '#/components/responses/Error'
+    get:
+      operationId: listEnrollments
+      tags: [enrollments]
+      summary: List the enrollments that await approval, oldest first
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of enrollments.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/EnrollmentList'}
+        default:
+          $ref: '#/components/responses/Error'
+  /enrollments/{id}/approve:
+    post:
+      operationId: approveEnrollment
+      tags: [enrollments]
+      summary: Link the account to the employee and apply the new PIN and photo
+      description: >
+        A pending employee becomes active; a matched employee keeps their status, name, code and site. Refusals: 409 `already_decided`, `employee_has_account`.
+
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The approved enrollment.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OwnEnrollment'}
+        default:
+          $ref: '#/components/responses/Error'
+  /enrollments/{id}/reject:
+    post:
+      operationId: rejectEnrollment
+      tags: [enrollments]
+      summary: Reject an enrollment
+      description: >
+        A pending employee becomes rejected; a matched employee stays as they are. The account may enroll again. Answers 409 `already_decided`.
+
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The rejected enrollment.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OwnEnrollment'}
+        default:
+          $ref: '#/components/responses/Error'
+  /me/pin:
+    post:
+      operationId: changeOwnPin
+      tags: [enrollments]
+      summary: Change the PIN that the caller uses at stations
+      description: >
+        Refusals: 403 `invalid_pin`, `employee_not_allowed`; 429 past 5 wrong PINs in 15 minutes.
+
+      security: [{employee: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ChangeOwnPinRequest'}
+      responses:
+        '204':
+          description: The PIN is changed.
+        default:
+          $ref: '#/components/responses/Error'
   /employees/import/preview:
     post:
       operationId: previewImport
@@ -862,6 +958,95 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OwnStatus'
+        default:
+          $ref: '#/components/responses/Error'
+  /mark-requests:
+    post:
+      operationId: createMarkRequest
+      tags: [markRequests]
+      summary: Ask an administrator to add a missing mark
+      description: >
+        Refusals: 403 `employee_not_allowed`; 409 `already_marked`, `mark_already_requested`; 422 for an `at` in the future or over 90 days ago; 429 past 20 requests a day.
+
+      security: [{employee: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewMarkRequest'}
+      responses:
+        '201':
+          description: The pending request.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MarkRequest'}
+        default:
+          $ref: '#/components/responses/Error'
+    get:
+      operationId: listMarkRequests
+      tags: [markRequests]
+      summary: List requests by the time of the mark, newest first
+      description: An employee reads only their own requests.
+      security: [{admin: []}, {employee: []}]
+      parameters:
+        - name: status
+          in: query
+          schema: {$ref: '#/components/schemas/ApprovalStatus'}
+        - name: from
+          in: query
+          description: First work date, inclusive.
+          schema: {type: string, format: date}
+        - name: to
+          in: query
+          description: Last work date, inclusive.
+          schema: {type: string, format: date}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of requests.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MarkRequestList'}
+        default:
+          $ref: '#/components/responses/Error'
+  /mark-requests/{id}/approve:
+    post:
+      operationId: approveMarkRequest
+      tags: [markRequests]
+      summary: Add the requested mark as a correction, with the employee's reason
+      description: Answers 409 `already_decided`, or a refusal of `POST /corrections`.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The approved request.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MarkRequest'}
+        default:
+          $ref: '#/components/responses/Error'
+  /mark-requests/{id}/reject:
+    post:
+      operationId: rejectMarkRequest
+      tags: [markRequests]
+      summary: Decline a request
+      description: Answers 409 `already_decided`.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/MarkRequestRejection'}
+      responses:
+        '200':
+          description: The rejected request.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MarkRequest'}
         default:
           $ref: '#/components/responses/Error'
   /marks:
@@ -1184,7 +1369,7 @@ paths:
     get:
       operationId: getReviewCount
       tags: [review]
-      summary: Count the items to review
+      summary: Count the items to review and the pending correction requests
       security:
         - admin: []
       responses:
@@ -1282,6 +1467,8 @@ paths:
         | `mark:created`, `mark:voided` | administrators, stations, the employee concerned | `MarkEvent` |
         | `review:changed` | administrators | none; a correction or a review decision was saved |
         | `employee:changed` | administrators, stations, the employee | none; an employee was added or changed, or a file was imported |
+        | `enrollment:changed` | administrators, the account concerned | none; an enrollment was submitted or decided |
+        | `mark-request:changed` | administrators, the employee concerned | none; a correction request was made or decided |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 
         The server closes with 4401 when the credential is invalid, has expired or has lost access,
@@ -1454,7 +1641,7 @@ components:
         nextCursor: {type: string, nullable: true}
     Me:
       type: object
-      required: [user, org, sites, employee]
+      required: [user, org, sites, employee, enrollment]
       properties:
         user: {$ref: '#/components/schemas/User'}
         org: {$ref: '#/components/schemas/OrgSettings'}
@@ -1463,6 +1650,10 @@ components:
           description: Null for an administrator, and for an employee until enrollment is approved.
           nullable: true
           allOf: [{$ref: '#/components/schemas/Employee'}]
+        enrollment:
+          description: The account's newest enrollment, if it has one.
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/OwnEnrollment'}]
     CorrectionAction:
       type: string
       enum: [add, void, change_time]
@@ -1788,6 +1979,65 @@ components:
       required: [temporaryPin]
       properties:
         temporaryPin: {type: string}
+    ApprovalStatus:
+      type: string
+      enum: [pending, approved, rejected]
+    EnrollmentMatchField:
+      type: string
+      enum: [email, code]
+    EnrollmentUpload:
+      type: object
+      required: [name, code, siteId, pin, photo]
+      properties:
+        name: {type: string, description: 1–100 characters.}
+        code: {type: string, description: 1–20 letters and digits.}
+        siteId: {type: string, format: uuid}
+        pin: {type: string, pattern: '^[0-9]{4,6}$'}
+        photo: {type: string, format: binary, description: 'JPEG, at most 1 MB and 2,000 px a side.'}
+    OwnEnrollment:
+      type: object
+      description: The values that the person entered. It holds nothing of a matched employee.
+      required: [id, status, name, code, siteId, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/ApprovalStatus'}
+        name: {type: string}
+        code: {type: string}
+        siteId: {type: string, format: uuid}
+        createdAt: {type: string, format: date-time}
+    EnrollmentMatch:
+      type: object
+      description: The existing employee that an enrollment asks to link to.
+      required: [field, employee, isSamePin]
+      properties:
+        field: {$ref: '#/components/schemas/EnrollmentMatchField'}
+        employee: {$ref: '#/components/schemas/Employee'}
+        isSamePin: {type: boolean, description: The PIN entered equals the employee's current PIN.}
+    Enrollment:
+      type: object
+      required: [id, status, name, code, siteId, email, photoRef, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/ApprovalStatus'}
+        name: {type: string}
+        code: {type: string}
+        siteId: {type: string, format: uuid}
+        email: {type: string, description: The account's address. It has not been verified.}
+        photoRef: {type: string}
+        createdAt: {type: string, format: date-time}
+        match: {$ref: '#/components/schemas/EnrollmentMatch'}
+    EnrollmentList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Enrollment'}}
+        nextCursor: {type: string, nullable: true}
+    ChangeOwnPinRequest:
+      type: object
+      required: [currentPin, newPin]
+      properties:
+        currentPin: {type: string, pattern: '^[0-9]{4,6}$'}
+        newPin: {type: string, pattern: '^[0-9]{4,6}$'}
     ImportErrorCode:
       type: string
       enum: [extra_cells, invalid_code, duplicate_code, code_taken, empty_name, invalid_name, invalid_email, missing_site, unknown_site]
@@ -1924,6 +2174,40 @@ components:
           $ref: '#/components/schemas/LiveStatus'
         lastMark:
           $ref: '#/components/schemas/LastMark'
+    NewMarkRequest:
+      type: object
+      required: [type, at, reason]
+      properties:
+        type: {$ref: '#/components/schemas/MarkType'}
+        at: {type: string, format: date-time}
+        reason: {type: string, minLength: 1, maxLength: 500}
+    MarkRequestRejection:
+      type: object
+      required: [reason]
+      properties:
+        reason: {type: string, minLength: 1, maxLength: 500, description: Shown to the employee.}
+    MarkRequest:
+      type: object
+      description: An employee's correction request for a missing mark.
+      required: [id, employeeId, employeeName, employeeCode, type, at, workDate, reason, status, rejectionReason, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        employeeId: {type: string, format: uuid}
+        employeeName: {type: string}
+        employeeCode: {type: string}
+        type: {$ref: '#/components/schemas/MarkType'}
+        at: {type: string, format: date-time}
+        workDate: {type: string, format: date}
+        reason: {type: string}
+        status: {$ref: '#/components/schemas/ApprovalStatus'}
+        rejectionReason: {type: string, nullable: true}
+        createdAt: {type: string, format: date-time}
+    MarkRequestList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MarkRequest'}}
+        nextCursor: {type: string, nullable: true}
     MarkType:
       type: string
       enum: [in, out]

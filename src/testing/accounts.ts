@@ -24,6 +24,7 @@ export function createAccount(overrides: Partial<Me> = {}): Me {
     },
     sites: [{ id: 'site-1', name: 'Main site' }],
     employee: null,
+    enrollment: null,
     ...overrides,
   };
 }

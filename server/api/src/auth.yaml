@@ -235,7 +235,7 @@ components:
         nextCursor: {type: string, nullable: true}
     Me:
       type: object
-      required: [user, org, sites, employee]
+      required: [user, org, sites, employee, enrollment]
       properties:
         user: {$ref: '#/components/schemas/User'}
         org: {$ref: '#/components/schemas/OrgSettings'}
@@ -244,3 +244,7 @@ components:
           description: Null for an administrator, and for an employee until enrollment is approved.
           nullable: true
           allOf: [{$ref: '#/components/schemas/Employee'}]
+        enrollment:
+          description: The account's newest enrollment, if it has one.
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/OwnEnrollment'}]

@@ -21,7 +21,7 @@ paths:
     get:
       operationId: getReviewCount
       tags: [review]
-      summary: Count the items to review
+      summary: Count the items to review and the pending correction requests
       security:
         - admin: []
       responses:

@@ -54,6 +54,8 @@ paths:
         | `mark:created`, `mark:voided` | administrators, stations, the employee concerned | `MarkEvent` |
         | `review:changed` | administrators | none; a correction or a review decision was saved |
         | `employee:changed` | administrators, stations, the employee | none; an employee was added or changed, or a file was imported |
+        | `enrollment:changed` | administrators, the account concerned | none; an enrollment was submitted or decided |
+        | `mark-request:changed` | administrators, the employee concerned | none; a correction request was made or decided |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 
         The server closes with 4401 when the credential is invalid, has expired or has lost access,

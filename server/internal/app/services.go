@@ -10,10 +10,12 @@ import (
 	"daymark/server/internal/csvimport"
 	"daymark/server/internal/device"
 	"daymark/server/internal/employee"
+	"daymark/server/internal/enrollment"
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/jobs"
 	"daymark/server/internal/mail"
 	"daymark/server/internal/mark"
+	"daymark/server/internal/markrequest"
 	"daymark/server/internal/model"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
@@ -60,10 +62,12 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	s.Devices = device.NewService(db, s.Clock, s.Limiter, s.Auth, options.Config.PINSecret)
 	s.TokenAuthenticators[access.StationTokenPrefix] = s.Devices.Authenticate
 	s.Employees = employee.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
+	s.Enrollments = enrollment.NewService(db, s.Clock, s.Hub, s.Limiter, photos, options.Config.PINSecret)
 	s.Imports = csvimport.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
 
 	s.Marks = mark.NewService(db, s.Clock, photos, s.Limiter)
 	s.Corrections = correction.NewService(db, s.Clock)
+	s.MarkRequests = markrequest.NewService(db, s.Clock, s.Limiter, s.Corrections)
 	s.Reviews = review.NewService(db, s.Clock)
 	s.Reports = report.NewService(db, s.Clock)
 

@@ -47,6 +47,7 @@ var (
 	ErrUnauthenticated = New(Unauthenticated, "unauthenticated", "The credential is missing, invalid or expired")
 	ErrForbidden       = New(Forbidden, "forbidden", "The credential does not permit this operation")
 	ErrNotFound        = New(NotFound, "not_found", "The resource was not found")
+	ErrAlreadyDecided  = New(Conflict, "already_decided", "The request has already been approved or rejected")
 	ErrValidation      = New(Invalid, "validation_failed", "The request is invalid")
 	ErrRateLimited     = New(RateLimited, "rate_limited", "Too many requests")
 	ErrUnavailable     = New(Unavailable, "unavailable", "The service is temporarily unavailable")

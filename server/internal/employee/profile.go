@@ -52,7 +52,7 @@ func LockCodes(tx *gorm.DB, orgID uuid.UUID) error {
 
 // Insert validates and stores a new employee.
 func Insert(tx *gorm.DB, created *model.Employee) error {
-	if err := validateProfile(created); err != nil {
+	if err := ValidateProfile(created); err != nil {
 		return err
 	}
 	if err := LockCodes(tx, created.OrgID); err != nil {
@@ -74,7 +74,7 @@ func updateProfile(tx *gorm.DB, target *model.Employee, changes Changes) error {
 	if changes.SiteID != nil {
 		target.SiteID = *changes.SiteID
 	}
-	if err := validateProfile(target); err != nil {
+	if err := ValidateProfile(target); err != nil {
 		return err
 	}
 	return translateWriteError(tx.Model(target).Select("code", "name", "email", "site_id").Updates(target).Error)
@@ -88,7 +88,8 @@ func normaliseEmail(email string) *string {
 	return &normalised
 }
 
-func validateProfile(candidate *model.Employee) error {
+// ValidateProfile returns an error that names the first invalid field of candidate.
+func ValidateProfile(candidate *model.Employee) error {
 	switch {
 	case !IsValidCode(candidate.Code):
 		return apperror.NewInvalidField("code", "must be 1–20 letters and digits")

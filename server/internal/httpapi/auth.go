@@ -60,7 +60,13 @@ func (s *Server) ChangePassword(ctx context.Context, request gen.ChangePasswordR
 }
 
 func (s *Server) GetMe(ctx context.Context, _ gen.GetMeRequestObject) (gen.GetMeResponseObject, error) {
-	profile, err := s.Auth.GetProfile(ctx, getCaller(ctx))
+	caller := getCaller(ctx)
+	// Read first, so that an approved enrollment never comes with a profile from before its approval.
+	latestEnrollment, err := s.Enrollments.FindLatest(ctx, caller.OrgID, caller.UserID)
+	if err != nil {
+		return nil, err
+	}
+	profile, err := s.Auth.GetProfile(ctx, caller)
 	if err != nil {
 		return nil, err
 	}
@@ -71,6 +77,9 @@ func (s *Server) GetMe(ctx context.Context, _ gen.GetMeRequestObject) (gen.GetMe
 	}
 	if profile.Employee != nil {
 		response.Employee = new(toEmployeeResponse(*profile.Employee))
+	}
+	if latestEnrollment != nil {
+		response.Enrollment = new(toOwnEnrollmentResponse(*latestEnrollment))
 	}
 	return response, nil
 }

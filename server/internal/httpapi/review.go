@@ -25,7 +25,11 @@ func (s *Server) GetReviewCount(ctx context.Context, _ gen.GetReviewCountRequest
 	if err != nil {
 		return nil, err
 	}
-	return gen.GetReviewCount200JSONResponse{Count: itemCount}, nil
+	requestCount, err := s.MarkRequests.CountPending(ctx, getCaller(ctx).OrgID)
+	if err != nil {
+		return nil, err
+	}
+	return gen.GetReviewCount200JSONResponse{Count: itemCount + requestCount}, nil
 }
 
 func (s *Server) DecideReviewItems(ctx context.Context, request gen.DecideReviewItemsRequestObject) (gen.DecideReviewItemsResponseObject, error) {

@@ -15,9 +15,11 @@ import (
 	"daymark/server/internal/csvimport"
 	"daymark/server/internal/device"
 	"daymark/server/internal/employee"
+	"daymark/server/internal/enrollment"
 	"daymark/server/internal/jobs"
 	"daymark/server/internal/mail"
 	"daymark/server/internal/mark"
+	"daymark/server/internal/markrequest"
 	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
@@ -51,4 +53,7 @@ type Server struct {
 	Reports     *report.Service
 	Employees   *employee.Service
 	Imports     *csvimport.Service
+
+	Enrollments  *enrollment.Service
+	MarkRequests *markrequest.Service
 }

@@ -5,10 +5,12 @@ export const addTagTypes = [
   "devices",
   "stations",
   "employees",
+  "enrollments",
   "imports",
   "apiKeys",
   "integration",
   "live",
+  "markRequests",
   "marks",
   "org",
   "reports",
@@ -303,6 +305,60 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["employees"],
       }),
+      createEnrollment: build.mutation<
+        CreateEnrollmentApiResponse,
+        CreateEnrollmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollments`,
+          method: "POST",
+          body: queryArg.enrollmentUpload,
+        }),
+        invalidatesTags: ["enrollments"],
+      }),
+      listEnrollments: build.query<
+        ListEnrollmentsApiResponse,
+        ListEnrollmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["enrollments"],
+      }),
+      approveEnrollment: build.mutation<
+        ApproveEnrollmentApiResponse,
+        ApproveEnrollmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollments/${encodeURIComponent(String(queryArg.id))}/approve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["enrollments"],
+      }),
+      rejectEnrollment: build.mutation<
+        RejectEnrollmentApiResponse,
+        RejectEnrollmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollments/${encodeURIComponent(String(queryArg.id))}/reject`,
+          method: "POST",
+        }),
+        invalidatesTags: ["enrollments"],
+      }),
+      changeOwnPin: build.mutation<ChangeOwnPinApiResponse, ChangeOwnPinApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/pin`,
+            method: "POST",
+            body: queryArg.changeOwnPinRequest,
+          }),
+          invalidatesTags: ["enrollments"],
+        },
+      ),
       previewImport: build.mutation<
         PreviewImportApiResponse,
         PreviewImportApiArg
@@ -461,6 +517,54 @@ const injectedRtkApi = api
       getOwnStatus: build.query<GetOwnStatusApiResponse, GetOwnStatusApiArg>({
         query: () => ({ url: `/me/status` }),
         providesTags: ["live"],
+      }),
+      createMarkRequest: build.mutation<
+        CreateMarkRequestApiResponse,
+        CreateMarkRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/mark-requests`,
+          method: "POST",
+          body: queryArg.newMarkRequest,
+        }),
+        invalidatesTags: ["markRequests"],
+      }),
+      listMarkRequests: build.query<
+        ListMarkRequestsApiResponse,
+        ListMarkRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/mark-requests`,
+          params: {
+            status: queryArg.status,
+            from: queryArg["from"],
+            to: queryArg.to,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["markRequests"],
+      }),
+      approveMarkRequest: build.mutation<
+        ApproveMarkRequestApiResponse,
+        ApproveMarkRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/mark-requests/${encodeURIComponent(String(queryArg.id))}/approve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["markRequests"],
+      }),
+      rejectMarkRequest: build.mutation<
+        RejectMarkRequestApiResponse,
+        RejectMarkRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/mark-requests/${encodeURIComponent(String(queryArg.id))}/reject`,
+          method: "POST",
+          body: queryArg.markRequestRejection,
+        }),
+        invalidatesTags: ["markRequests"],
       }),
       createMark: build.mutation<CreateMarkApiResponse, CreateMarkApiArg>({
         query: (queryArg) => ({
@@ -810,6 +914,33 @@ export type ResetEmployeePinApiResponse =
 export type ResetEmployeePinApiArg = {
   id: string;
 };
+export type CreateEnrollmentApiResponse =
+  /** status 201 The pending enrollment. */ OwnEnrollment;
+export type CreateEnrollmentApiArg = {
+  enrollmentUpload: EnrollmentUpload;
+};
+export type ListEnrollmentsApiResponse =
+  /** status 200 One page of enrollments. */ EnrollmentList;
+export type ListEnrollmentsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type ApproveEnrollmentApiResponse =
+  /** status 200 The approved enrollment. */ OwnEnrollment;
+export type ApproveEnrollmentApiArg = {
+  id: string;
+};
+export type RejectEnrollmentApiResponse =
+  /** status 200 The rejected enrollment. */ OwnEnrollment;
+export type RejectEnrollmentApiArg = {
+  id: string;
+};
+export type ChangeOwnPinApiResponse = unknown;
+export type ChangeOwnPinApiArg = {
+  changeOwnPinRequest: ChangeOwnPinRequest;
+};
 export type PreviewImportApiResponse =
   /** status 200 The result that a commit would have. */ ImportResult;
 export type PreviewImportApiArg = {
@@ -914,6 +1045,35 @@ export type GetLiveApiArg = {
 };
 export type GetOwnStatusApiResponse = /** status 200 The status. */ OwnStatus;
 export type GetOwnStatusApiArg = void;
+export type CreateMarkRequestApiResponse =
+  /** status 201 The pending request. */ MarkRequest;
+export type CreateMarkRequestApiArg = {
+  newMarkRequest: NewMarkRequest;
+};
+export type ListMarkRequestsApiResponse =
+  /** status 200 One page of requests. */ MarkRequestList;
+export type ListMarkRequestsApiArg = {
+  status?: ApprovalStatus;
+  /** First work date, inclusive. */
+  from?: string;
+  /** Last work date, inclusive. */
+  to?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type ApproveMarkRequestApiResponse =
+  /** status 200 The approved request. */ MarkRequest;
+export type ApproveMarkRequestApiArg = {
+  id: string;
+};
+export type RejectMarkRequestApiResponse =
+  /** status 200 The rejected request. */ MarkRequest;
+export type RejectMarkRequestApiArg = {
+  id: string;
+  markRequestRejection: MarkRequestRejection;
+};
 export type CreateMarkApiResponse =
   | /** status 200 The mark that this caller stored earlier under the same id. */ Mark
   | /** status 201 The new mark. */ Mark;
@@ -1114,12 +1274,23 @@ export type Employee = {
   status: EmployeeStatus;
   createdAt: string;
 };
+export type ApprovalStatus = "pending" | "approved" | "rejected";
+export type OwnEnrollment = {
+  id: string;
+  status: ApprovalStatus;
+  name: string;
+  code: string;
+  siteId: string;
+  createdAt: string;
+};
 export type Me = {
   user: User;
   org: OrgSettings;
   sites: Site[];
   /** Null for an administrator, and for an employee until enrollment is approved. */
   employee: Employee | null;
+  /** The account's newest enrollment, if it has one. */
+  enrollment: OwnEnrollment | null;
 };
 export type UserList = {
   items: User[];
@@ -1390,6 +1561,43 @@ export type UpdateEmployeeRequest = {
 export type ResetPin = {
   temporaryPin: string;
 };
+export type EnrollmentUpload = {
+  /** 1–100 characters. */
+  name: string;
+  /** 1–20 letters and digits. */
+  code: string;
+  siteId: string;
+  pin: string;
+  /** JPEG, at most 1 MB and 2,000 px a side. */
+  photo: Blob;
+};
+export type EnrollmentMatchField = "email" | "code";
+export type EnrollmentMatch = {
+  field: EnrollmentMatchField;
+  employee: Employee;
+  /** The PIN entered equals the employee's current PIN. */
+  isSamePin: boolean;
+};
+export type Enrollment = {
+  id: string;
+  status: ApprovalStatus;
+  name: string;
+  code: string;
+  siteId: string;
+  /** The account's address. It has not been verified. */
+  email: string;
+  photoRef: string;
+  createdAt: string;
+  match?: EnrollmentMatch;
+};
+export type EnrollmentList = {
+  items: Enrollment[];
+  nextCursor: string | null;
+};
+export type ChangeOwnPinRequest = {
+  currentPin: string;
+  newPin: string;
+};
 export type ImportErrorCode =
   | "extra_cells"
   | "invalid_code"
@@ -1521,6 +1729,32 @@ export type Live = {
 export type OwnStatus = {
   status: LiveStatus;
   lastMark?: LastMark;
+};
+export type MarkRequest = {
+  id: string;
+  employeeId: string;
+  employeeName: string;
+  employeeCode: string;
+  type: MarkType;
+  at: string;
+  workDate: string;
+  reason: string;
+  status: ApprovalStatus;
+  rejectionReason: string | null;
+  createdAt: string;
+};
+export type NewMarkRequest = {
+  type: MarkType;
+  at: string;
+  reason: string;
+};
+export type MarkRequestList = {
+  items: MarkRequest[];
+  nextCursor: string | null;
+};
+export type MarkRequestRejection = {
+  /** Shown to the employee. */
+  reason: string;
 };
 export type MarkUpload = {
   /** Generated by the phone. */
@@ -1685,6 +1919,12 @@ export const {
   useLazyGetEmployeeQuery,
   useUpdateEmployeeMutation,
   useResetEmployeePinMutation,
+  useCreateEnrollmentMutation,
+  useListEnrollmentsQuery,
+  useLazyListEnrollmentsQuery,
+  useApproveEnrollmentMutation,
+  useRejectEnrollmentMutation,
+  useChangeOwnPinMutation,
   usePreviewImportMutation,
   useCommitImportMutation,
   useListImportBatchesQuery,
@@ -1708,6 +1948,11 @@ export const {
   useLazyGetLiveQuery,
   useGetOwnStatusQuery,
   useLazyGetOwnStatusQuery,
+  useCreateMarkRequestMutation,
+  useListMarkRequestsQuery,
+  useLazyListMarkRequestsQuery,
+  useApproveMarkRequestMutation,
+  useRejectMarkRequestMutation,
   useCreateMarkMutation,
   useListMarksQuery,
   useLazyListMarksQuery,

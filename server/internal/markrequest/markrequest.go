@@ -1,0 +1,186 @@
+// Package markrequest handles employees' correction requests for missing marks.
+package markrequest
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"daymark/server/internal/access"
+	"daymark/server/internal/apperror"
+	"daymark/server/internal/clock"
+	"daymark/server/internal/correction"
+	"daymark/server/internal/database"
+	"daymark/server/internal/employee"
+	"daymark/server/internal/mark"
+	"daymark/server/internal/model"
+	"daymark/server/internal/ratelimit"
+)
+
+const maxAgeDays = 90
+
+var (
+	errAlreadyRequested = apperror.New(apperror.Conflict, "mark_already_requested", "A request for this time awaits a decision")
+
+	requestRule = ratelimit.Rule{Name: "correction requests of this account", Limit: 20, Window: 24 * time.Hour}
+)
+
+// Service creates, lists and decides requests.
+type Service struct {
+	db          *gorm.DB
+	clock       clock.Clock
+	limiter     *ratelimit.Limiter
+	corrections *correction.Service
+}
+
+// NewService returns a service that checks each request with corrections.
+func NewService(db *gorm.DB, clk clock.Clock, limiter *ratelimit.Limiter, corrections *correction.Service) *Service {
+	return &Service{db: db, clock: clk, limiter: limiter, corrections: corrections}
+}
+
+// Detail is a request with its employee.
+type Detail struct {
+	model.MarkRequest
+	Employee model.Employee
+}
+
+// TableName implements gorm's Tabler.
+func (Detail) TableName() string { return "mark_requests" }
+
+// Filter narrows a list. A nil field matches every request.
+type Filter struct {
+	Status   *model.ApprovalStatus
+	From, To *time.Time
+}
+
+// Create stores an active employee's request, unless the same correction would be refused now.
+func (s *Service) Create(ctx context.Context, caller access.Caller, markType model.MarkType, at time.Time, reason string) (Detail, error) {
+	if caller.EmployeeID == nil {
+		return Detail{}, employee.ErrNotAllowed
+	}
+	db := s.db.WithContext(ctx)
+	requester, err := employee.Find(db, caller.OrgID, *caller.EmployeeID)
+	if err != nil {
+		return Detail{}, err
+	}
+	if requester.Status != model.EmployeeActive {
+		return Detail{}, employee.ErrNotAllowed
+	}
+	if at.Before(s.clock.Now().AddDate(0, 0, -maxAgeDays)) {
+		return Detail{}, apperror.NewInvalidField("at", fmt.Sprintf("must be in the last %d days", maxAgeDays))
+	}
+	created := model.MarkRequest{
+		ID: uuid.New(), OrgID: caller.OrgID, EmployeeID: requester.ID, Type: markType, At: at, Reason: reason,
+		Approval: model.Approval{Status: model.ApprovalPending},
+	}
+	if created.WorkDate, err = s.resolveWorkDate(ctx, caller, created); err != nil {
+		return Detail{}, err
+	}
+	if _, err := s.limiter.Take(ctx, requestRule, caller.UserID.String()); err != nil {
+		return Detail{}, err
+	}
+	err = db.Create(&created).Error
+	if database.IsUniqueViolation(err, "mark_requests_pending_key") {
+		return Detail{}, errAlreadyRequested
+	}
+	return Detail{MarkRequest: created, Employee: requester}, err
+}
+
+// List returns one page of requests by the time of the mark, newest first. An employee gets only their own.
+func (s *Service) List(ctx context.Context, caller access.Caller, filter Filter, page database.PageRequest) (database.Page[Detail], error) {
+	query := s.db.WithContext(ctx).Preload("Employee").Where("org_id = ?", caller.OrgID)
+	if caller.Kind == access.Employee {
+		if caller.EmployeeID == nil {
+			return database.Page[Detail]{}, apperror.ErrForbidden
+		}
+		query = query.Where("employee_id = ?", *caller.EmployeeID)
+	}
+	if filter.Status != nil {
+		query = query.Where("status = ?", *filter.Status)
+	}
+	if filter.From != nil {
+		query = query.Where("work_date >= ?", filter.From.Format(time.DateOnly))
+	}
+	if filter.To != nil {
+		query = query.Where("work_date <= ?", filter.To.Format(time.DateOnly))
+	}
+	return database.FindPage(query, page, database.Keyset[Detail]{
+		Columns:    []string{"at", "id"},
+		Descending: true,
+		GetValues:  func(row Detail) []string { return []string{row.At.Format(time.RFC3339Nano), row.ID.String()} },
+	})
+}
+
+// CountPending returns the number of the organisation's requests that await a decision.
+func (s *Service) CountPending(ctx context.Context, orgID uuid.UUID) (int, error) {
+	var requestCount int64
+	err := s.db.WithContext(ctx).Model(&model.MarkRequest{}).
+		Where("org_id = ? AND status = ?", orgID, model.ApprovalPending).Count(&requestCount).Error
+	return int(requestCount), err
+}
+
+// Approve makes the requested correction and returns the events to publish.
+func (s *Service) Approve(ctx context.Context, admin access.Caller, requestID uuid.UUID) (Detail, []mark.Event, error) {
+	var approved Detail
+	var result correction.Result
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if approved, err = s.saveDecision(tx, admin, requestID, model.ApprovalApproved, nil); err != nil {
+			return err
+		}
+		result, err = correction.Apply(tx, admin, toCorrection(approved.MarkRequest), s.clock.Now())
+		return err
+	})
+	return approved, result.Events, err
+}
+
+// Reject declines a request with a reason that the employee sees.
+func (s *Service) Reject(ctx context.Context, admin access.Caller, requestID uuid.UUID, reason string) (rejected Detail, err error) {
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		rejected, err = s.saveDecision(tx, admin, requestID, model.ApprovalRejected, &reason)
+		return err
+	})
+	return rejected, err
+}
+
+func (s *Service) saveDecision(tx *gorm.DB, admin access.Caller, requestID uuid.UUID, status model.ApprovalStatus, rejectionReason *string) (Detail, error) {
+	var request model.MarkRequest
+	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&request, "org_id = ? AND id = ?", admin.OrgID, requestID).Error
+	if err != nil {
+		return Detail{}, database.TranslateNotFound(err, "request")
+	}
+	if request.Status != model.ApprovalPending {
+		return Detail{}, apperror.ErrAlreadyDecided
+	}
+	request.Approval = model.Approval{Status: status, DecidedBy: &admin.UserID, DecidedAt: new(s.clock.Now())}
+	request.RejectionReason = rejectionReason
+	if err := tx.Select("status", "decided_by", "decided_at", "rejection_reason").Updates(&request).Error; err != nil {
+		return Detail{}, fmt.Errorf("update mark request %s: %w", requestID, err)
+	}
+	requester, err := employee.Find(tx, admin.OrgID, request.EmployeeID)
+	return Detail{MarkRequest: request, Employee: requester}, err
+}
+
+// resolveWorkDate previews the correction, which also validates it.
+func (s *Service) resolveWorkDate(ctx context.Context, caller access.Caller, request model.MarkRequest) (time.Time, error) {
+	preview, err := s.corrections.Preview(ctx, caller, toCorrection(request))
+	if err != nil {
+		return time.Time{}, err
+	}
+	for _, day := range preview.Days {
+		if slices.ContainsFunc(day.Marks, func(detail mark.Detail) bool { return detail.ID == preview.MarkID }) {
+			return day.WorkDate, nil
+		}
+	}
+	return time.Time{}, fmt.Errorf("preview holds no day with mark %s", preview.MarkID)
+}
+
+func toCorrection(request model.MarkRequest) correction.Request {
+	return correction.Request{
+		Action: model.CorrectionAdd, EmployeeID: &request.EmployeeID, Type: &request.Type, At: &request.At, Reason: request.Reason,
+	}
+}
