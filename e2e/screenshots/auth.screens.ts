@@ -1,0 +1,27 @@
+import { expect, test } from '../support/fixtures';
+
+test('sign in', async ({ org, openPhone }) => {
+  const phone = await openPhone();
+  await phone.signIn({ ...org.admin, password: 'wrong password' });
+  await expect(phone.page.getByText('Wrong e-mail or password')).toBeVisible();
+  await phone.captureScreen('sign-in-refused');
+});
+
+test('create organisation', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  const createButton = page.getByRole('button', {
+    name: 'Create organisation',
+  });
+  await createButton.click();
+  await expect(page.getByLabel('Organisation name')).toBeVisible();
+  await phone.captureScreen('create-org');
+
+  await createButton.click();
+  await expect(page.getByText('Fill this in').first()).toBeVisible();
+  await phone.captureScreen('create-org-errors');
+
+  await page.getByRole('button', { name: 'Time zone' }).click();
+  await expect(page.getByLabel('Search for a city')).toBeVisible();
+  await phone.captureScreen('time-zone');
+});

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { createDemoOrg } from '../../dev/demo/createDemoOrg';
+import { getServiceUrl } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+
+test('without employees', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await expect(phone.page.getByText('No employees yet')).toBeVisible();
+  await phone.captureScreen('empty');
+});
+
+test('loading and failed', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await phone.failRequests('GET /live');
+  const releaseRequests = await phone.holdRequests('GET /live');
+  await phone.restart();
+  await expect(phone.page.getByLabel('Loading')).toBeVisible();
+  await phone.captureScreen('loading');
+
+  await releaseRequests();
+  await expect(phone.page.getByLabel('Try again')).toBeVisible();
+  await phone.captureScreen('error');
+});
+
+test('with employees', async ({ api, timeZone, openPhone }) => {
+  const admin = { email: `${randomUUID()}@example.com`, password: 'a password' };
+  await createDemoOrg(api, {
+    admin,
+    timeZone,
+    databaseUrl: getServiceUrl('DATABASE'),
+    dayCount: 1,
+  });
+  const phone = await openPhone({ signedInAs: admin });
+  await expect(phone.page.getByText('All sites')).toBeVisible();
+  await phone.captureScreen('live');
+
+  await phone.page.getByRole('checkbox', { name: 'Absent' }).click();
+  await phone.setAirplaneMode(true);
+  await expect(phone.page.getByText('Reconnecting')).toBeVisible();
+  await phone.captureScreen('absent-offline');
+});
