@@ -50,3 +50,33 @@ test('a removed administrator is signed out', async ({ org, openPhone }) => {
     colleaguePhone.page.getByText('Your session has ended'),
   ).toBeVisible();
 });
+
+test('a confirmed time zone is saved', async ({ org, openPhone }) => {
+  const { page } = await openPhone({ signedInAs: org.admin });
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Time zone' }).click();
+  await page.getByLabel('Search for a city').fill('kathmandu');
+  await page.getByRole('radio', { name: 'Kathmandu' }).click();
+
+  await page.getByRole('button', { name: 'Change time zone' }).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await org.api.get('/org')).timeZone).toBe('Asia/Kathmandu');
+});
+
+test('a replaced join code is the one shared', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  const { page } = phone;
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Join code' }).click();
+  await page.getByRole('button', { name: 'Replace code' }).click();
+  const confirmation = page.getByLabel('Replace the join code?');
+  await confirmation.getByRole('button', { name: 'Replace code' }).click();
+  await expect(confirmation).toBeHidden();
+
+  await page.getByRole('button', { name: 'Share' }).click();
+
+  const { joinCode } = await org.api.get('/org');
+  expect(joinCode).not.toBe(org.details.joinCode);
+  expect((await phone.waitForShare()).text).toContain(joinCode);
+});

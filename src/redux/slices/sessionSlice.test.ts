@@ -84,3 +84,13 @@ it('records that the server ended the session', async () => {
 
   expect(selectHasSessionExpired(store.getState())).toBe(true);
 });
+
+it('empties the query cache on sign-out', async () => {
+  const { store } = await startSignedInStore();
+  const { getMe } = cachedApi.endpoints;
+  await store.dispatch(getMe.initiate());
+
+  await store.dispatch(signOut());
+
+  expect(getMe.select()(store.getState()).data).toBeUndefined();
+});

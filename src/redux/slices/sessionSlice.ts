@@ -85,7 +85,6 @@ function startSession(url: string, body: unknown): AppThunk<Promise<void>> {
       credential: { token: tokens.accessToken },
     });
     await session.saveTokens(tokens);
-    dispatch(api.util.resetApiState());
     dispatch(sessionStarted(account));
   };
 }
@@ -104,10 +103,17 @@ export function joinOrg(request: JoinOrgRequest): AppThunk<Promise<void>> {
   return startSession('/auth/join', request);
 }
 
+function clearUserData(reason: { hasExpired: boolean }): AppThunk {
+  return dispatch => {
+    dispatch(sessionEnded(reason));
+    dispatch(api.util.resetApiState());
+  };
+}
+
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { session }) => {
     await session.endSession();
-    dispatch(sessionEnded({ hasExpired: false }));
+    dispatch(clearUserData({ hasExpired: false }));
   };
 }
 
@@ -115,7 +121,7 @@ export function signOut(): AppThunk<Promise<void>> {
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { session }) => {
     session.subscribeToExpiry(() =>
-      dispatch(sessionEnded({ hasExpired: true })),
+      dispatch(clearUserData({ hasExpired: true })),
     );
     const hasTokens = await session.restoreTokens();
     if (!hasTokens || !selectAccount(getState())) {

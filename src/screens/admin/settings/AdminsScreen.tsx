@@ -7,7 +7,6 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { Badge } from '../../../components/feedback/Badge';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
-import { Avatar } from '../../../components/images/Avatar';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
@@ -91,7 +90,6 @@ function AdminRow({ admin }: { admin: User }): ReactElement {
     <>
       <ListRow
         title={email}
-        leading={<Avatar name={email} size={40} />}
         trailing={
           isCurrentUser ? (
             <Badge label={t('admins.you')} tone="success" />
