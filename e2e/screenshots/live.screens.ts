@@ -23,7 +23,10 @@ test('loading and failed', async ({ org, openPhone }) => {
 });
 
 test('with employees', async ({ api, timeZone, openPhone }) => {
-  const admin = { email: `${randomUUID()}@example.com`, password: 'a password' };
+  const admin = {
+    email: `${randomUUID()}@example.com`,
+    password: 'a password',
+  };
   await createDemoOrg(api, {
     admin,
     timeZone,

@@ -9,6 +9,7 @@ import {
   employeesTab,
   type EmployeesParamList,
 } from '../screens/admin/employees/routes';
+import { liveTab } from '../screens/admin/live/routes';
 import {
   settingsScreens,
   type SettingsParamList,
@@ -16,7 +17,7 @@ import {
 import type { AdminTab, AdminTabParamList, ScreenMap } from './types';
 
 /** In display order. */
-export const adminTabs: AdminTab[] = [employeesTab, devicesTab];
+export const adminTabs: AdminTab[] = [liveTab, employeesTab, devicesTab];
 
 /** The screens that open above the tabs. */
 type AreaParamList = ApiKeysParamList & EmployeesParamList & SettingsParamList;

@@ -70,7 +70,9 @@ export function applyMarkEvent({
 }: MarkEvent): AppThunk<Promise<void>> {
   return async dispatch => {
     // An answer still in flight may predate the event and would overwrite it.
-    await dispatch(liveApi.util.getRunningQueryThunk('getLiveBoard', undefined));
+    await dispatch(
+      liveApi.util.getRunningQueryThunk('getLiveBoard', undefined),
+    );
     dispatch(
       liveApi.util.updateQueryData('getLiveBoard', undefined, board => {
         const entry = board.entries[board.indexByEmployeeId[employeeId]];

@@ -11,6 +11,7 @@ import markRow from './markRow.json';
 import marking from './marking.json';
 import settings from './settings.json';
 import station from './station.json';
+import live from './live.json';
 import validation from './validation.json';
 
 export const es = {
@@ -27,5 +28,6 @@ export const es = {
   marking,
   settings,
   station,
+  live,
   validation,
 };
