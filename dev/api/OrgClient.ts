@@ -19,9 +19,17 @@ import type {
   UpdateOrgRequest,
 } from '../../src/redux/api/endpoints.gen';
 import type { ApiClient } from './ApiClient';
+import { createPhotoForm } from './formData';
 import { StationClient } from './StationClient';
 
 export type EmployeeWithPin = Employee & { pin: string };
+
+interface EnrollmentFields {
+  name: string;
+  code: string;
+  pin: string;
+  siteId?: string;
+}
 
 /** An organisation, operated by its administrator through the public API. */
 export class OrgClient {
@@ -86,6 +94,32 @@ export class OrgClient {
       pin,
     });
     return { ...employee, pin };
+  }
+
+  /** Joins with a new account and submits its enrollment, which then awaits approval. */
+  async enroll(
+    login: LoginRequest,
+    { name, code, pin, siteId = this.mainSite.id }: EnrollmentFields,
+  ): Promise<{ id: string }> {
+    const { accessToken } = await this.anonymousApi.post<AuthSession>(
+      '/auth/join',
+      {
+        ...login,
+        joinCode: this.details.joinCode,
+      },
+    );
+    return this.anonymousApi
+      .withToken(accessToken)
+      .post('/enrollments', createPhotoForm({ name, code, pin, siteId }));
+  }
+
+  /** Gives `employee` an approved account for employee mode. */
+  async createEmployeeAccount(
+    employee: EmployeeWithPin,
+    login: LoginRequest,
+  ): Promise<void> {
+    const { id } = await this.enroll(login, employee);
+    await this.api.post(`/enrollments/${id}/approve`);
   }
 
   createPairingCode(

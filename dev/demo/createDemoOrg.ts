@@ -7,6 +7,8 @@ import { DEMO_SITES, type DemoSite } from './demoSites';
 import { planMarks } from './planMarks';
 import { DEMO_PIN } from './testLogins';
 
+const APPLICANT = { name: 'Jonah Whitfield', code: '1049', pin: DEMO_PIN };
+
 const CORRECTION_REASONS = [
   'Took a delivery before clocking in',
   'Queue at the station during the safety briefing',
@@ -15,7 +17,7 @@ const CORRECTION_REASONS = [
 
 export interface DemoOptions {
   admin: LoginRequest;
-  /** Joins the organisation as an employee's account. */
+  /** The first employee's account. With it, one more person's enrollment awaits approval. */
   employeeLogin?: LoginRequest;
   timeZone: string;
   databaseUrl: string;
@@ -49,10 +51,11 @@ export async function createDemoOrg(
   await backdateMarkArrival(databaseUrl, org.details.id);
   await correctMarks(demo);
   if (employeeLogin !== undefined) {
-    await api.post('/auth/join', {
-      ...employeeLogin,
-      joinCode: org.details.joinCode,
-    });
+    await org.createEmployeeAccount(demo.employees[0], employeeLogin);
+    await org.enroll(
+      { ...employeeLogin, email: createEmail(APPLICANT.name) },
+      APPLICANT,
+    );
   }
   await Promise.all(
     demo.stations.map((station, index) =>
