@@ -103,10 +103,10 @@ test('detail with history', async ({ org, openPhone }) => {
   await page.getByRole('button', { name: 'Amara Okafor 1001' }).click();
   await expect(page.getByText('8.50 h')).toBeVisible();
   await phone.captureScreen('detail');
-  await page.getByText(/^Voided by/).scrollIntoViewIfNeeded();
   await page.getByText(/^Voided by/).click();
   await phone.captureScreen('mark');
   await pressSheetButton(page, 'Close');
+  await page.getByText('8.50 h').evaluate(element => element.scrollIntoView());
   await phone.captureScreen('detail-history');
   await pressButton(page, 'Deactivate');
   await phone.captureScreen('deactivate');

@@ -26,7 +26,10 @@ export function Touchable({
         styles.base,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        // A busy control ignores presses, but its label has to stay readable.
+        pressableProps.disabled &&
+          !pressableProps['aria-busy'] &&
+          styles.disabled,
       ]}
       {...pressableProps}
     />

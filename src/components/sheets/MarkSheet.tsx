@@ -6,7 +6,6 @@ import { useMarkText } from '../../hooks/useMarkText';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
 import type { Mark } from '../../redux/api';
 import { radii, useThemeColors } from '../../themes';
-import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../buttons/Button';
 import { Banner } from '../feedback/Banner';
 import { Card } from '../layout/Card';
@@ -37,7 +36,7 @@ export function MarkSheet({
   return (
     <Sheet
       title={title}
-      description={joinDetails(mark.employeeName, formatLongDate(mark.at))}
+      description={`${mark.employeeName}\n${formatLongDate(mark.at)}`}
       onClose={onClose}
     >
       {mark.photoRef && (

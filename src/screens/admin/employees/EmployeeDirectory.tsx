@@ -133,6 +133,6 @@ const styles = StyleSheet.create({
   header: {
     gap: spacing.md,
     paddingHorizontal: sizes.gutter,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.xs,
   },
 });

@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SettingsButton } from '../../../components/buttons/SettingsButton';
@@ -11,7 +12,6 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
-import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { TitleBar } from '../../../components/layout/TitleBar';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useListEmployeesQuery } from '../../../redux/api';
@@ -39,7 +39,7 @@ export function EmployeesScreen(): ReactElement {
     }
     if (employees.length === 0) {
       return (
-        <ScrollContent>
+        <ScrollView contentContainerStyle={styles.emptyContent}>
           <EmptyState
             icon={Users}
             title={t('empty.title')}
@@ -53,7 +53,7 @@ export function EmployeesScreen(): ReactElement {
               onPress={openForm}
             />
           </EmptyState>
-        </ScrollContent>
+        </ScrollView>
       );
     }
     return (
@@ -99,3 +99,7 @@ export function EmployeesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+});
