@@ -26,3 +26,17 @@ test('Live catches up after a lost connection', async ({ org, openPhone }) => {
 
   await expect(row).toContainText(/In$/);
 });
+
+test("a row opens the employee's marks with their photos", async ({
+  org,
+  openPhone,
+}) => {
+  const employee = await org.createEmployee({ name: 'Amara Okafor' });
+  const station = await org.pairStation();
+  await station.recordMark(employee);
+  const { page } = await openPhone({ signedInAs: org.admin });
+
+  await page.getByRole('button', { name: 'Amara Okafor' }).click();
+
+  await expect(page.locator('img[src^="data:image/jpeg"]')).toBeAttached();
+});

@@ -15,8 +15,12 @@ export function createFakeKeyValueStorage(): KeyValueStorage {
   const values = new Map<string, string>();
   return {
     getString: key => values.get(key),
-    setString: (key, value) => void values.set(key, value),
-    remove: key => void values.delete(key),
+    setString: (key, value) => {
+      values.set(key, value);
+    },
+    remove: key => {
+      values.delete(key);
+    },
     clear: () => values.clear(),
   };
 }
@@ -25,8 +29,12 @@ export function createFakeSecureStorage(): SecureStorage {
   const values = new Map<string, string>();
   return {
     getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async key => void values.delete(key),
+    setItem: async (key, value) => {
+      values.set(key, value);
+    },
+    removeItem: async key => {
+      values.delete(key);
+    },
   };
 }
 
@@ -34,8 +42,12 @@ export function createFakeSecureStorage(): SecureStorage {
 export async function openMemoryDatabase(): Promise<SqlDatabase> {
   const database = new (await initSqlJs()).Database();
   return {
-    execute: async sql => void database.exec(sql),
-    run: async (sql, parameters) => void database.run(sql, parameters),
+    execute: async sql => {
+      database.exec(sql);
+    },
+    run: async (sql, parameters) => {
+      database.run(sql, parameters);
+    },
     selectAll: async (sql, parameters) => {
       const statement = database.prepare(sql, parameters);
       const rows = [];
@@ -77,7 +89,9 @@ export function createFakeFileStorage(
       return contents.get(uri);
     },
     hasFile: async uri => contents.has(uri),
-    deleteFile: async uri => void contents.delete(uri),
+    deleteFile: async uri => {
+      contents.delete(uri);
+    },
     createFormPart: async ({ uri, type }) =>
       new Blob([contents.get(uri) ?? ''], { type }),
   };
@@ -102,7 +116,9 @@ function createFakeNetwork() {
     subscribe(listener: (isConnected: boolean) => void) {
       listeners.add(listener);
       listener(isConnected);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
     setConnected(value: boolean) {
       isConnected = value;

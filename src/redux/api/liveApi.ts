@@ -1,4 +1,4 @@
-import { createSelector, current } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../thunks';
 import { api, type Live, type LiveEntry, type MarkEvent } from '.';
@@ -8,19 +8,6 @@ export interface LiveBoard {
   date: string;
   entries: LiveEntry[];
   indexByEmployeeId: Record<string, number>;
-  /** `entries` as of the last sort, latest mark first. Events leave it unchanged. */
-  sortedEntries: LiveEntry[];
-}
-
-/** The sort is stable, so absent employees keep the server's order by name. */
-function sortByLatestMark(entries: LiveEntry[]): LiveEntry[] {
-  return entries
-    .map(entry => ({
-      entry,
-      markTime: entry.lastMarkAt ? Date.parse(entry.lastMarkAt) : 0,
-    }))
-    .sort((first, second) => second.markTime - first.markTime)
-    .map(({ entry }) => entry);
 }
 
 function createLiveBoard({ date, items }: Live): LiveBoard {
@@ -30,7 +17,6 @@ function createLiveBoard({ date, items }: Live): LiveBoard {
     indexByEmployeeId: Object.fromEntries(
       items.map(({ employeeId }, index) => [employeeId, index]),
     ),
-    sortedEntries: sortByLatestMark(items),
   };
 }
 
@@ -80,16 +66,6 @@ export function applyMarkEvent({
           entry.status = status;
           entry.lastMarkAt = lastMarkAt;
         }
-      }),
-    );
-  };
-}
-
-export function sortLiveBoard(): AppThunk {
-  return dispatch => {
-    dispatch(
-      liveApi.util.updateQueryData('getLiveBoard', undefined, board => {
-        board.sortedEntries = sortByLatestMark(current(board.entries));
       }),
     );
   };

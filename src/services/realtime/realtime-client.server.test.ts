@@ -90,7 +90,7 @@ it('delivers a revocation to the station before its socket closes', async () => 
   client.connect(async () => deviceToken);
   await waitForEvent('ready');
   const event = waitForEvent('device:status');
-  const disconnection = waitForStatus('reconnecting');
+  const disconnection = waitForStatus('connecting');
 
   await org.setDeviceStatus(device.id, 'revoked');
   await disconnection;

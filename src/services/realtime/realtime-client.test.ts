@@ -78,6 +78,15 @@ it('reconnects when the token cannot be obtained', async () => {
   expect(client.getStatus()).toBe('reconnecting');
 });
 
+it('does not report a failure when an established socket closes', () => {
+  const { client, sockets } = connectClient();
+  sockets[0].emitEvent('ready');
+
+  sockets[0].onclose();
+
+  expect(client.getStatus()).toBe('connecting');
+});
+
 it('closes a socket that does not answer a ping', () => {
   const { sockets } = connectClient();
   sockets[0].emitEvent('ready');

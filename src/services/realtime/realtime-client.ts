@@ -6,6 +6,10 @@ export const responseTimeoutMs = 10_000;
 const initialReconnectDelayMs = 1_000;
 export const maxReconnectDelayMs = 30_000;
 
+/**
+ * `reconnecting` follows a failed attempt. A dropped socket is `connecting` at
+ * first, because the server closes it whenever the access token expires.
+ */
 export type RealtimeStatus = 'closed' | 'connecting' | 'ready' | 'reconnecting';
 export type RealtimeListener = (message: RealtimeMessage) => void;
 type TokenProvider = () => Promise<string | undefined>;
@@ -104,7 +108,7 @@ export class RealtimeClient {
 
   private scheduleReconnect(): void {
     this.closeSocket();
-    this.setStatus('reconnecting');
+    this.setStatus(this.status === 'ready' ? 'connecting' : 'reconnecting');
     const delayMs = Math.min(
       initialReconnectDelayMs * 2 ** this.failedAttemptCount,
       maxReconnectDelayMs,

@@ -1,13 +1,21 @@
-import { useEffect, useRef } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useStore } from 'react-redux';
 import { useRealtimeEvent } from '../../../hooks/useRealtimeEvent';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { api, type LiveEntry, type MarkEvent } from '../../../redux/api';
 import {
   applyMarkEvent,
-  sortLiveBoard,
+  selectLiveEntries,
   useGetLiveBoardQuery,
 } from '../../../redux/api/liveApi';
+import type { RootState } from '../../../redux/rootReducer';
 
 /** However many events arrive, the list is reordered once in this time. */
 export const sortIntervalMs = 2000;
@@ -16,27 +24,35 @@ const pollingIntervalMs = 5 * 60_000;
 
 interface LiveBoardState {
   date: string;
-  /** Undefined until the first answer. Rows read their current entry themselves. */
+  /** As of the last sort, and undefined until loaded. Rows select their current entry. */
   sortedEntries: LiveEntry[] | undefined;
   error: unknown;
   refetch(): PromiseLike<unknown>;
+}
+
+/** The sort is stable, so absent employees keep the server's order by name. */
+function sortByLatestMark(entries: LiveEntry[]): LiveEntry[] {
+  return entries
+    .map(entry => ({
+      entry,
+      markTime: entry.lastMarkAt ? Date.parse(entry.lastMarkAt) : 0,
+    }))
+    .sort((first, second) => second.markTime - first.markTime)
+    .map(({ entry }) => entry);
 }
 
 /** Loads Live and keeps it current. An event does not re-render the caller. */
 export function useLiveBoard(): LiveBoardState {
   const dispatch = useAppDispatch();
   const today = useToday();
-  const { date, sortedEntries, error, refetch } = useGetLiveBoardQuery(
-    undefined,
-    {
-      pollingInterval: pollingIntervalMs,
-      selectFromResult: result => ({
-        date: result.data?.date,
-        sortedEntries: result.data?.sortedEntries,
-        error: result.isError ? result.error : undefined,
-      }),
-    },
-  );
+  const { date, loadedAt, error, refetch } = useGetLiveBoardQuery(undefined, {
+    pollingInterval: pollingIntervalMs,
+    selectFromResult: result => ({
+      date: result.data?.date,
+      loadedAt: result.fulfilledTimeStamp,
+      error: result.isError ? result.error : undefined,
+    }),
+  });
 
   const isOutdated = date !== undefined && date !== today;
   useEffect(() => {
@@ -44,6 +60,15 @@ export function useLiveBoard(): LiveBoardState {
       refetch();
     }
   }, [isOutdated, refetch]);
+
+  // The entries are read on demand, because subscribing would re-render on each event.
+  const store = useStore<RootState>();
+  const [sortedEntries, setSortedEntries] = useState<LiveEntry[]>();
+  const sortEntries = useCallback(() => {
+    const entries = selectLiveEntries(store.getState());
+    setSortedEntries(entries && sortByLatestMark(entries));
+  }, [store]);
+  useLayoutEffect(sortEntries, [sortEntries, loadedAt]);
 
   const sortTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(sortTimer.current), []);
@@ -55,7 +80,7 @@ export function useLiveBoard(): LiveBoardState {
     await dispatch(applyMarkEvent(event));
     sortTimer.current ??= setTimeout(() => {
       sortTimer.current = undefined;
-      dispatch(sortLiveBoard());
+      sortEntries();
     }, sortIntervalMs);
   }
   useRealtimeEvent('mark:created', handleMarkEvent);
