@@ -15,7 +15,7 @@ import {
   buildServer,
   DEV_SECRETS,
   SERVER_BINARY_PATH,
-  waitForServer,
+  waitForUrl,
 } from './server';
 
 const serverHost = process.env.SERVER_HOST ?? '127.0.0.1';
@@ -26,6 +26,8 @@ const serverUrl = `http://${serverHost.replace(
   '0.0.0.0',
   '127.0.0.1',
 )}:${serverPort}`;
+const metroUrl = `http://127.0.0.1:${metroPort}`;
+const previewUrl = `http://127.0.0.1:${previewPort}`;
 const redisUrl = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379';
 
 async function checkPrerequisites(databaseUrl: string): Promise<void> {
@@ -79,9 +81,9 @@ function printSummary(): void {
   console.log(`
 Daymark is running. Press Ctrl-C to stop.
 
-  Preview        http://127.0.0.1:${previewPort}
+  Preview        ${previewUrl}
   Server         ${serverUrl}
-  Metro          http://127.0.0.1:${metroPort} (npm run android, npm run ios)
+  Metro          ${metroUrl} (npm run android, npm run ios)
 
   Administrator  ${DEMO_ADMIN.email} / ${DEMO_ADMIN.password}
   Employee       ${DEMO_EMPLOYEE.email} / ${DEMO_EMPLOYEE.password}
@@ -97,12 +99,13 @@ async function runDev(): Promise<void> {
   await buildServer();
 
   const { commands, result } = startProcesses(databaseUrl);
+  const hasExited = () => commands.some(command => command.exited);
   result.catch(() => (process.exitCode = 1));
   try {
-    await waitForServer(serverUrl, () =>
-      commands.some(command => command.exited),
-    );
+    await waitForUrl(`${serverUrl}/healthz`, hasExited);
     await loadDemoOnce(new ApiClient(serverUrl), databaseUrl);
+    await waitForUrl(`${metroUrl}/status`, hasExited);
+    await waitForUrl(previewUrl, hasExited);
   } catch (error) {
     commands.forEach(command => command.kill());
     throw error;

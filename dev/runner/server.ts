@@ -26,21 +26,21 @@ export async function buildServer(): Promise<void> {
   }
 }
 
-/** Resolves once the server has applied its migrations and listens. */
-export async function waitForServer(
-  serverUrl: string,
+/** Resolves once `url` answers 2xx; rejects as soon as its process has exited. */
+export async function waitForUrl(
+  url: string,
   hasExited: () => boolean,
 ): Promise<void> {
   const deadline = Date.now() + READY_TIMEOUT_MS;
   while (Date.now() < deadline) {
     if (hasExited()) {
-      throw new Error(`the server exited before listening on ${serverUrl}`);
+      throw new Error(`a process exited before ${url} answered`);
     }
-    const response = await fetch(`${serverUrl}/healthz`).catch(() => undefined);
+    const response = await fetch(url).catch(() => undefined);
     if (response?.ok) {
       return;
     }
     await sleep(100);
   }
-  throw new Error(`${serverUrl} did not answer within ${READY_TIMEOUT_MS} ms`);
+  throw new Error(`${url} did not answer within ${READY_TIMEOUT_MS} ms`);
 }

@@ -16,7 +16,7 @@ import {
   buildServer,
   DEV_SECRETS,
   SERVER_BINARY_PATH,
-  waitForServer,
+  waitForUrl,
 } from '../../dev/runner/server';
 import { buildPreview, servePreview } from './preview';
 
@@ -84,7 +84,7 @@ export default async function startServices(): Promise<() => Promise<void>> {
       SMTP_URL: '',
       TRUSTED_PROXIES: '127.0.0.1/32',
     });
-    await waitForServer(serverUrl, () => server.exitCode !== null);
+    await waitForUrl(`${serverUrl}/healthz`, () => server.exitCode !== null);
 
     const preview = await servePreview(serverUrl);
     cleanups.push(preview.close);
