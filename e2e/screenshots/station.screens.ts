@@ -166,7 +166,7 @@ test('offline', async ({ phone, org }) => {
 test('wrong clock', async ({ phone, org }) => {
   await phone.page.clock.setFixedTime(Date.now() - 3_600_000);
   await pairPhone(phone, org);
-  await phone.page.getByText('clock is wrong').waitFor();
+  await phone.page.getByText('Clock is wrong').waitFor();
   await phone.captureScreen('wrong-clock', { includeTablet: true });
 });
 

@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   },
   code: {
     flex: 1,
+    minWidth: 0,
     fontFamily: fonts.medium,
     fontSize: 30,
     lineHeight: 40,

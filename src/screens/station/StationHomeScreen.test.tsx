@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { remountDelayMs } from '../../components/app/ErrorBoundary';
 import * as touchable from '../../components/buttons/Touchable';
 import { typeSwitchDelayMs } from '../../components/marks/MarkPhotoStep';
@@ -75,7 +76,7 @@ describe('keypad', () => {
 
     await renderStation({ api });
 
-    expect(screen.getByText(/clock is wrong/)).toBeVisible();
+    expect(screen.getByText(/Clock is wrong/)).toBeVisible();
   });
 
   it('responds while 1,000 queued marks drain in order', async () => {
@@ -292,6 +293,21 @@ describe('return to the keypad', () => {
 
     await advanceTime(idleTimeoutMs);
 
+    expect(screen.getByText('Employee code')).toBeVisible();
+  });
+
+  it("follows Android's back button, which does not leave the app", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderStation();
+    await submitKeys('1042');
+    const listeners = addListener.mock.calls.map(([, listener]) => listener);
+
+    const isHandled = await act(async () =>
+      listeners.reverse().some(listener => listener()),
+    );
+
+    expect(isHandled).toBe(true);
     expect(screen.getByText('Employee code')).toBeVisible();
   });
 

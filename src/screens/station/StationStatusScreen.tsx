@@ -45,8 +45,8 @@ export function StationStatusScreen({
   );
 
   function openExit(): void {
-    // A revoked station has no token with which to check a password.
-    if (status !== 'revoked') {
+    // An unconfirmed or revoked station cannot check a password, and has a button instead.
+    if (status === 'active' || status === 'disabled') {
       restartIdleTimer();
       setIsExitOpen(true);
     }
