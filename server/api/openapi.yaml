@@ -224,6 +224,10 @@ paths:
         - admin: []
       parameters:
         - $ref: '#/components/parameters/EmployeeIdFilter'
+        - name: workDate
+          in: query
+          description: Only corrections of a mark on this work date, or moved away from it.
+          schema: {type: string, format: date}
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:

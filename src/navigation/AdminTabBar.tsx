@@ -35,7 +35,7 @@ export function AdminTabBar({
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {adminTabs.map(({ name, icon }, index) => {
+        {adminTabs.map(({ name, icon, badge: Badge }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'success' : 'textSecondary';
           return (
@@ -56,6 +56,11 @@ export function AdminTabBar({
               >
                 {t(`tabs.${name}`)}
               </Typography>
+              {Badge && (
+                <View style={styles.badge}>
+                  <Badge />
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -79,5 +84,6 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: spacing.xs },
   label: { fontSize: 11 },
 });

@@ -3,6 +3,11 @@ import {
   apiKeysScreens,
   type ApiKeysParamList,
 } from '../screens/admin/apiKeys/routes';
+import {
+  correctionsScreens,
+  correctionsTab,
+  type CorrectionsParamList,
+} from '../screens/admin/corrections/routes';
 import { devicesTab } from '../screens/admin/devices/routes';
 import {
   employeesScreens,
@@ -11,20 +16,37 @@ import {
 } from '../screens/admin/employees/routes';
 import { liveTab } from '../screens/admin/live/routes';
 import {
+  reportsScreens,
+  reportsTab,
+  type ReportsParamList,
+} from '../screens/admin/reports/routes';
+import {
   settingsScreens,
   type SettingsParamList,
 } from '../screens/admin/settings/routes';
 import type { AdminTab, AdminTabParamList, ScreenMap } from './types';
 
 /** In display order. */
-export const adminTabs: AdminTab[] = [liveTab, employeesTab, devicesTab];
+export const adminTabs: AdminTab[] = [
+  liveTab,
+  employeesTab,
+  devicesTab,
+  reportsTab,
+  correctionsTab,
+];
 
 /** The screens that open above the tabs. */
-type AreaParamList = ApiKeysParamList & EmployeesParamList & SettingsParamList;
+type AreaParamList = ApiKeysParamList &
+  CorrectionsParamList &
+  EmployeesParamList &
+  ReportsParamList &
+  SettingsParamList;
 
 export const adminScreens: ScreenMap<AreaParamList> = {
   ...apiKeysScreens,
+  ...correctionsScreens,
   ...employeesScreens,
+  ...reportsScreens,
   ...settingsScreens,
 };
 

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../components/images/Icon';
+import type { CorrectionsView } from '../screens/admin/corrections/CorrectionsScreen';
 import type { AdminParamList } from './adminRoutes';
 import type { AuthParamList } from './authRoutes';
 
@@ -22,13 +23,15 @@ export type AdminTabParamList = {
   Employees: undefined;
   Devices: undefined;
   Reports: undefined;
-  Corrections: undefined;
+  Corrections: { view: CorrectionsView } | undefined;
 };
 
 export interface AdminTab {
   name: keyof AdminTabParamList;
   component: ComponentType;
   icon: IconComponent;
+  /** Drawn over the icon's corner. */
+  badge?: ComponentType;
 }
 
 // Types `useNavigation()` everywhere.

@@ -20,6 +20,9 @@ export const requiredTextSchema = Joi.string().required();
 /** The name of an organisation, a site, a station or a person. */
 export const nameSchema = Joi.string().trim().max(100).required();
 
+/** Why a mark is corrected. */
+export const reasonSchema = Joi.string().trim().max(500).required();
+
 export const emailSchema = Joi.string()
   .trim()
   .max(254)

@@ -21,12 +21,19 @@ type Entry struct {
 	Detail     mark.Detail `gorm:"-"`
 }
 
-// List returns a page of the organisation's corrections, or of one employee's, newest first.
+// Filter narrows a list of corrections. A nil field matches all.
+type Filter struct {
+	EmployeeID *uuid.UUID
+	// WorkDate matches the date of the corrected mark, and that of the mark it replaced.
+	WorkDate *time.Time
+}
+
+// List returns a page of the organisation's corrections, newest first.
 func (s *Service) List(
-	ctx context.Context, admin access.Caller, employeeID *uuid.UUID, request database.PageRequest,
+	ctx context.Context, admin access.Caller, filter Filter, request database.PageRequest,
 ) (database.Page[Entry], error) {
 	db := s.db.WithContext(ctx)
-	if _, err := (mark.Filter{EmployeeID: employeeID}).Authorize(db, admin); err != nil {
+	if _, err := (mark.Filter{EmployeeID: filter.EmployeeID}).Authorize(db, admin); err != nil {
 		return database.Page[Entry]{}, err
 	}
 	query := db.Table("corrections").
@@ -34,8 +41,12 @@ func (s *Service) List(
 		Joins("JOIN users ON users.id = corrections.created_by").
 		Joins("LEFT JOIN marks replaced ON replaced.id = corrections.replaced_mark_id").
 		Where("corrections.org_id = ?", admin.OrgID)
-	if employeeID != nil {
-		query = query.Where("corrections.employee_id = ?", *employeeID)
+	if filter.EmployeeID != nil {
+		query = query.Where("corrections.employee_id = ?", *filter.EmployeeID)
+	}
+	if filter.WorkDate != nil {
+		query = query.Joins("JOIN marks corrected ON corrected.id = corrections.mark_id").
+			Where("? IN (corrected.work_date, replaced.work_date)", *filter.WorkDate)
 	}
 	page, err := database.FindPage(query, request, database.Keyset[Entry]{
 		Columns:    []string{"corrections.created_at", "corrections.id"},

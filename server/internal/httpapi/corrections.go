@@ -33,7 +33,11 @@ func (s *Server) PreviewCorrection(ctx context.Context, request gen.PreviewCorre
 
 func (s *Server) ListCorrections(ctx context.Context, request gen.ListCorrectionsRequestObject) (gen.ListCorrectionsResponseObject, error) {
 	params := request.Params
-	page, err := s.Corrections.List(ctx, getCaller(ctx), params.EmployeeID, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
+	filter := correction.Filter{EmployeeID: params.EmployeeID}
+	if params.WorkDate != nil {
+		filter.WorkDate = &params.WorkDate.Time
+	}
+	page, err := s.Corrections.List(ctx, getCaller(ctx), filter, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err
 	}

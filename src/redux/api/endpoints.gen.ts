@@ -125,6 +125,7 @@ const injectedRtkApi = api
           url: `/corrections`,
           params: {
             employeeId: queryArg.employeeId,
+            workDate: queryArg.workDate,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -812,6 +813,8 @@ export type ListCorrectionsApiResponse =
   /** status 200 One page of corrections. */ CorrectionPage;
 export type ListCorrectionsApiArg = {
   employeeId?: string;
+  /** Only corrections of a mark on this work date, or moved away from it. */
+  workDate?: string;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
   /** The greatest number of items in the page; 100 when omitted. */

@@ -1,5 +1,5 @@
 import type { RealtimeEventName } from '../../services/realtime/events';
-import { allCacheTags, type CacheTag } from '.';
+import { allCacheTags, markChangeTags, type CacheTag } from '.';
 
 /**
  * The cached queries that each WebSocket event makes stale. Mark events are too
@@ -10,5 +10,5 @@ export const eventTags: Partial<Record<RealtimeEventName, CacheTag[]>> = {
   ready: allCacheTags,
   'org:updated': allCacheTags,
   'employee:changed': ['employees'],
-  'review:changed': ['review', 'corrections', 'marks', 'reports'],
+  'review:changed': markChangeTags,
 };

@@ -6,6 +6,14 @@ export * from './endpoints.gen';
 export type CacheTag = (typeof addTagTypes)[number];
 export const allCacheTags: CacheTag[] = [...addTagTypes];
 
+/** The queries that a correction or a review decision makes stale. */
+export const markChangeTags: CacheTag[] = [
+  'corrections',
+  'marks',
+  'reports',
+  'review',
+];
+
 /**
  * A generated query provides its OpenAPI tag, and a mutation invalidates its
  * own. A query that also shows another tag's data lists both here.
@@ -15,8 +23,11 @@ export const api = generatedApi.enhanceEndpoints({
     getMe: { providesTags: ['auth', 'org'] },
     // The time zone and the overnight switch change work dates and hours.
     updateOrg: { invalidatesTags: allCacheTags },
+    createCorrection: { invalidatesTags: markChangeTags },
+    decideReviewItems: { invalidatesTags: markChangeTags },
     listAdmins: { extraOptions: { allPages: true } },
     listApiKeys: { extraOptions: { allPages: true } },
+    listCorrections: { extraOptions: { allPages: true } },
     listDevices: {
       extraOptions: { allPages: true },
       onCacheEntryAdded: followDeviceEvents,

@@ -3,12 +3,14 @@ import apiKeys from './apiKeys.json';
 import app from './app.json';
 import auth from './auth.json';
 import common from './common.json';
+import corrections from './corrections.json';
 import devices from './devices.json';
 import employees from './employees.json';
 import errors from './errors.json';
 import importTexts from './import.json';
 import markRow from './markRow.json';
 import marking from './marking.json';
+import reports from './reports.json';
 import settings from './settings.json';
 import station from './station.json';
 import live from './live.json';
@@ -20,12 +22,14 @@ export const en = {
   app,
   auth,
   common,
+  corrections,
   devices,
   employees,
   errors,
   import: importTexts,
   markRow,
   marking,
+  reports,
   settings,
   station,
   live,

@@ -39,7 +39,10 @@ export function LiveNotices({
           tone="warning"
           message={t('review', { count: reviewCount })}
           onPress={() =>
-            navigation.navigate('AdminTabs', { screen: 'Corrections' })
+            navigation.navigate('AdminTabs', {
+              screen: 'Corrections',
+              params: { view: 'review' },
+            })
           }
         />
       )}

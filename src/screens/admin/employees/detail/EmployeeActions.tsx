@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
@@ -28,7 +30,8 @@ export function EmployeeActions({
 }: {
   employee: Employee;
 }): ReactElement | null {
-  const { t } = useTranslation('employees');
+  const { t } = useTranslation(['employees', 'corrections']);
+  const navigation = useNavigation();
   const [openAction, setOpenAction] = useState<StatusAction | 'resetPin'>();
   const closeSheet = (): void => setOpenAction(undefined);
   const isActive = employee.status === 'active';
@@ -43,6 +46,16 @@ export function EmployeeActions({
         icon={KeyRound}
         label={t('resetPin.action')}
         onPress={() => setOpenAction('resetPin')}
+      />
+      <ActionTile
+        icon={Plus}
+        label={t('corrections:actions.add')}
+        onPress={() =>
+          navigation.navigate('CorrectMark', {
+            action: 'add',
+            employee: { id: employee.id, name: employee.name },
+          })
+        }
       />
       <ActionTile
         icon={isActive ? UserX : UserCheck}

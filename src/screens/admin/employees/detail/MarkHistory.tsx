@@ -11,13 +11,13 @@ import { Card } from '../../../../components/layout/Card';
 import { Section } from '../../../../components/layout/Section';
 import { MarkRow } from '../../../../components/lists/MarkRow';
 import { PullToRefresh } from '../../../../components/lists/PullToRefresh';
-import { MarkSheet } from '../../../../components/sheets/MarkSheet';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import { useToday } from '../../../../hooks/useToday';
 import type { Mark } from '../../../../redux/api';
 import { sizes, spacing } from '../../../../themes';
 import { isoDatePattern } from '../../../../utils/dateFormat';
+import { MarkActionsSheet } from '../../corrections/MarkActionsSheet';
 import { useMarkHistory, type HistoryDay } from './useMarkHistory';
 
 const periodDayCount = 30;
@@ -111,7 +111,10 @@ export function MarkHistory({
         ListEmptyComponent={renderPlaceholder()}
       />
       {openMark && (
-        <MarkSheet mark={openMark} onClose={() => setOpenMark(undefined)} />
+        <MarkActionsSheet
+          mark={openMark}
+          onClose={() => setOpenMark(undefined)}
+        />
       )}
     </>
   );

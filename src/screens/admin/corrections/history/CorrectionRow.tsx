@@ -1,0 +1,100 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../../../components/buttons/Touchable';
+import { IconCircle } from '../../../../components/images/IconCircle';
+import { Typography } from '../../../../components/text/Typography';
+import { useDateFormat } from '../../../../hooks/useDateFormat';
+import type { Correction } from '../../../../redux/api';
+import { sizes, spacing } from '../../../../themes';
+import { joinDetails } from '../../../../utils/joinDetails';
+
+const appearances = {
+  add: { icon: Plus, tone: 'success' },
+  accept: { icon: Check, tone: 'success' },
+  change_time: { icon: Clock, tone: 'warning' },
+  void: { icon: Ban, tone: 'danger' },
+} as const;
+
+interface CorrectionRowProps {
+  correction: Correction;
+  /** For a list of several employees' corrections; the row then names the employee. */
+  onPress?(correction: Correction): void;
+}
+
+/** What a correction changed, why, and who made it. */
+export function CorrectionRow({
+  correction,
+  onPress,
+}: CorrectionRowProps): ReactElement {
+  const { action, mark, previousAt, reason, author, createdAt } = correction;
+  const { t } = useTranslation(['corrections', 'markRow']);
+  const { formatTime, formatDateTime, formatIsoDate } = useDateFormat();
+  const formatMarkTime = (at: string): string =>
+    formatIsoDate(at) === mark.workDate ? formatTime(at) : formatDateTime(at);
+  const change = t(`history.${action}`, {
+    type: t(`markRow:types.${mark.type}`),
+    time: formatMarkTime(mark.at),
+    previousTime: previousAt && formatMarkTime(previousAt),
+  });
+
+  const content = (
+    <>
+      <IconCircle {...appearances[action]} size={40} />
+      <View style={styles.texts}>
+        {onPress && <EmployeeLine correction={correction} />}
+        <Typography variant={onPress ? 'label' : 'bodyStrong'}>
+          {change}
+        </Typography>
+        {reason && <Typography variant="caption">“{reason}”</Typography>}
+        <Typography variant="caption" color="textSecondary">
+          {joinDetails(author, formatDateTime(createdAt))}
+        </Typography>
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress(correction)} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+function EmployeeLine({
+  correction,
+}: {
+  correction: Correction;
+}): ReactElement {
+  const { formatShortDate } = useDateFormat();
+  return (
+    <View style={styles.employeeLine}>
+      <Typography variant="bodyStrong" numberOfLines={2} style={styles.texts}>
+        {correction.mark.employeeName}
+      </Typography>
+      <Typography variant="caption" color="textSecondary">
+        {formatShortDate(correction.mark.workDate)}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  employeeLine: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,56 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../../../../components/buttons/Touchable';
+import { Typography } from '../../../../components/text/Typography';
+import { useDateFormat } from '../../../../hooks/useDateFormat';
+import type { Mark } from '../../../../redux/api';
+import { spacing } from '../../../../themes';
+import { joinDetails } from '../../../../utils/joinDetails';
+import { FacePhoto } from '../FacePhoto';
+
+interface PhotoTileProps {
+  mark: Mark;
+  onPress(mark: Mark): void;
+}
+
+export function PhotoTile({ mark, onPress }: PhotoTileProps): ReactElement {
+  const { t } = useTranslation('markRow');
+  const { formatTime } = useDateFormat();
+  const details = joinDetails(t(`types.${mark.type}`), formatTime(mark.at));
+  return (
+    <Touchable
+      aria-label={joinDetails(
+        mark.employeeName,
+        details,
+        mark.voided ? t('voided') : undefined,
+      )}
+      onPress={() => onPress(mark)}
+      style={styles.tile}
+    >
+      <FacePhoto
+        photoRef={mark.photoRef}
+        placeholderIcon={mark.source === 'admin' ? PenLine : undefined}
+        style={[styles.photo, mark.voided && styles.faded]}
+      />
+      <Typography variant="small" numberOfLines={1}>
+        {mark.employeeName}
+      </Typography>
+      <Typography
+        variant="caption"
+        color="textSecondary"
+        style={mark.voided && styles.struckThrough}
+      >
+        {details}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+  photo: { marginBottom: spacing.xs },
+  faded: { opacity: 0.4 },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,53 @@
+import Joi from 'joi';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonField } from '../../../../components/inputs/ReasonField';
+import { ConfirmSheet } from '../../../../components/sheets/ConfirmSheet';
+import { useValidatedForm } from '../../../../hooks/useValidatedForm';
+import { reasonSchema } from '../../../../utils/fieldSchemas';
+import { useReasonSuggestions } from '../form/useReasonSuggestions';
+import type { DecisionSheetProps } from './AcceptSheet';
+import { useReviewDecision } from './useReviewDecision';
+
+const schema = Joi.object<{ reason: string }>({ reason: reasonSchema });
+
+/** Voids the marks of several items with one reason. */
+export function VoidSheet({
+  items,
+  onDecided,
+  onClose,
+}: DecisionSheetProps): ReactElement {
+  const { t } = useTranslation('corrections');
+  const { decideItems } = useReviewDecision('void');
+  const suggestions = useReasonSuggestions('void');
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }) {
+      await decideItems(items, reason);
+      onClose();
+      onDecided?.();
+    },
+  });
+  // One mark can be listed twice: for its own flag and for its day's.
+  const markCount = new Set(items.map(({ mark }) => mark.id)).size;
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t('review.voidSheet.title', { count: markCount })}
+      description={t('review.voidSheet.description')}
+      confirmLabel={t('void')}
+      isBusy={form.isSubmitting}
+      errorMessage={form.submitError}
+      onConfirm={form.submit}
+      onClose={onClose}
+    >
+      <ReasonField
+        control={form.control}
+        name="reason"
+        suggestions={suggestions}
+      />
+    </ConfirmSheet>
+  );
+}
