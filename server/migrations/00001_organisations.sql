@@ -5,6 +5,12 @@ CREATE TABLE organisations (
     time_zone             text NOT NULL,
     employee_mode_allowed boolean NOT NULL DEFAULT false,
     overnight_enabled     boolean NOT NULL DEFAULT false,
+    -- An ISO weekday.
+    week_start_day        smallint NOT NULL DEFAULT 1 CHECK (week_start_day BETWEEN 1 AND 7),
+    -- Hundredths of an hour in a week; 0 turns overtime off.
+    overtime_threshold_hundredths integer NOT NULL DEFAULT 0 CHECK (overtime_threshold_hundredths >= 0),
+    -- The latest date that a period lock has ever covered. A later mark needs no look-up of the locks.
+    last_locked_date      date,
     join_code             text NOT NULL UNIQUE,
     created_at            timestamptz NOT NULL
 );

@@ -44,6 +44,9 @@ components:
         absent: { type: integer }
     LiveEntry:
       type: object
+      description: >
+        `shift` is yesterday's while it is still running, otherwise today's, and is left out for an
+        employee without one.
       required: [employeeId, code, name, siteId, photoRef, status, lastMarkAt]
       properties:
         employeeId: { type: string, format: uuid }
@@ -54,6 +57,8 @@ components:
         status:
           $ref: '#/components/schemas/LiveStatus'
         lastMarkAt: { type: string, format: date-time, nullable: true, description: Null when absent. }
+        shift:
+          $ref: '#/components/schemas/ShiftDay'
     Live:
       type: object
       required: [date, counts, items]

@@ -132,6 +132,7 @@ components:
         - employee_mode_disabled
         - future_time
         - day_corrected
+        - period_locked
     MarkUpload:
       type: object
       required: [id, type, at, sentAt, faceCount, offline, photo]

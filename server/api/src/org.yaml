@@ -97,25 +97,34 @@ components:
       type: string
       format: time-zone
       description: An IANA time zone name, such as `Europe/Madrid`.
+    OvertimeThreshold:
+      type: number
+      format: double
+      minimum: 0
+      maximum: 168
+      description: The hours in a week past which work is overtime. 0, the default, turns overtime off.
     OrgSettings:
       type: object
       description: The part of the organisation that every member and station may read.
-      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled]
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, weekStartDay]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        weekStartDay: {$ref: '#/components/schemas/Weekday'}
     Org:
       type: object
-      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, joinCode, createdAt]
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, weekStartDay, overtimeThresholdHours, joinCode, createdAt]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        weekStartDay: {$ref: '#/components/schemas/Weekday'}
+        overtimeThresholdHours: {$ref: '#/components/schemas/OvertimeThreshold'}
         joinCode: {type: string}
         createdAt: {type: string, format: date-time}
     UpdateOrgRequest:
@@ -125,6 +134,8 @@ components:
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        weekStartDay: {$ref: '#/components/schemas/Weekday'}
+        overtimeThresholdHours: {$ref: '#/components/schemas/OvertimeThreshold'}
     Site:
       type: object
       required: [id, name]

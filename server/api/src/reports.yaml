@@ -70,7 +70,8 @@ paths:
       summary: Download the rows as CSV, oldest date first
       description: >
         UTF-8 with a byte-order mark. Columns: date, code, name, site, first_in, last_out,
-        worked_hours, flags (separated by spaces). Times are local.
+        worked_hours, flags (separated by spaces), and minutes_late once the organisation has
+        created a shift. Times are local.
       security:
         - admin: []
       parameters:
@@ -123,6 +124,7 @@ components:
         lastOut: { type: string, format: date-time, nullable: true }
         workedHours: { type: number, format: double }
         workedSeconds: { type: integer }
+        minutesLate: { type: integer, description: Present only when the day holds a late arrival for a shift. }
         flags:
           type: array
           items:

@@ -56,6 +56,8 @@ paths:
         | `employee:changed` | administrators, stations, the employee | none; an employee was added or changed, or a file was imported |
         | `enrollment:changed` | administrators, the account concerned | none; an enrollment was submitted or decided |
         | `mark-request:changed` | administrators, the employee concerned | none; a correction request was made or decided |
+        | `shift:changed` | all | none; a shift or an assignment changed |
+        | `lock:changed` | administrators | none; a pay period was locked or unlocked |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 
         The server closes with 4401 when the credential is invalid, has expired or has lost access,

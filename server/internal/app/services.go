@@ -18,11 +18,13 @@ import (
 	"daymark/server/internal/markrequest"
 	"daymark/server/internal/model"
 	"daymark/server/internal/org"
+	"daymark/server/internal/payperiod"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
 	"daymark/server/internal/realtime"
 	"daymark/server/internal/report"
 	"daymark/server/internal/review"
+	"daymark/server/internal/shift"
 )
 
 // newServices constructs the feature services in their import order.
@@ -64,12 +66,14 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	s.Employees = employee.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
 	s.Enrollments = enrollment.NewService(db, s.Clock, s.Hub, s.Limiter, photos, options.Config.PINSecret)
 	s.Imports = csvimport.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
+	s.Shifts = shift.NewService(db, s.Clock, s.Hub)
 
 	s.Marks = mark.NewService(db, s.Clock, photos, s.Limiter)
 	s.Corrections = correction.NewService(db, s.Clock)
 	s.MarkRequests = markrequest.NewService(db, s.Clock, s.Limiter, s.Corrections)
 	s.Reviews = review.NewService(db, s.Clock)
 	s.Reports = report.NewService(db, s.Clock)
+	s.PayPeriods = payperiod.NewService(db, s.Clock, s.Hub)
 
 	return s, nil
 }

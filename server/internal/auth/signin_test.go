@@ -65,7 +65,7 @@ func TestRegisterOrg_CreatesAdminWithDefaultSettings(t *testing.T) {
 
 	me := testutil.Decode[gen.Me](server.NewClient(session.AccessToken).Get("/me"), http.StatusOK)
 	assert.Equal(t, gen.User{ID: session.User.ID, OrgID: me.Org.ID, Role: gen.UserRoleAdmin, Email: "ana@example.com"}, me.User)
-	assert.Equal(t, gen.OrgSettings{ID: session.User.OrgID, Name: "Harbour Bakery", TimeZone: "Europe/Madrid"}, me.Org)
+	assert.Equal(t, gen.OrgSettings{ID: session.User.OrgID, Name: "Harbour Bakery", TimeZone: "Europe/Madrid", WeekStartDay: 1}, me.Org)
 	require.Len(t, me.Sites, 1)
 	assert.Equal(t, "Main site", me.Sites[0].Name)
 }

@@ -35,7 +35,7 @@ func (s *Server) GetOwnStatus(ctx context.Context, _ gen.GetOwnStatusRequestObje
 }
 
 func toLiveEntryResponse(entry mark.LiveEntry) gen.LiveEntry {
-	return gen.LiveEntry{
+	response := gen.LiveEntry{
 		EmployeeID: entry.Employee.ID,
 		Code:       entry.Employee.Code,
 		Name:       entry.Employee.Name,
@@ -44,4 +44,8 @@ func toLiveEntryResponse(entry mark.LiveEntry) gen.LiveEntry {
 		Status:     gen.LiveStatus(entry.Presence.Status),
 		LastMarkAt: entry.Presence.StatusMarkAt,
 	}
+	if entry.Shift != nil {
+		response.Shift = new(toShiftDayResponse(*entry.Shift))
+	}
+	return response
 }

@@ -7,6 +7,7 @@ import (
 	"daymark/server/internal/httpapi/gen"
 	"daymark/server/internal/model"
 	"daymark/server/internal/org"
+	"daymark/server/internal/timesheet"
 )
 
 func (s *Server) GetOrg(ctx context.Context, _ gen.GetOrgRequestObject) (gen.GetOrgResponseObject, error) {
@@ -19,10 +20,12 @@ func (s *Server) GetOrg(ctx context.Context, _ gen.GetOrgRequestObject) (gen.Get
 
 func (s *Server) UpdateOrg(ctx context.Context, request gen.UpdateOrgRequestObject) (gen.UpdateOrgResponseObject, error) {
 	organisation, err := s.Orgs.Update(ctx, getCaller(ctx).OrgID, org.Changes{
-		Name:                request.Body.Name,
-		TimeZone:            request.Body.TimeZone,
-		EmployeeModeAllowed: request.Body.EmployeeModeAllowed,
-		OvernightEnabled:    request.Body.OvernightEnabled,
+		Name:                   request.Body.Name,
+		TimeZone:               request.Body.TimeZone,
+		EmployeeModeAllowed:    request.Body.EmployeeModeAllowed,
+		OvernightEnabled:       request.Body.OvernightEnabled,
+		WeekStartDay:           request.Body.WeekStartDay,
+		OvertimeThresholdHours: request.Body.OvertimeThresholdHours,
 	})
 	if err != nil {
 		return nil, err
@@ -64,13 +67,15 @@ func (s *Server) RenameSite(ctx context.Context, request gen.RenameSiteRequestOb
 
 func toOrgResponse(organisation model.Organisation) gen.Org {
 	return gen.Org{
-		ID:                  organisation.ID,
-		Name:                organisation.Name,
-		TimeZone:            organisation.TimeZone,
-		EmployeeModeAllowed: organisation.EmployeeModeAllowed,
-		OvernightEnabled:    organisation.OvernightEnabled,
-		JoinCode:            organisation.JoinCode,
-		CreatedAt:           organisation.CreatedAt,
+		ID:                     organisation.ID,
+		Name:                   organisation.Name,
+		TimeZone:               organisation.TimeZone,
+		EmployeeModeAllowed:    organisation.EmployeeModeAllowed,
+		OvernightEnabled:       organisation.OvernightEnabled,
+		WeekStartDay:           organisation.WeekStartDay,
+		OvertimeThresholdHours: timesheet.ConvertToHours(organisation.OvertimeThresholdHundredths),
+		JoinCode:               organisation.JoinCode,
+		CreatedAt:              organisation.CreatedAt,
 	}
 }
 
@@ -81,6 +86,7 @@ func toOrgSettingsResponse(organisation model.Organisation) gen.OrgSettings {
 		TimeZone:            organisation.TimeZone,
 		EmployeeModeAllowed: organisation.EmployeeModeAllowed,
 		OvernightEnabled:    organisation.OvernightEnabled,
+		WeekStartDay:        organisation.WeekStartDay,
 	}
 }
 

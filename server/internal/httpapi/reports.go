@@ -96,6 +96,7 @@ func toReportRowResponse(row report.Row) gen.ReportRow {
 		LastOut:       row.LastOut,
 		WorkedHours:   timesheet.ConvertToHours(row.WorkedHundredths),
 		WorkedSeconds: row.WorkedSeconds,
+		MinutesLate:   row.MinutesLate,
 		Flags:         mapSlice(row.Flags(), toDayFlagResponse),
 		StillIn:       row.StillIn,
 		Intervals:     mapSlice(row.Intervals, toIntervalResponse),

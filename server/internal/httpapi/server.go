@@ -21,11 +21,13 @@ import (
 	"daymark/server/internal/mark"
 	"daymark/server/internal/markrequest"
 	"daymark/server/internal/org"
+	"daymark/server/internal/payperiod"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
 	"daymark/server/internal/realtime"
 	"daymark/server/internal/report"
 	"daymark/server/internal/review"
+	"daymark/server/internal/shift"
 )
 
 // Server holds what the handlers use. Package app fills it.
@@ -50,6 +52,8 @@ type Server struct {
 	Marks       *mark.Service
 	Corrections *correction.Service
 	Reviews     *review.Service
+	Shifts      *shift.Service
+	PayPeriods  *payperiod.Service
 	Reports     *report.Service
 	Employees   *employee.Service
 	Imports     *csvimport.Service

@@ -37,12 +37,12 @@ func OpenEditor(tx *gorm.DB, orgID, employeeID uuid.UUID, earliest time.Time) (*
 	if err != nil {
 		return nil, err
 	}
-	// The settings are read after the lock, which ResolveRecentMarks holds while they change.
+	// The settings are read after the lock, which is held while they change or a period is locked.
 	organisation, err := org.Find(tx, orgID)
 	if err != nil {
 		return nil, err
 	}
-	rules, err := buildRules(organisation)
+	rules, err := org.BuildRules(organisation)
 	if err != nil {
 		return nil, err
 	}
@@ -106,16 +106,22 @@ func loadMarks(query *gorm.DB, firstDate time.Time) ([]*model.Mark, error) {
 	return marks, rows.Err()
 }
 
-// Insert adds a mark, setting its type and work date, and resolves the later marks.
+// Insert adds a mark, setting its type and work date. If the mark counts, the later marks are resolved.
 func (e *Editor) Insert(mark *model.Mark) {
 	e.Marks = e.Rules.InsertMark(e.Marks, mark)
-	e.Rules.ResolveMarks(e.Marks, mark.At, mark.At)
+	if !mark.Voided {
+		e.Rules.ResolveMarks(e.Marks, mark.At, mark.At)
+	}
 }
 
-// SetVoided voids or restores one of Marks, ends its review and resolves the later marks.
+// SetVoided voids or restores one of Marks and ends its review. If that changes whether the mark
+// counts, the later marks are resolved.
 func (e *Editor) SetVoided(mark *model.Mark, voided bool) {
+	wasVoided := mark.Voided
 	mark.Voided, mark.NeedsReview = voided, false
-	e.Rules.ResolveMarks(e.Marks, mark.At, mark.At)
+	if wasVoided != voided {
+		e.Rules.ResolveMarks(e.Marks, mark.At, mark.At)
+	}
 }
 
 // ListChangedDates returns, in order, the work dates that Save builds again.

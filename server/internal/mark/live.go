@@ -12,6 +12,8 @@ import (
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/employee"
 	"daymark/server/internal/model"
+	"daymark/server/internal/org"
+	"daymark/server/internal/shift"
 	"daymark/server/internal/timesheet"
 )
 
@@ -28,6 +30,8 @@ type Presence struct {
 type LiveEntry struct {
 	Employee *model.Employee
 	Presence Presence
+	// Shift is nil for an employee without a current shift.
+	Shift *shift.Day
 }
 
 // Live is the state of the active employees, ordered by name.
@@ -44,7 +48,7 @@ func (s *Service) GetLive(ctx context.Context, caller access.Caller, siteID *uui
 	if err != nil {
 		return Live{}, err
 	}
-	rules, err := FindRules(db, caller.OrgID)
+	rules, err := org.FindRules(db, caller.OrgID)
 	if err != nil {
 		return Live{}, err
 	}
@@ -55,13 +59,17 @@ func (s *Service) GetLive(ctx context.Context, caller access.Caller, siteID *uui
 	if err != nil {
 		return Live{}, fmt.Errorf("list active employees: %w", err)
 	}
+	shiftByEmployee, err := shift.FindCurrentDays(db, caller.OrgID, rules, now)
+	if err != nil {
+		return Live{}, err
+	}
 	live := Live{Date: rules.GetLocalDate(now), Entries: make([]LiveEntry, len(employees)), CountByStatus: map[model.LiveStatus]int{}}
 	for index, active := range employees {
 		presence, err := findPresence(db, rules, active.ID, active.LastMark.ToMark(), now)
 		if err != nil {
 			return Live{}, err
 		}
-		live.Entries[index] = LiveEntry{Employee: active, Presence: presence}
+		live.Entries[index] = LiveEntry{Employee: active, Presence: presence, Shift: shiftByEmployee[active.ID]}
 		live.CountByStatus[presence.Status]++
 	}
 	return live, nil
@@ -73,7 +81,7 @@ func (s *Service) GetOwnPresence(ctx context.Context, caller access.Caller) (Pre
 		return Presence{}, apperror.ErrForbidden
 	}
 	db := s.db.WithContext(ctx)
-	rules, err := FindRules(db, caller.OrgID)
+	rules, err := org.FindRules(db, caller.OrgID)
 	if err != nil {
 		return Presence{}, err
 	}

@@ -17,10 +17,6 @@ import (
 	"daymark/server/internal/timesheet"
 )
 
-// ErrRangeReversed reports a date range whose end is before its start.
-var ErrRangeReversed = apperror.New(apperror.Invalid, "range_reversed", "to must not be before from").
-	WithField("to", "must not be before from")
-
 // Detail is a mark with the names that screens show beside it.
 type Detail struct {
 	model.Mark
@@ -48,7 +44,7 @@ type Filter struct {
 // Authorize checks the filter and, for an employee, restricts it to their own records.
 func (f Filter) Authorize(db *gorm.DB, caller access.Caller) (Filter, error) {
 	if f.From != nil && f.To != nil && f.To.Before(*f.From) {
-		return f, ErrRangeReversed
+		return f, timesheet.ErrRangeReversed
 	}
 	if f.EmployeeID != nil {
 		if _, err := employee.Find(db, caller.OrgID, *f.EmployeeID); err != nil {

@@ -139,7 +139,9 @@ func createMark(tx *gorm.DB, caller access.Caller, upload Upload, photoRef strin
 	mark.Voided = mark.ReviewCause != nil
 	mark.NeedsReview = mark.Voided || mark.LateSync || mark.UnverifiedTime || mark.ClockSkewSeconds != nil
 
-	editor.Insert(mark)
+	if err := editor.insertOrHold(mark); err != nil {
+		return Receipt{}, err
+	}
 	events, err := editor.Save(now)
 	detail := Detail{Mark: *mark, EmployeeName: editor.Employee.Name, EmployeeCode: editor.Employee.Code}
 	if station != nil {

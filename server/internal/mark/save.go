@@ -41,11 +41,19 @@ type Event struct {
 	Presence Presence
 }
 
-// Save writes the changes and returns their events. The editor is not used afterwards.
+// Save writes the changes and returns their events. It refuses a change to the hours of a locked
+// period. The editor is not used afterwards.
 func (e *Editor) Save(now time.Time) ([]Event, error) {
 	dates := e.ListChangedDates()
 	if len(dates) == 0 {
 		return nil, nil
+	}
+	isLocked, err := e.changesLockedHours()
+	if err != nil {
+		return nil, err
+	}
+	if isLocked {
+		return nil, errPeriodLocked
 	}
 	events, err := e.saveMarks()
 	if err != nil {

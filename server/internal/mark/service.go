@@ -5,16 +5,12 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/clock"
-	"daymark/server/internal/model"
-	"daymark/server/internal/org"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/ratelimit"
-	"daymark/server/internal/timesheet"
 )
 
 // The years that a mark's time may have. The lower one admits a phone whose clock was reset.
@@ -39,15 +35,6 @@ func NewService(db *gorm.DB, clk clock.Clock, photos *photo.Store, limiter *rate
 	return &Service{db: db, clock: clk, photos: photos, limiter: limiter}
 }
 
-// FindRules returns the organisation's current timesheet rules.
-func FindRules(db *gorm.DB, orgID uuid.UUID) (timesheet.Rules, error) {
-	organisation, err := org.Find(db, orgID)
-	if err != nil {
-		return timesheet.Rules{}, err
-	}
-	return buildRules(organisation)
-}
-
 // NormalizeTime returns instant as PostgreSQL stores it, or an error that names field.
 func NormalizeTime(field string, instant time.Time) (time.Time, error) {
 	instant = instant.UTC().Truncate(time.Microsecond)
@@ -55,9 +42,4 @@ func NormalizeTime(field string, instant time.Time) (time.Time, error) {
 		return instant, apperror.NewInvalidField(field, fmt.Sprintf("must be in the years %d to %d", minYear, maxYear))
 	}
 	return instant, nil
-}
-
-func buildRules(organisation model.Organisation) (timesheet.Rules, error) {
-	location, err := clock.LoadLocation(organisation.TimeZone)
-	return timesheet.Rules{Location: location, OvernightEnabled: organisation.OvernightEnabled}, err
 }

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"daymark/server/internal/model"
+	"daymark/server/internal/org"
 	"daymark/server/internal/timesheet"
 )
 
@@ -20,37 +21,42 @@ const (
 	maxZoneShiftDays = 2
 )
 
-// ResolveRecentMarks resolves the last 31 days again under the settings of org. Call it in the
-// transaction that changes the time zone or the overnight switch.
-func ResolveRecentMarks(tx *gorm.DB, org model.Organisation, now time.Time) error {
-	rules, err := buildRules(org)
+// ResolveRecentMarks resolves the last 31 days again under the settings of organisation, locked
+// periods excepted. Call it in the transaction that changes the time zone or the overnight switch.
+func ResolveRecentMarks(tx *gorm.DB, organisation model.Organisation, now time.Time) error {
+	rules, err := org.BuildRules(organisation)
 	if err != nil {
 		return err
 	}
 	var employees []model.Employee
-	err = tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("org_id = ?", org.ID).Order("id").Find(&employees).Error
+	err = tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("org_id = ?", organisation.ID).Order("id").Find(&employees).Error
 	if err != nil {
-		return fmt.Errorf("lock employees of organisation %s: %w", org.ID, err)
+		return fmt.Errorf("lock employees of organisation %s: %w", organisation.ID, err)
 	}
 	firstDate := rules.GetLocalDate(now).AddDate(0, 0, -recentDayCount)
+	firstLoadedDate := firstDate.AddDate(0, 0, -timesheet.MaxShiftDays-maxZoneShiftDays)
+	locks, err := FindLocks(tx, organisation, firstLoadedDate)
+	if err != nil {
+		return err
+	}
 	for batch := range slices.Chunk(employees, employeeBatchSize) {
-		marksByEmployee, err := loadMarksByEmployee(tx, batch, firstDate.AddDate(0, 0, -timesheet.MaxShiftDays-maxZoneShiftDays))
+		marksByEmployee, err := loadMarksByEmployee(tx, batch, firstLoadedDate)
 		if err != nil {
 			return err
 		}
 		for _, locked := range batch {
-			editor := newEditor(tx, org, rules, locked, marksByEmployee[locked.ID])
-			editor.resolveFrom(firstDate)
+			editor := newEditor(tx, organisation, rules, locked, marksByEmployee[locked.ID])
+			editor.resolveFrom(firstDate, locks)
 			if _, err := editor.Save(now); err != nil {
 				return err
 			}
 		}
 	}
-	if org.OvernightEnabled {
+	if organisation.OvernightEnabled {
 		return nil
 	}
 	return tx.Exec("UPDATE work_days SET ambiguous_pairs = false WHERE org_id = ? AND work_date >= ? AND ambiguous_pairs",
-		org.ID, firstDate).Error
+		organisation.ID, firstDate).Error
 }
 
 func loadMarksByEmployee(tx *gorm.DB, employees []model.Employee, firstDate time.Time) (map[uuid.UUID][]*model.Mark, error) {
@@ -66,14 +72,14 @@ func loadMarksByEmployee(tx *gorm.DB, employees []model.Employee, firstDate time
 	return marksByEmployee, err
 }
 
-// resolveFrom resolves every mark of the shifts from firstDate on.
-func (e *Editor) resolveFrom(firstDate time.Time) {
+// resolveFrom resolves the marks of the shifts from firstDate on that locks leave free.
+func (e *Editor) resolveFrom(firstDate time.Time, locks model.PeriodLocks) {
 	firstIndex := slices.IndexFunc(e.Marks, func(mark *model.Mark) bool { return !mark.WorkDate.Before(firstDate) })
 	if firstIndex < 0 {
 		return
 	}
 	recent := e.Marks[firstIndex:]
-	e.Rules.ResolveMarks(e.Marks, recent[0].At, recent[len(recent)-1].At)
+	e.Rules.ResolveUnlockedMarks(timesheet.FindLastMark(e.Marks[:firstIndex]), recent, locks)
 	// An open IN's deadline and the flags that it causes depend on the overnight switch.
 	for _, mark := range recent {
 		if mark.ShiftStartedAt.Equal(mark.At) {

@@ -49,6 +49,7 @@ const (
 	CauseEmployeeModeDisabled ReviewCause = "employee_mode_disabled"
 	CauseFutureTime           ReviewCause = "future_time"
 	CauseDayCorrected         ReviewCause = "day_corrected"
+	CausePeriodLocked         ReviewCause = "period_locked"
 )
 
 // Mark is one clock-in or clock-out. A mark is never deleted and its At never changes.

@@ -16,6 +16,12 @@ type Organisation struct {
 	OvernightEnabled    bool
 	JoinCode            string
 	CreatedAt           time.Time
+	// WeekStartDay is an ISO weekday, 1 for Monday.
+	WeekStartDay int `gorm:"default:1"`
+	// OvertimeThresholdHundredths is the regular time of a week, in hundredths of an hour; 0 turns overtime off.
+	OvertimeThresholdHundredths int
+	// LastLockedDate is the latest work date that a period lock has ever covered, or nil.
+	LastLockedDate *time.Time
 }
 
 // Site is a place of work.

@@ -16,6 +16,7 @@ import (
 	"daymark/server/internal/database"
 	"daymark/server/internal/model"
 	"daymark/server/internal/realtime"
+	"daymark/server/internal/timesheet"
 )
 
 const (
@@ -47,10 +48,12 @@ func NewService(db *gorm.DB, hub *realtime.Hub, onRulesChange RulesChangeFunc) *
 
 // Changes holds the settings to update. A nil field keeps its value.
 type Changes struct {
-	Name                *string
-	TimeZone            *string
-	EmployeeModeAllowed *bool
-	OvernightEnabled    *bool
+	Name                   *string
+	TimeZone               *string
+	EmployeeModeAllowed    *bool
+	OvernightEnabled       *bool
+	WeekStartDay           *int
+	OvertimeThresholdHours *float64
 }
 
 // Create inserts an organisation and its first site in the caller's transaction.
@@ -95,7 +98,8 @@ func (s *Service) Update(ctx context.Context, orgID uuid.UUID, changes Changes) 
 			return err
 		}
 		updated = applyChanges(current, changes)
-		err = tx.Select("name", "time_zone", "employee_mode_allowed", "overnight_enabled").Updates(&updated).Error
+		err = tx.Select("name", "time_zone", "employee_mode_allowed", "overnight_enabled", "week_start_day", "overtime_threshold_hundredths").
+			Updates(&updated).Error
 		if err != nil || (updated.TimeZone == current.TimeZone && updated.OvernightEnabled == current.OvernightEnabled) {
 			return err
 		}
@@ -135,6 +139,12 @@ func applyChanges(organisation model.Organisation, changes Changes) model.Organi
 	}
 	if changes.OvernightEnabled != nil {
 		organisation.OvernightEnabled = *changes.OvernightEnabled
+	}
+	if changes.WeekStartDay != nil {
+		organisation.WeekStartDay = *changes.WeekStartDay
+	}
+	if changes.OvertimeThresholdHours != nil {
+		organisation.OvertimeThresholdHundredths = timesheet.ConvertToHundredths(*changes.OvertimeThresholdHours)
 	}
 	return organisation
 }

@@ -21,7 +21,7 @@ func TestUpdateOrg_KeepsOmittedSettings(t *testing.T) {
 	org.UpdateSettings(testutil.Object{"name": "Quay Bakery"})
 
 	assert.Equal(t, gen.Org{
-		ID: org.ID, Name: "Quay Bakery", TimeZone: "Asia/Kolkata", EmployeeModeAllowed: true, JoinCode: org.JoinCode, CreatedAt: testutil.StartTime,
+		ID: org.ID, Name: "Quay Bakery", TimeZone: "Asia/Kolkata", WeekStartDay: 1, EmployeeModeAllowed: true, JoinCode: org.JoinCode, CreatedAt: testutil.StartTime,
 	}, getOrg(org))
 }
 

@@ -11,17 +11,13 @@ import (
 	"gorm.io/gorm"
 
 	"daymark/server/internal/access"
-	"daymark/server/internal/apperror"
 	"daymark/server/internal/clock"
 	"daymark/server/internal/database"
 	"daymark/server/internal/mark"
+	"daymark/server/internal/org"
+	"daymark/server/internal/shift"
 	"daymark/server/internal/timesheet"
 )
-
-const maxRangeDays = 31
-
-var errRangeTooLong = apperror.New(apperror.Invalid, "range_too_long", "The range from..to must be at most 31 days").
-	WithField("to", "must be within 31 days of from, both included")
 
 // Service reads reports.
 type Service struct {
@@ -47,6 +43,8 @@ type Row struct {
 	mark.Day
 	Code string
 	Name string
+	// MinutesLate is nil unless the day holds a late arrival.
+	MinutesLate *int `gorm:"-"`
 }
 
 // DailyTotal sums the rows of one work date.
@@ -78,8 +76,8 @@ type scope struct {
 }
 
 func (s *Service) openScope(ctx context.Context, caller access.Caller, request Request) (scope, error) {
-	if !request.To.Before(request.From.AddDate(0, 0, maxRangeDays)) {
-		return scope{}, errRangeTooLong
+	if err := timesheet.CheckRange(request.From, request.To); err != nil {
+		return scope{}, err
 	}
 	db := s.db.WithContext(ctx)
 	filter := mark.Filter{From: &request.From, To: &request.To, SiteID: request.SiteID, EmployeeID: request.EmployeeID}
@@ -87,7 +85,7 @@ func (s *Service) openScope(ctx context.Context, caller access.Caller, request R
 	if err != nil {
 		return scope{}, err
 	}
-	rules, err := mark.FindRules(db, caller.OrgID)
+	rules, err := org.FindRules(db, caller.OrgID)
 	return scope{db: db, orgID: caller.OrgID, filter: filter, rules: rules, now: s.clock.Now()}, err
 }
 
@@ -129,12 +127,33 @@ func (s *Service) ListRows(
 	if err := query.Order("days.work_date DESC, employees.name, employees.id").Limit(limit + 1).Find(&rows).Error; err != nil {
 		return database.Page[Row]{}, fmt.Errorf("list report rows: %w", err)
 	}
+	if err := scope.setMinutesLate(rows); err != nil {
+		return database.Page[Row]{}, err
+	}
 	if len(rows) <= limit {
 		return database.Page[Row]{Items: rows}, nil
 	}
 	last := rows[limit-1]
 	nextCursor, err := database.EncodeCursor(rowPosition{WorkDate: last.WorkDate, Name: last.Name, EmployeeID: last.EmployeeID})
 	return database.Page[Row]{Items: rows[:limit], NextCursor: &nextCursor}, err
+}
+
+// setMinutesLate completes rows, which are ordered newest date first.
+func (s scope) setMinutesLate(rows []Row) error {
+	if len(rows) == 0 {
+		return nil
+	}
+	employeeIDs := make([]uuid.UUID, len(rows))
+	for index, row := range rows {
+		employeeIDs[index] = row.EmployeeID
+	}
+	minutesByWorkDay, err := shift.FindMinutesLate(s.db, s.orgID, s.rules, employeeIDs, rows[len(rows)-1].WorkDate, rows[0].WorkDate)
+	for index, row := range rows {
+		if minutes, isLate := minutesByWorkDay[shift.WorkDayKey{EmployeeID: row.EmployeeID, WorkDate: row.WorkDate}]; isLate {
+			rows[index].MinutesLate = &minutes
+		}
+	}
+	return err
 }
 
 // GetTotals sums the rounded hours of the rows that ListRows returns.

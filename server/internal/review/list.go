@@ -14,6 +14,7 @@ import (
 	"daymark/server/internal/database"
 	"daymark/server/internal/mark"
 	"daymark/server/internal/model"
+	"daymark/server/internal/org"
 	"daymark/server/internal/timesheet"
 )
 
@@ -64,7 +65,7 @@ func (s *Service) List(ctx context.Context, orgID uuid.UUID, request database.Pa
 }
 
 func listItems(tx *gorm.DB, orgID uuid.UUID, request database.PageRequest, now time.Time) (database.Page[Item], error) {
-	rules, err := mark.FindRules(tx, orgID)
+	rules, err := org.FindRules(tx, orgID)
 	if err != nil {
 		return database.Page[Item]{}, err
 	}

@@ -11,6 +11,7 @@ import (
 
 	"daymark/server/internal/clock"
 	"daymark/server/internal/mark"
+	"daymark/server/internal/org"
 	"daymark/server/internal/timesheet"
 )
 
@@ -55,7 +56,7 @@ func QueryItems(db *gorm.DB, orgID uuid.UUID, filter mark.Filter, rules timeshee
 // Count returns the number of the organisation's items.
 func (s *Service) Count(ctx context.Context, orgID uuid.UUID) (int, error) {
 	db := s.db.WithContext(ctx)
-	rules, err := mark.FindRules(db, orgID)
+	rules, err := org.FindRules(db, orgID)
 	if err != nil {
 		return 0, err
 	}

@@ -1,6 +1,7 @@
 package timesheet
 
 import (
+	"math"
 	"slices"
 	"time"
 
@@ -119,4 +120,9 @@ func FlagAmbiguousDays(days []*model.WorkDay) []*model.WorkDay {
 // ConvertToHours converts hundredths of an hour to the number that the API sends.
 func ConvertToHours(hundredths int) float64 {
 	return float64(hundredths) / 100
+}
+
+// ConvertToHundredths reverses ConvertToHours, rounding to the nearest hundredth.
+func ConvertToHundredths(hours float64) int {
+	return int(math.Round(hours * 100))
 }

@@ -27,14 +27,38 @@ func (r Rules) ResolveMarks(marks []*model.Mark, from, until time.Time) {
 			if mark.At.After(until) && r.isIndependent(mark, resolution, until) {
 				return
 			}
-			mark.WorkDate, mark.ShiftStartedAt = resolution.WorkDate, resolution.ShiftStartedAt
-			if !mark.Voided {
-				mark.Type = resolution.Type
-			}
+			applyResolution(mark, resolution)
 		}
 		if !mark.Voided {
 			previous = mark
 		}
+	}
+}
+
+// ResolveUnlockedMarks resolves all of marks in place, except those that are on a locked work date or
+// would move to one. previous is the latest non-voided mark before them, or nil.
+func (r Rules) ResolveUnlockedMarks(previous *model.Mark, marks []*model.Mark, locks model.PeriodLocks) {
+	for _, mark := range marks {
+		resolved := *mark
+		applyResolution(&resolved, r.ResolveMark(previous, mark))
+		if !locks.ContainsDate(mark.WorkDate) && !locks.ContainsDate(resolved.WorkDate) {
+			*mark = resolved
+		}
+		switch {
+		case mark.Voided:
+		case r.OvernightEnabled:
+			// Continuing from a type that a lock has kept could invert every later shift.
+			previous = &resolved
+		default:
+			previous = mark
+		}
+	}
+}
+
+func applyResolution(mark *model.Mark, resolution Resolution) {
+	mark.WorkDate, mark.ShiftStartedAt = resolution.WorkDate, resolution.ShiftStartedAt
+	if !mark.Voided {
+		mark.Type = resolution.Type
 	}
 }
 
