@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -45,6 +46,7 @@ func TestOperations_RefuseWrongKindOfCredential(t *testing.T) {
 			if len(o.Security) == 0 || slices.Contains(o.listCallerKinds(), kind) {
 				continue
 			}
+			org.Server.Clock.Advance(2 * time.Second) // An API key may make 60 requests a minute.
 			response := sendRequest(client, o, nil)
 
 			assert.Equal(t, http.StatusForbidden, response.Status, "%s as %s", o.ID, kind)
