@@ -1256,6 +1256,153 @@ paths:
               schema: {$ref: '#/components/schemas/Site'}
         default:
           $ref: '#/components/responses/Error'
+  /pay-periods:
+    get:
+      operationId: listPayPeriodRows
+      tags: [payPeriods]
+      summary: List the days, regular hours and overtime of each employee with a mark in the range, by name
+      description: >
+        A range over 31 days answers 422 `range_too_long`, a reversed one `range_reversed`. The weekly threshold counts the whole week, including its days outside the range and at other sites.
+
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/ReportFrom'
+        - $ref: '#/components/parameters/ReportTo'
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of rows.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PayPeriodPage'}
+        default:
+          $ref: '#/components/responses/Error'
+  /pay-periods/totals:
+    get:
+      operationId: getPayPeriodTotals
+      tags: [payPeriods]
+      summary: Total the rows of a range and list the locks on it
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/ReportFrom'
+        - $ref: '#/components/parameters/ReportTo'
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+      responses:
+        '200':
+          description: The totals.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PayPeriodTotals'}
+        default:
+          $ref: '#/components/responses/Error'
+  /pay-periods/export:
+    get:
+      operationId: exportPayPeriod
+      tags: [payPeriods]
+      summary: Download the rows as CSV
+      description: >
+        UTF-8 with a byte-order mark. Columns: from, to, code, name, days, regular_hours, overtime_hours, total_hours, incomplete_days.
+
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/ReportFrom'
+        - $ref: '#/components/parameters/ReportTo'
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+      responses:
+        '200':
+          description: The file.
+          content:
+            text/csv:
+              schema: {type: string}
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/pay-periods:
+    get:
+      operationId: listIntegrationPayPeriodRows
+      tags: [integration]
+      summary: List the days, regular hours and overtime of each employee for a range
+      description: The same rows as `/pay-periods`. Once `locked` is true they stay as they are, unless an administrator unlocks the period.
+      security: [{apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/ReportFrom'
+        - $ref: '#/components/parameters/ReportTo'
+        - $ref: '#/components/parameters/SiteIdFilter'
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of rows.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PayPeriodPage'}
+        default:
+          $ref: '#/components/responses/Error'
+  /period-locks:
+    get:
+      operationId: listPeriodLocks
+      tags: [payPeriods]
+      summary: List the locks, newest first, unlocked ones included
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of locks.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PeriodLockList'}
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: lockPeriod
+      tags: [payPeriods]
+      summary: Lock the hours of a range of at most 31 days, for every employee
+      description: >
+        Answers 409 `period_not_ended` when the range includes today or an overnight shift that is still open, and 409 `period_already_locked` when any of its dates is locked. Afterwards, a change to its hours answers 409 `period_locked`, and a late mark waits as `pending_review`.
+
+      security: [{admin: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LockPeriodRequest'}
+      responses:
+        '201':
+          description: The lock.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PeriodLock'}
+        default:
+          $ref: '#/components/responses/Error'
+  /period-locks/{id}/unlock:
+    post:
+      operationId: unlockPeriod
+      tags: [payPeriods]
+      summary: Unlock a period, with a reason
+      description: Answers 409 `period_already_unlocked` for a lock that is no longer in force.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UnlockPeriodRequest'}
+      responses:
+        '200':
+          description: The lock, with its unlocking.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PeriodLock'}
+        default:
+          $ref: '#/components/responses/Error'
   /reports:
     get:
       operationId: listReportRows
@@ -1332,7 +1479,7 @@ paths:
       tags: [reports]
       summary: Download the rows as CSV, oldest date first
       description: >
-        UTF-8 with a byte-order mark. Columns: date, code, name, site, first_in, last_out, worked_hours, flags (separated by spaces). Times are local.
+        UTF-8 with a byte-order mark. Columns: date, code, name, site, first_in, last_out, worked_hours, flags (separated by spaces), and minutes_late once the organisation has created a shift. Times are local.
 
       security:
         - admin: []
@@ -1410,6 +1557,126 @@ paths:
                 $ref: '#/components/schemas/ReviewDecisionResult'
         default:
           $ref: '#/components/responses/Error'
+  /shifts:
+    get:
+      operationId: listShifts
+      tags: [shifts]
+      summary: List every shift by start time
+      security: [{admin: []}]
+      responses:
+        '200':
+          description: The shifts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ShiftList'}
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createShift
+      tags: [shifts]
+      summary: Add a shift
+      description: Answers 409 `shift_name_taken` for a name in use, and 409 `too_many_shifts` past 500.
+      security: [{admin: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ShiftRequest'}
+      responses:
+        '201':
+          description: The new shift.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Shift'}
+        default:
+          $ref: '#/components/responses/Error'
+  /shifts/{id}:
+    put:
+      operationId: updateShift
+      tags: [shifts]
+      summary: Change a shift from today on
+      description: Earlier dates keep the times that they had. Answers 409 `shift_name_taken` for a name in use.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ShiftRequest'}
+      responses:
+        '200':
+          description: The changed shift.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Shift'}
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: removeShift
+      tags: [shifts]
+      summary: Remove a shift from today on
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Its employees have no shift from today. Earlier dates keep it.
+        default:
+          $ref: '#/components/responses/Error'
+  /shift-assignments:
+    get:
+      operationId: listShiftAssignments
+      tags: [shifts]
+      summary: List the assignments that apply today or later, by employee and then by date
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/EmployeeIdFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of assignments.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ShiftAssignmentList'}
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: assignShift
+      tags: [shifts]
+      summary: Put employees on a shift, or on none, from a date
+      description: It replaces whatever they had from that date on. Earlier dates keep their shift.
+      security: [{admin: []}]
+      x-body-limit-bytes: 1048576
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AssignShiftRequest'}
+      responses:
+        '204':
+          description: All of the employees were assigned.
+        default:
+          $ref: '#/components/responses/Error'
+  /me/shift-days:
+    get:
+      operationId: listOwnShiftDays
+      tags: [shifts]
+      summary: List the calling employee's shift for each date of a range, oldest first
+      description: A date without a shift is left out. A range over 31 days answers 422 `range_too_long`.
+      security: [{employee: []}]
+      parameters:
+        - $ref: '#/components/parameters/ReportFrom'
+        - $ref: '#/components/parameters/ReportTo'
+      responses:
+        '200':
+          description: The days.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ShiftDayList'}
+        default:
+          $ref: '#/components/responses/Error'
   /healthz:
     get:
       operationId: getHealth
@@ -1473,6 +1740,8 @@ paths:
         | `employee:changed` | administrators, stations, the employee | none; an employee was added or changed, or a file was imported |
         | `enrollment:changed` | administrators, the account concerned | none; an enrollment was submitted or decided |
         | `mark-request:changed` | administrators, the employee concerned | none; a correction request was made or decided |
+        | `shift:changed` | all | none; a shift or an assignment changed |
+        | `lock:changed` | administrators | none; a pay period was locked or unlocked |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 
         The server closes with 4401 when the credential is invalid, has expired or has lost access,
@@ -2149,6 +2418,9 @@ components:
         absent: {type: integer}
     LiveEntry:
       type: object
+      description: >
+        `shift` is yesterday's while it is still running, otherwise today's, and is left out for an employee without one.
+
       required: [employeeId, code, name, siteId, photoRef, status, lastMarkAt]
       properties:
         employeeId: {type: string, format: uuid}
@@ -2159,6 +2431,8 @@ components:
         status:
           $ref: '#/components/schemas/LiveStatus'
         lastMarkAt: {type: string, format: date-time, nullable: true, description: Null when absent.}
+        shift:
+          $ref: '#/components/schemas/ShiftDay'
     Live:
       type: object
       required: [date, counts, items]
@@ -2238,6 +2512,7 @@ components:
         - employee_mode_disabled
         - future_time
         - day_corrected
+        - period_locked
     MarkUpload:
       type: object
       required: [id, type, at, sentAt, faceCount, offline, photo]
@@ -2380,25 +2655,34 @@ components:
       type: string
       format: time-zone
       description: An IANA time zone name, such as `Europe/Madrid`.
+    OvertimeThreshold:
+      type: number
+      format: double
+      minimum: 0
+      maximum: 168
+      description: The hours in a week past which work is overtime. 0, the default, turns overtime off.
     OrgSettings:
       type: object
       description: The part of the organisation that every member and station may read.
-      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled]
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, weekStartDay]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        weekStartDay: {$ref: '#/components/schemas/Weekday'}
     Org:
       type: object
-      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, joinCode, createdAt]
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, weekStartDay, overtimeThresholdHours, joinCode, createdAt]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        weekStartDay: {$ref: '#/components/schemas/Weekday'}
+        overtimeThresholdHours: {$ref: '#/components/schemas/OvertimeThreshold'}
         joinCode: {type: string}
         createdAt: {type: string, format: date-time}
     UpdateOrgRequest:
@@ -2408,6 +2692,8 @@ components:
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        weekStartDay: {$ref: '#/components/schemas/Weekday'}
+        overtimeThresholdHours: {$ref: '#/components/schemas/OvertimeThreshold'}
     Site:
       type: object
       required: [id, name]
@@ -2425,6 +2711,68 @@ components:
       required: [name]
       properties:
         name: {type: string, minLength: 1, maxLength: 100}
+    PayPeriodRow:
+      type: object
+      required: [employeeId, code, name, dayCount, regularHours, overtimeHours, totalHours, incompleteDayCount]
+      properties:
+        employeeId: {type: string, format: uuid}
+        code: {type: string}
+        name: {type: string}
+        dayCount: {type: integer, description: The work dates with hours above zero.}
+        regularHours: {type: number, format: double}
+        overtimeHours: {type: number, format: double}
+        totalHours: {type: number, format: double}
+        incompleteDayCount: {type: integer, description: The work dates with a missing IN or OUT. Being still in is not counted.}
+    PayPeriodPage:
+      type: object
+      required: [items, nextCursor, locked]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/PayPeriodRow'}}
+        nextCursor: {type: string, nullable: true}
+        locked: {type: boolean, description: Every date of the range is locked.}
+    PayPeriodTotals:
+      type: object
+      required: [employeeCount, regularHours, overtimeHours, totalHours, incompleteDayCount, locked, locks]
+      properties:
+        employeeCount: {type: integer}
+        regularHours: {type: number, format: double}
+        overtimeHours: {type: number, format: double}
+        totalHours: {type: number, format: double}
+        incompleteDayCount: {type: integer}
+        locked: {type: boolean, description: Every date of the range is locked.}
+        locks:
+          type: array
+          description: The locks in force on any date of the range, oldest date first.
+          items: {$ref: '#/components/schemas/PeriodLock'}
+    PeriodLock:
+      type: object
+      required: [id, from, to, lockedAt, lockedByEmail, unlockedAt, unlockedByEmail, unlockReason]
+      properties:
+        id: {type: string, format: uuid}
+        from: {type: string, format: date}
+        to: {type: string, format: date}
+        lockedAt: {type: string, format: date-time}
+        lockedByEmail: {type: string}
+        unlockedAt: {type: string, format: date-time, nullable: true, description: Null while the lock is in force.}
+        unlockedByEmail: {type: string, nullable: true}
+        unlockReason: {type: string, nullable: true}
+    PeriodLockList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/PeriodLock'}}
+        nextCursor: {type: string, nullable: true}
+    LockPeriodRequest:
+      type: object
+      required: [from, to]
+      properties:
+        from: {type: string, format: date}
+        to: {type: string, format: date}
+    UnlockPeriodRequest:
+      type: object
+      required: [reason]
+      properties:
+        reason: {type: string, minLength: 1, maxLength: 500}
     DayFlag:
       type: string
       enum: [ambiguous_pairs, long_interval, missing_in, missing_out]
@@ -2448,6 +2796,7 @@ components:
         lastOut: {type: string, format: date-time, nullable: true}
         workedHours: {type: number, format: double}
         workedSeconds: {type: integer}
+        minutesLate: {type: integer, description: Present only when the day holds a late arrival for a shift.}
         flags:
           type: array
           items:
@@ -2582,6 +2931,86 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SkippedReviewItem'
+    TimeOfDay:
+      type: string
+      pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$'
+      example: '09:00'
+      description: A local time as `HH:mm`.
+    Weekday:
+      type: integer
+      minimum: 1
+      maximum: 7
+      description: An ISO weekday, from 1 for Monday to 7 for Sunday.
+    ShiftRequest:
+      type: object
+      required: [name, startTime, endTime, weekdays, graceMinutes]
+      description: An `endTime` before `startTime` is on the next date. The two must differ.
+      properties:
+        name: {type: string, minLength: 1, maxLength: 60}
+        startTime: {$ref: '#/components/schemas/TimeOfDay'}
+        endTime: {$ref: '#/components/schemas/TimeOfDay'}
+        weekdays:
+          type: array
+          description: The days on which the shift starts.
+          minItems: 1
+          maxItems: 7
+          items: {$ref: '#/components/schemas/Weekday'}
+        graceMinutes: {type: integer, minimum: 0, maximum: 120}
+    Shift:
+      type: object
+      required: [id, name, startTime, endTime, weekdays, graceMinutes, employeeCount]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        startTime: {$ref: '#/components/schemas/TimeOfDay'}
+        endTime: {$ref: '#/components/schemas/TimeOfDay'}
+        weekdays: {type: array, items: {$ref: '#/components/schemas/Weekday'}}
+        graceMinutes: {type: integer}
+        employeeCount: {type: integer, description: The active employees who are on the shift today or later.}
+    ShiftList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Shift'}}
+    AssignShiftRequest:
+      type: object
+      required: [employeeIds, from]
+      properties:
+        shiftId: {type: string, format: uuid, description: Omit it to leave the employees without a shift.}
+        employeeIds: {type: array, minItems: 1, maxItems: 20000, items: {type: string, format: uuid}}
+        from: {type: string, format: date}
+    ShiftAssignment:
+      type: object
+      required: [employeeId, shiftId, from, to]
+      properties:
+        employeeId: {type: string, format: uuid}
+        shiftId: {type: string, format: uuid}
+        from: {type: string, format: date}
+        to: {type: string, format: date, nullable: true, description: 'The last date, or null without an end.'}
+    ShiftAssignmentList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ShiftAssignment'}}
+        nextCursor: {type: string, nullable: true}
+    ShiftDay:
+      type: object
+      description: An employee's shift on one date. On a day off, the times are those that it would have.
+      required: [date, name, isDayOff, startsAt, lateFrom, endsAt, arrivedAt, minutesLate]
+      properties:
+        date: {type: string, format: date}
+        name: {type: string}
+        isDayOff: {type: boolean}
+        startsAt: {type: string, format: date-time}
+        lateFrom: {type: string, format: date-time, description: The first instant past the grace minutes.}
+        endsAt: {type: string, format: date-time}
+        arrivedAt: {type: string, format: date-time, nullable: true}
+        minutesLate: {type: integer, description: 'Counted from the start; 0 within the grace minutes or without an arrival.'}
+    ShiftDayList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ShiftDay'}}
     Health:
       type: object
       required: [status]

@@ -13,8 +13,10 @@ export const addTagTypes = [
   "markRequests",
   "marks",
   "org",
+  "payPeriods",
   "reports",
   "review",
+  "shifts",
   "system",
 ] as const;
 const injectedRtkApi = api
@@ -644,6 +646,101 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["org"],
       }),
+      listPayPeriodRows: build.query<
+        ListPayPeriodRowsApiResponse,
+        ListPayPeriodRowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-periods`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["payPeriods"],
+      }),
+      getPayPeriodTotals: build.query<
+        GetPayPeriodTotalsApiResponse,
+        GetPayPeriodTotalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-periods/totals`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+          },
+        }),
+        providesTags: ["payPeriods"],
+      }),
+      exportPayPeriod: build.query<
+        ExportPayPeriodApiResponse,
+        ExportPayPeriodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-periods/export`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+          },
+        }),
+        providesTags: ["payPeriods"],
+      }),
+      listIntegrationPayPeriodRows: build.query<
+        ListIntegrationPayPeriodRowsApiResponse,
+        ListIntegrationPayPeriodRowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/api/v1/pay-periods`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            siteId: queryArg.siteId,
+            employeeId: queryArg.employeeId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["integration"],
+      }),
+      listPeriodLocks: build.query<
+        ListPeriodLocksApiResponse,
+        ListPeriodLocksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/period-locks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["payPeriods"],
+      }),
+      lockPeriod: build.mutation<LockPeriodApiResponse, LockPeriodApiArg>({
+        query: (queryArg) => ({
+          url: `/period-locks`,
+          method: "POST",
+          body: queryArg.lockPeriodRequest,
+        }),
+        invalidatesTags: ["payPeriods"],
+      }),
+      unlockPeriod: build.mutation<UnlockPeriodApiResponse, UnlockPeriodApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/period-locks/${encodeURIComponent(String(queryArg.id))}/unlock`,
+            method: "POST",
+            body: queryArg.unlockPeriodRequest,
+          }),
+          invalidatesTags: ["payPeriods"],
+        },
+      ),
       listReportRows: build.query<
         ListReportRowsApiResponse,
         ListReportRowsApiArg
@@ -733,6 +830,68 @@ const injectedRtkApi = api
           body: queryArg.reviewDecisionRequest,
         }),
         invalidatesTags: ["review"],
+      }),
+      listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
+        query: () => ({ url: `/shifts` }),
+        providesTags: ["shifts"],
+      }),
+      createShift: build.mutation<CreateShiftApiResponse, CreateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          method: "POST",
+          body: queryArg.shiftRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      updateShift: build.mutation<UpdateShiftApiResponse, UpdateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.shiftRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      removeShift: build.mutation<RemoveShiftApiResponse, RemoveShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      listShiftAssignments: build.query<
+        ListShiftAssignmentsApiResponse,
+        ListShiftAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shift-assignments`,
+          params: {
+            employeeId: queryArg.employeeId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["shifts"],
+      }),
+      assignShift: build.mutation<AssignShiftApiResponse, AssignShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shift-assignments`,
+          method: "POST",
+          body: queryArg.assignShiftRequest,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      listOwnShiftDays: build.query<
+        ListOwnShiftDaysApiResponse,
+        ListOwnShiftDaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/shift-days`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["shifts"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/healthz` }),
@@ -1131,6 +1290,71 @@ export type RenameSiteApiArg = {
   id: string;
   siteRequest: SiteRequest;
 };
+export type ListPayPeriodRowsApiResponse =
+  /** status 200 A page of rows. */ PayPeriodPage;
+export type ListPayPeriodRowsApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
+  siteId?: string;
+  employeeId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type GetPayPeriodTotalsApiResponse =
+  /** status 200 The totals. */ PayPeriodTotals;
+export type GetPayPeriodTotalsApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
+  siteId?: string;
+  employeeId?: string;
+};
+export type ExportPayPeriodApiResponse = /** status 200 The file. */ string;
+export type ExportPayPeriodApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
+  siteId?: string;
+  employeeId?: string;
+};
+export type ListIntegrationPayPeriodRowsApiResponse =
+  /** status 200 A page of rows. */ PayPeriodPage;
+export type ListIntegrationPayPeriodRowsApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
+  siteId?: string;
+  employeeId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type ListPeriodLocksApiResponse =
+  /** status 200 A page of locks. */ PeriodLockList;
+export type ListPeriodLocksApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type LockPeriodApiResponse = /** status 201 The lock. */ PeriodLock;
+export type LockPeriodApiArg = {
+  lockPeriodRequest: LockPeriodRequest;
+};
+export type UnlockPeriodApiResponse =
+  /** status 200 The lock, with its unlocking. */ PeriodLock;
+export type UnlockPeriodApiArg = {
+  id: string;
+  unlockPeriodRequest: UnlockPeriodRequest;
+};
 export type ListReportRowsApiResponse =
   /** status 200 One page of rows. */ ReportPage;
 export type ListReportRowsApiArg = {
@@ -1189,6 +1413,42 @@ export type DecideReviewItemsApiResponse =
   /** status 200 The outcome. */ ReviewDecisionResult;
 export type DecideReviewItemsApiArg = {
   reviewDecisionRequest: ReviewDecisionRequest;
+};
+export type ListShiftsApiResponse = /** status 200 The shifts. */ ShiftList;
+export type ListShiftsApiArg = void;
+export type CreateShiftApiResponse = /** status 201 The new shift. */ Shift;
+export type CreateShiftApiArg = {
+  shiftRequest: ShiftRequest;
+};
+export type UpdateShiftApiResponse = /** status 200 The changed shift. */ Shift;
+export type UpdateShiftApiArg = {
+  id: string;
+  shiftRequest: ShiftRequest;
+};
+export type RemoveShiftApiResponse = unknown;
+export type RemoveShiftApiArg = {
+  id: string;
+};
+export type ListShiftAssignmentsApiResponse =
+  /** status 200 A page of assignments. */ ShiftAssignmentList;
+export type ListShiftAssignmentsApiArg = {
+  employeeId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type AssignShiftApiResponse = unknown;
+export type AssignShiftApiArg = {
+  assignShiftRequest: AssignShiftRequest;
+};
+export type ListOwnShiftDaysApiResponse =
+  /** status 200 The days. */ ShiftDayList;
+export type ListOwnShiftDaysApiArg = {
+  /** First work date, inclusive. */
+  from: string;
+  /** Last work date, inclusive. */
+  to: string;
 };
 export type GetHealthApiResponse =
   /** status 200 The process is running. */ Health;
@@ -1253,12 +1513,14 @@ export type ChangePasswordRequest = {
   currentPassword: string;
   newPassword: NewPassword;
 };
+export type Weekday = number;
 export type OrgSettings = {
   id: string;
   name: string;
   timeZone: TimeZone;
   employeeModeAllowed: boolean;
   overnightEnabled: boolean;
+  weekStartDay: Weekday;
 };
 export type Site = {
   id: string;
@@ -1318,7 +1580,8 @@ export type ReviewCause =
   | "station_revoked"
   | "employee_mode_disabled"
   | "future_time"
-  | "day_corrected";
+  | "day_corrected"
+  | "period_locked";
 export type Mark = {
   id: string;
   orgId: string;
@@ -1691,6 +1954,8 @@ export type ReportRow = {
   lastOut: string | null;
   workedHours: number;
   workedSeconds: number;
+  /** Present only when the day holds a late arrival for a shift. */
+  minutesLate?: number;
   flags: DayFlag[];
   /** The last interval is an open IN of the current workday, so its `missing_out` is no fault. */
   stillIn: boolean;
@@ -1713,6 +1978,18 @@ export type LiveCounts = {
   absent: number;
 };
 export type LiveStatus = "in" | "out" | "absent";
+export type ShiftDay = {
+  date: string;
+  name: string;
+  isDayOff: boolean;
+  startsAt: string;
+  /** The first instant past the grace minutes. */
+  lateFrom: string;
+  endsAt: string;
+  arrivedAt: string | null;
+  /** Counted from the start; 0 within the grace minutes or without an arrival. */
+  minutesLate: number;
+};
 export type LiveEntry = {
   employeeId: string;
   code: string;
@@ -1722,6 +1999,7 @@ export type LiveEntry = {
   status: LiveStatus;
   /** Null when absent. */
   lastMarkAt: string | null;
+  shift?: ShiftDay;
 };
 export type Live = {
   /** Today in the organisation's time zone. */
@@ -1783,12 +2061,15 @@ export type MarkUpload = {
 };
 export type MarkOrder = "asc" | "desc";
 export type PhotoSize = "full" | "thumbnail";
+export type OvertimeThreshold = number;
 export type Org = {
   id: string;
   name: string;
   timeZone: TimeZone;
   employeeModeAllowed: boolean;
   overnightEnabled: boolean;
+  weekStartDay: Weekday;
+  overtimeThresholdHours: OvertimeThreshold;
   joinCode: string;
   createdAt: string;
 };
@@ -1797,9 +2078,62 @@ export type UpdateOrgRequest = {
   timeZone?: TimeZone;
   employeeModeAllowed?: boolean;
   overnightEnabled?: boolean;
+  weekStartDay?: Weekday;
+  overtimeThresholdHours?: OvertimeThreshold;
 };
 export type SiteRequest = {
   name: string;
+};
+export type PayPeriodRow = {
+  employeeId: string;
+  code: string;
+  name: string;
+  /** The work dates with hours above zero. */
+  dayCount: number;
+  regularHours: number;
+  overtimeHours: number;
+  totalHours: number;
+  /** The work dates with a missing IN or OUT. Being still in is not counted. */
+  incompleteDayCount: number;
+};
+export type PayPeriodPage = {
+  items: PayPeriodRow[];
+  nextCursor: string | null;
+  /** Every date of the range is locked. */
+  locked: boolean;
+};
+export type PeriodLock = {
+  id: string;
+  from: string;
+  to: string;
+  lockedAt: string;
+  lockedByEmail: string;
+  /** Null while the lock is in force. */
+  unlockedAt: string | null;
+  unlockedByEmail: string | null;
+  unlockReason: string | null;
+};
+export type PayPeriodTotals = {
+  employeeCount: number;
+  regularHours: number;
+  overtimeHours: number;
+  totalHours: number;
+  incompleteDayCount: number;
+  /** Every date of the range is locked. */
+  locked: boolean;
+  /** The locks in force on any date of the range, oldest date first. */
+  locks: PeriodLock[];
+};
+export type PeriodLockList = {
+  items: PeriodLock[];
+  nextCursor: string | null;
+};
+export type LockPeriodRequest = {
+  from: string;
+  to: string;
+};
+export type UnlockPeriodRequest = {
+  reason: string;
 };
 export type DailyTotal = {
   workDate: string;
@@ -1867,6 +2201,48 @@ export type ReviewDecisionRequest = {
   items: ReviewItemKey[];
   /** Required for `void`. */
   reason?: string;
+};
+export type TimeOfDay = string;
+export type Shift = {
+  id: string;
+  name: string;
+  startTime: TimeOfDay;
+  endTime: TimeOfDay;
+  weekdays: Weekday[];
+  graceMinutes: number;
+  /** The active employees who are on the shift today or later. */
+  employeeCount: number;
+};
+export type ShiftList = {
+  items: Shift[];
+};
+export type ShiftRequest = {
+  name: string;
+  startTime: TimeOfDay;
+  endTime: TimeOfDay;
+  /** The days on which the shift starts. */
+  weekdays: Weekday[];
+  graceMinutes: number;
+};
+export type ShiftAssignment = {
+  employeeId: string;
+  shiftId: string;
+  from: string;
+  /** The last date, or null without an end. */
+  to: string | null;
+};
+export type ShiftAssignmentList = {
+  items: ShiftAssignment[];
+  nextCursor: string | null;
+};
+export type AssignShiftRequest = {
+  /** Omit it to leave the employees without a shift. */
+  shiftId?: string;
+  employeeIds: string[];
+  from: string;
+};
+export type ShiftDayList = {
+  items: ShiftDay[];
 };
 export type Health = {
   status: string;
@@ -1969,6 +2345,18 @@ export const {
   useLazyListSitesQuery,
   useCreateSiteMutation,
   useRenameSiteMutation,
+  useListPayPeriodRowsQuery,
+  useLazyListPayPeriodRowsQuery,
+  useGetPayPeriodTotalsQuery,
+  useLazyGetPayPeriodTotalsQuery,
+  useExportPayPeriodQuery,
+  useLazyExportPayPeriodQuery,
+  useListIntegrationPayPeriodRowsQuery,
+  useLazyListIntegrationPayPeriodRowsQuery,
+  useListPeriodLocksQuery,
+  useLazyListPeriodLocksQuery,
+  useLockPeriodMutation,
+  useUnlockPeriodMutation,
   useListReportRowsQuery,
   useLazyListReportRowsQuery,
   useGetReportTotalsQuery,
@@ -1982,6 +2370,16 @@ export const {
   useGetReviewCountQuery,
   useLazyGetReviewCountQuery,
   useDecideReviewItemsMutation,
+  useListShiftsQuery,
+  useLazyListShiftsQuery,
+  useCreateShiftMutation,
+  useUpdateShiftMutation,
+  useRemoveShiftMutation,
+  useListShiftAssignmentsQuery,
+  useLazyListShiftAssignmentsQuery,
+  useAssignShiftMutation,
+  useListOwnShiftDaysQuery,
+  useLazyListOwnShiftDaysQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetReadinessQuery,
