@@ -50,16 +50,8 @@ func ReadPage[T any](db *gorm.DB, table string, orgID uuid.UUID, request databas
 		return Page[T]{}, err
 	}
 
-	query := db.Table(table).
-		Select("*, change_xid::text::bigint AS feed_xid, id AS feed_id").
-		Where("org_id = ? AND (change_xid, id) > (?::text::xid8, ?)", orgID, fmt.Sprint(current.LastXID), current.LastID)
-	// The first pass has no upper bound: rows restored from a dump carry another cluster's transaction ids.
-	if current.Since != "" {
-		query = query.Where(`change_xid >= pg_snapshot_xmin(@since ::text::pg_snapshot)
-			AND NOT pg_visible_in_snapshot(change_xid, @since ::text::pg_snapshot)
-			AND pg_visible_in_snapshot(change_xid, @until ::text::pg_snapshot)`,
-			map[string]any{"since": current.Since, "until": current.Until})
-	}
+	query := selectRestOfPass(db.Table(table).Where("org_id = ?", orgID), current).
+		Select("*, change_xid::text::bigint AS feed_xid, id AS feed_id")
 	limit := defaultLimit
 	if request.Limit != nil {
 		limit = *request.Limit
@@ -84,6 +76,22 @@ func ReadPage[T any](db *gorm.DB, table string, orgID uuid.UUID, request databas
 	}
 	page.NextCursor, err = database.EncodeCursor(next)
 	return page, err
+}
+
+// selectRestOfPass restricts query to the rows of the pass that follow current. It sets one lower
+// bound on change_xid, from which the index scan starts.
+func selectRestOfPass(query *gorm.DB, current position) *gorm.DB {
+	if current.LastID != uuid.Nil {
+		query = query.Where("(change_xid, id) > (?::text::xid8, ?)", fmt.Sprint(current.LastXID), current.LastID)
+	} else if current.Since != "" {
+		query = query.Where("change_xid >= pg_snapshot_xmin(?::text::pg_snapshot)", current.Since)
+	}
+	// The first pass has no upper bound: rows restored from a dump carry another cluster's transaction ids.
+	if current.Since == "" {
+		return query
+	}
+	return query.Where(`NOT pg_visible_in_snapshot(change_xid, ?::text::pg_snapshot)
+		AND pg_visible_in_snapshot(change_xid, ?::text::pg_snapshot)`, current.Since, current.Until)
 }
 
 // resumePass returns the position to read from, and starts a pass if the cursor is between two.
