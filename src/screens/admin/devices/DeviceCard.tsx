@@ -1,8 +1,14 @@
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
+import { Icon } from '../../../components/images/Icon';
 import { IconCircle } from '../../../components/images/IconCircle';
 import { Typography } from '../../../components/text/Typography';
 import type { Device } from '../../../redux/api';
@@ -10,6 +16,14 @@ import { radii, spacing, useThemeColors } from '../../../themes';
 import { getDeviceState, listDeviceWarnings } from './deviceState';
 import { DeviceStateBadge } from './DeviceStateBadge';
 import { useFormatLastSeen } from './useFormatLastSeen';
+
+const warningIcons = {
+  setAside: TriangleAlert,
+  wrongClock: ClockAlert,
+  queued: CloudUpload,
+  lowBattery: BatteryLow,
+  lockout: Lock,
+};
 
 interface DeviceCardProps {
   device: Device;
@@ -39,37 +53,54 @@ export function DeviceCard({
       onPress={onPress}
       style={[styles.card, { backgroundColor: colors.card }]}
     >
-      <IconCircle icon={Smartphone} size={44} />
-      <View style={styles.texts}>
-        <Typography
-          variant="bodyStrong"
-          color={device.status === 'revoked' ? 'textSecondary' : 'text'}
-          numberOfLines={2}
-        >
-          {device.name}
-        </Typography>
-        <Typography variant="caption" color="textSecondary">
-          {device.siteName} · {formatLastSeen(device, nowMs)}
-        </Typography>
-        {warnings.length > 0 && (
-          <Typography variant="caption" color="warning">
-            {warnings.map(warning => warningTexts[warning]).join(' · ')}
+      <View style={styles.summary}>
+        <IconCircle icon={Smartphone} size={44} />
+        <View style={styles.texts}>
+          <Typography
+            variant="bodyStrong"
+            color={device.status === 'revoked' ? 'textSecondary' : 'text'}
+            numberOfLines={2}
+          >
+            {device.name}
           </Typography>
-        )}
+          <Typography variant="caption" color="textSecondary">
+            {device.siteName} · {formatLastSeen(device, nowMs)}
+          </Typography>
+        </View>
+        <DeviceStateBadge state={getDeviceState(device, nowMs)} />
       </View>
-      <DeviceStateBadge state={getDeviceState(device, nowMs)} />
+      {warnings.length > 0 && (
+        <View style={[styles.warnings, { borderColor: colors.border }]}>
+          {warnings.map(warning => (
+            <View key={warning} style={styles.warning}>
+              <Icon icon={warningIcons[warning]} size={16} color="warning" />
+              <Typography variant="caption" color="warning">
+                {warningTexts[warning]}
+              </Typography>
+            </View>
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     marginBottom: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,
   },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  warnings: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
