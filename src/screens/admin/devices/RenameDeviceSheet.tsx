@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateDeviceMutation, type Device } from '../../../redux/api';
-import { NameSheet } from '../settings/NameSheet';
+import { NameSheet } from '../../../components/sheets/NameSheet';
 
 interface RenameDeviceSheetProps {
   device: Device;

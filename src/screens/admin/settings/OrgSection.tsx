@@ -10,7 +10,7 @@ import { Section } from '../../../components/layout/Section';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useAccount } from '../../../hooks/useAccount';
 import { useUpdateOrgMutation } from '../../../redux/api';
-import { NameSheet } from './NameSheet';
+import { NameSheet } from '../../../components/sheets/NameSheet';
 import { TimeZoneRow } from './TimeZoneRow';
 
 export function OrgSection(): ReactElement {

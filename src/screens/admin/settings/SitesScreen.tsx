@@ -18,7 +18,7 @@ import {
   useRenameSiteMutation,
   type Site,
 } from '../../../redux/api';
-import { NameSheet } from './NameSheet';
+import { NameSheet } from '../../../components/sheets/NameSheet';
 
 export function SitesScreen({
   navigation,

@@ -1,10 +1,10 @@
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../../components/inputs/FormTextField';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { nameSchema } from '../../../utils/fieldSchemas';
+import { FormTextField } from '../inputs/FormTextField';
+import { ConfirmSheet } from './ConfirmSheet';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { nameSchema } from '../../utils/fieldSchemas';
 
 const schema = Joi.object<{ name: string }>({ name: nameSchema });
 
@@ -16,7 +16,7 @@ interface NameSheetProps {
   onClose(): void;
 }
 
-/** Edits the name of the organisation or of a site. */
+/** Edits the name of the organisation, a site or a station. */
 export function NameSheet({
   title,
   label,
