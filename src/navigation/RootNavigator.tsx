@@ -8,12 +8,14 @@ import { selectRole } from '../redux/slices/sessionSlice';
 import { selectIsStationMode } from '../redux/slices/stationSlice';
 import { AdminNavigator } from './AdminNavigator';
 import { authScreens } from './authRoutes';
+import { EmployeeNavigator } from './EmployeeNavigator';
 import { ScreenStack } from './ScreenStack';
 import { StationNavigator } from './StationNavigator';
 
 const navigators = {
   auth: AuthNavigator,
   admin: AdminNavigator,
+  employee: EmployeeNavigator,
   station: StationNavigator,
 } satisfies Record<string, ComponentType>;
 
@@ -21,7 +23,7 @@ function selectNavigatorName(state: RootState): keyof typeof navigators {
   if (selectIsStationMode(state)) {
     return 'station';
   }
-  return selectRole(state) === 'admin' ? 'admin' : 'auth';
+  return selectRole(state) ?? 'auth';
 }
 
 function AuthNavigator(): ReactElement {

@@ -1,4 +1,5 @@
 import { CreateOrgScreen } from '../screens/auth/CreateOrgScreen';
+import { JoinOrgScreen } from '../screens/auth/JoinOrgScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { StationSetupScreen } from '../screens/station/StationSetupScreen';
@@ -7,6 +8,7 @@ import type { ScreenMap } from './types';
 export type AuthParamList = {
   Welcome: undefined;
   SignIn: undefined;
+  JoinOrg: undefined;
   CreateOrg: undefined;
   StationSetup: undefined;
 };
@@ -14,6 +16,7 @@ export type AuthParamList = {
 export const authScreens: ScreenMap<AuthParamList> = {
   Welcome: WelcomeScreen,
   SignIn: SignInScreen,
+  JoinOrg: JoinOrgScreen,
   CreateOrg: CreateOrgScreen,
   StationSetup: StationSetupScreen,
 };

@@ -4,9 +4,10 @@ import type { IconComponent } from '../components/images/Icon';
 import type { CorrectionsView } from '../screens/admin/corrections/CorrectionsScreen';
 import type { AdminParamList } from './adminRoutes';
 import type { AuthParamList } from './authRoutes';
+import type { EmployeeParamList } from './employeeRoutes';
 
 /** Every stack route. Names are unique across navigators, of which one is mounted. */
-export type AppParamList = AuthParamList & AdminParamList;
+export type AppParamList = AuthParamList & AdminParamList & EmployeeParamList;
 
 export type ScreenProps<Name extends keyof AppParamList> =
   NativeStackScreenProps<AppParamList, Name>;

@@ -1,11 +1,13 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { api } from './api';
+import { ownAttendanceReducer } from './slices/ownAttendanceSlice';
 import { sessionReducer } from './slices/sessionSlice';
 import { settingsReducer } from './slices/settingsSlice';
 import { stationReducer } from './slices/stationSlice';
 
 export const rootReducer = combineReducers({
   [api.reducerPath]: api.reducer,
+  ownAttendance: ownAttendanceReducer,
   session: sessionReducer,
   settings: settingsReducer,
   station: stationReducer,
@@ -14,4 +16,8 @@ export const rootReducer = combineReducers({
 export type RootState = ReturnType<typeof rootReducer>;
 
 /** Written to key-value storage, which is not encrypted: no tokens, keys or PINs. */
-export const persistedSlices: (keyof RootState)[] = ['session', 'settings'];
+export const persistedSlices: (keyof RootState)[] = [
+  'ownAttendance',
+  'session',
+  'settings',
+];

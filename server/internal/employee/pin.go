@@ -14,7 +14,7 @@ import (
 // Refusals of an action that an employee takes.
 var (
 	ErrNotAllowed = apperror.New(apperror.Forbidden, "employee_not_allowed", "Not allowed – contact your administrator")
-	ErrInvalidPIN = apperror.New(apperror.Forbidden, "invalid_pin", "The PIN is wrong")
+	ErrInvalidPIN = apperror.New(apperror.Forbidden, "invalid_pin", "Wrong code or PIN")
 )
 
 // ReplacePIN stores newPINHash for an active employee whose current PIN gives pinProof.

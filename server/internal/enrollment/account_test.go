@@ -68,7 +68,7 @@ func TestChangePIN_ReplacesPIN(t *testing.T) {
 func TestChangePIN_LimitsWrongPINs(t *testing.T) {
 	_, account := newLinkedAccount(t)
 	for range 5 {
-		changePIN(account, "0000").AssertError(http.StatusForbidden, "invalid_pin")
+		changePIN(account, "0000").AssertError(http.StatusUnprocessableEntity, "wrong_pin")
 	}
 
 	changePIN(account, testutil.PIN).AssertError(http.StatusTooManyRequests, "rate_limited")

@@ -2,15 +2,19 @@ package enrollment
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"gorm.io/gorm"
 
 	"daymark/server/internal/access"
+	"daymark/server/internal/apperror"
 	"daymark/server/internal/employee"
 	"daymark/server/internal/pin"
 	"daymark/server/internal/ratelimit"
 )
+
+var errWrongPIN = apperror.New(apperror.Invalid, "wrong_pin", "The current PIN is wrong").WithField("currentPin", "is wrong")
 
 var failedPINChangeRule = ratelimit.Rule{Name: "failed PIN changes of this account", Limit: 5, Window: 15 * time.Minute}
 
@@ -32,6 +36,9 @@ func (s *Service) ChangePIN(ctx context.Context, caller access.Caller, currentPI
 		pinProof, newPINHash := key.ComputeProof(employeeID, currentPIN), key.ComputeHash(employeeID, newPIN)
 		return employee.ReplacePIN(tx, caller.OrgID, employeeID, pinProof, newPINHash, s.clock.Now())
 	})
+	if errors.Is(err, employee.ErrInvalidPIN) {
+		return errWrongPIN
+	}
 	if err != nil {
 		return err
 	}

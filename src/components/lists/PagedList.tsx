@@ -32,7 +32,7 @@ interface PagedListProps<Item> {
   /** Scrolls above the items or the empty state. */
   header?: ReactNode;
   skeleton: ReactElement;
-  emptyState: ReactElement;
+  emptyState: ReactNode;
   /** Replaces `query.refetch` when the header has data of its own. */
   onRefresh?(): PromiseLike<unknown>;
 }

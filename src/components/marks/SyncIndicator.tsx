@@ -1,3 +1,4 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,22 +7,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useObservableValue } from '../../hooks/useObservableValue';
 import type { MarkQueue } from '../../services/marks/mark-queue';
-import { sizes } from '../../themes';
+import { sizes, toneColors } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
 import { Badge } from '../feedback/Badge';
+import { Icon } from '../images/Icon';
 import { UnsentMarksSheet } from './UnsentMarksSheet';
 
 interface SyncIndicatorProps {
   queue: MarkQueue;
   /** A station, which has no account, passes its organisation's zone. */
   timeZone?: string;
+  /** For a header: shows a count in place of the badge's text, and an icon when all is sent. */
+  isCompact?: boolean;
   onOpen?(): void;
 }
 
-/** A badge that opens the unsent marks. Hidden while online with an empty queue. */
+/** A badge that opens the unsent marks. Unless compact, it is hidden while all is sent. */
 export function SyncIndicator({
   queue,
   timeZone,
+  isCompact = false,
   onOpen,
 }: SyncIndicatorProps): ReactElement {
   const { t } = useTranslation('marking');
@@ -46,9 +51,12 @@ export function SyncIndicator({
       const label = t('sync.setAside', { count: setAsideCount });
       return { label, tone: 'danger', icon: TriangleAlert };
     }
-    return undefined;
+    return isCompact
+      ? { label: t('sync.synced'), icon: CloudCheck }
+      : undefined;
   }
   const badge = getBadge();
+  const unsentCount = queuedCount + setAsideCount;
 
   return (
     <>
@@ -63,7 +71,18 @@ export function SyncIndicator({
             onOpen?.();
           }}
         >
-          <Badge {...badge} />
+          {isCompact && unsentCount === 0 && badge.icon ? (
+            <Icon
+              icon={badge.icon}
+              size={22}
+              color={toneColors[badge.tone ?? 'neutral'].text}
+            />
+          ) : (
+            <Badge
+              {...badge}
+              label={isCompact ? String(unsentCount) : badge.label}
+            />
+          )}
         </Touchable>
       )}
       {isOpen && (
@@ -78,5 +97,10 @@ export function SyncIndicator({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  target: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
 });

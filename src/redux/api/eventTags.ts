@@ -10,5 +10,7 @@ export const eventTags: Partial<Record<RealtimeEventName, CacheTag[]>> = {
   ready: allCacheTags,
   'org:updated': allCacheTags,
   'employee:changed': ['employees'],
+  'enrollment:changed': ['enrollments', 'auth'],
+  'mark-request:changed': ['markRequests'],
   'review:changed': markChangeTags,
 };

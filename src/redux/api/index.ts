@@ -25,6 +25,12 @@ export const api = generatedApi.enhanceEndpoints({
     updateOrg: { invalidatesTags: allCacheTags },
     createCorrection: { invalidatesTags: markChangeTags },
     decideReviewItems: { invalidatesTags: markChangeTags },
+    approveEnrollment: { invalidatesTags: ['enrollments', 'employees'] },
+    rejectEnrollment: { invalidatesTags: ['enrollments', 'employees'] },
+    approveMarkRequest: {
+      invalidatesTags: ['markRequests', ...markChangeTags],
+    },
+    rejectMarkRequest: { invalidatesTags: ['markRequests', 'review'] },
     listAdmins: { extraOptions: { allPages: true } },
     listApiKeys: { extraOptions: { allPages: true } },
     listCorrections: { extraOptions: { allPages: true } },
@@ -33,6 +39,10 @@ export const api = generatedApi.enhanceEndpoints({
       onCacheEntryAdded: followDeviceEvents,
     },
     listEmployees: { extraOptions: { allPages: true } },
+    listEnrollments: {
+      extraOptions: { allPages: true },
+      providesTags: ['enrollments', 'employees'],
+    },
     listMarks: { extraOptions: { allPages: true } },
     listSites: { extraOptions: { allPages: true } },
   },

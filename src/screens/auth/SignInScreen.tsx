@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
 import {
   currentPasswordInputProps,
   emailInputProps,
@@ -8,6 +9,7 @@ import {
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../navigation/types';
 import type { LoginRequest } from '../../redux/api';
 import { signIn } from '../../redux/slices/sessionSlice';
 import { emailSchema, requiredTextSchema } from '../../utils/fieldSchemas';
@@ -18,8 +20,10 @@ const schema = Joi.object<LoginRequest>({
   password: requiredTextSchema,
 });
 
-export function SignInScreen(): ReactElement {
-  const { t } = useTranslation('auth');
+export function SignInScreen({
+  navigation,
+}: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation(['auth', 'enrollment']);
   const dispatch = useAppDispatch();
   const form = useValidatedForm({
     schema,
@@ -50,6 +54,11 @@ export function SignInScreen(): ReactElement {
         label={t('password')}
         returnKeyType="go"
         onSubmitEditing={form.submit}
+      />
+      <Button
+        label={t('enrollment:join.title')}
+        variant="link"
+        onPress={() => navigation.navigate('JoinOrg')}
       />
     </AuthFormLayout>
   );

@@ -6,6 +6,8 @@ export interface RealtimeEvents {
   pong: undefined;
   'org:updated': unknown;
   'employee:changed': unknown;
+  'enrollment:changed': unknown;
+  'mark-request:changed': unknown;
   'review:changed': unknown;
   'device:status': Device;
   'mark:created': MarkEvent;

@@ -6,9 +6,12 @@ import common from './common.json';
 import corrections from './corrections.json';
 import devices from './devices.json';
 import employees from './employees.json';
+import employee from './employee.json';
+import enrollment from './enrollment.json';
 import errors from './errors.json';
 import importTexts from './import.json';
 import markRow from './markRow.json';
+import markRequests from './markRequests.json';
 import marking from './marking.json';
 import reports from './reports.json';
 import settings from './settings.json';
@@ -25,9 +28,12 @@ export const en = {
   corrections,
   devices,
   employees,
+  employee,
+  enrollment,
   errors,
   import: importTexts,
   markRow,
+  markRequests,
   marking,
   reports,
   settings,

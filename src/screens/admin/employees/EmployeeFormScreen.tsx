@@ -1,24 +1,20 @@
 import Joi from 'joi';
 import Hash from 'lucide-react-native/icons/hash';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LeaveGuard } from '../../../components/app/LeaveGuard';
 import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { useToast } from '../../../components/feedback/Toast';
 import { emailInputProps } from '../../../components/inputs/credentialInputProps';
+import { FormSiteField } from '../../../components/inputs/FormSiteField';
 import { FormTextField } from '../../../components/inputs/FormTextField';
-import { SelectField } from '../../../components/inputs/SelectField';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { TitleBar } from '../../../components/layout/TitleBar';
-import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useAccount } from '../../../hooks/useAccount';
-import { useSiteName } from '../../../hooks/useSiteName';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../../navigation/types';
 import {
@@ -57,7 +53,6 @@ export function EmployeeFormScreen({
   const { sites } = useAccount();
   const [createEmployee] = useCreateEmployeeMutation();
   const [updateEmployee] = useUpdateEmployeeMutation();
-  const [isSiteSheetOpen, setIsSiteSheetOpen] = useState(false);
   const [issuedPin, setIssuedPin] = useState<IssuedPin>();
   const [isFinished, setIsFinished] = useState(false);
   const employee = route.params?.employee;
@@ -95,8 +90,6 @@ export function EmployeeFormScreen({
     errorFields: { employee_code_taken: 'code' },
     onSubmit: saveEmployee,
   });
-  const site = useController({ control: form.control, name: 'siteId' });
-  const siteName = useSiteName(site.field.value);
 
   // Leaves from an effect, so that the LeaveGuard is already inactive.
   useEffect(() => {
@@ -106,7 +99,7 @@ export function EmployeeFormScreen({
   }, [isFinished, navigation]);
 
   function startNextEmployee(): void {
-    form.reset({ ...emptyValues, siteId: site.field.value });
+    form.reset({ ...emptyValues, siteId: form.getValues('siteId') });
     setIssuedPin(undefined);
   }
 
@@ -152,14 +145,7 @@ export function EmployeeFormScreen({
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('email')}
         />
-        <SelectField
-          label={t('fields.site')}
-          icon={MapPin}
-          value={siteName}
-          placeholder={t('fields.sitePlaceholder')}
-          error={site.fieldState.error && t('fields.sitePlaceholder')}
-          onPress={() => setIsSiteSheetOpen(true)}
-        />
+        <FormSiteField control={form.control} name="siteId" />
         <FormTextField
           {...emailInputProps}
           control={form.control}
@@ -181,15 +167,6 @@ export function EmployeeFormScreen({
           />
         )}
       </ScrollContent>
-      {isSiteSheetOpen && (
-        <OptionSheet
-          title={t('fields.site')}
-          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-          selectedValue={site.field.value}
-          onSelect={site.field.onChange}
-          onClose={() => setIsSiteSheetOpen(false)}
-        />
-      )}
       {issuedPin && !isFinished && (
         <TemporaryPinSheet
           issuedPin={issuedPin}

@@ -2,26 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SettingsButton } from '../../../components/buttons/SettingsButton';
+import { TopTabs } from '../../../components/buttons/TopTabs';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { TitleBar } from '../../../components/layout/TitleBar';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { useListEmployeesQuery } from '../../../redux/api';
+import {
+  useListEmployeesQuery,
+  useListEnrollmentsQuery,
+} from '../../../redux/api';
 import { EmployeeDirectory } from './EmployeeDirectory';
+import { EnrollmentList } from './enrollments/EnrollmentList';
+
+type TabName = 'directory' | 'pending';
 
 export function EmployeesScreen(): ReactElement {
-  const { t } = useTranslation('employees');
+  const { t } = useTranslation(['employees', 'enrollment']);
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = useListEmployeesQuery({});
+  const pendingCount = useListEnrollmentsQuery({}).data?.items.length;
+  const [tab, setTab] = useState<TabName>('directory');
   const employees = data?.items ?? [];
   const activeCount = employees.filter(
     ({ status }) => status === 'active',
@@ -95,7 +104,19 @@ export function EmployeesScreen(): ReactElement {
           </>
         }
       />
-      {renderBody()}
+      <TopTabs<TabName>
+        tabs={[
+          { value: 'directory', label: t('enrollment:approval.directoryTab') },
+          {
+            value: 'pending',
+            label: t('enrollment:approval.pendingTab'),
+            count: pendingCount,
+          },
+        ]}
+        selectedValue={tab}
+        onSelect={setTab}
+      />
+      {tab === 'pending' ? <EnrollmentList /> : renderBody()}
     </Screen>
   );
 }

@@ -12,9 +12,17 @@ import {
 import { Typography } from '../../../../components/text/Typography';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import { useRefetchOnReturn } from '../../../../hooks/useRefetchOnReturn';
-import { useGetReviewCountQuery, type ReviewItem } from '../../../../redux/api';
+import {
+  useGetReviewCountQuery,
+  useListMarkRequestsQuery,
+  type ReviewItem,
+} from '../../../../redux/api';
 import { useListReviewPagesInfiniteQuery } from '../../../../redux/api/pagedApi';
 import { sizes, spacing } from '../../../../themes';
+import {
+  MarkRequestSection,
+  pendingRequestsArg,
+} from '../requests/MarkRequestSection';
 import { ReviewCard } from './ReviewCard';
 import { getItemKey, maxDecisionItemCount } from './reviewItems';
 import { SelectionBar } from './SelectionBar';
@@ -24,6 +32,9 @@ export function ReviewList(): ReactElement {
   const { formatLongDate } = useDateFormat();
   const query = useListReviewPagesInfiniteQuery();
   const countQuery = useGetReviewCountQuery();
+  const requestsQuery = useListMarkRequestsQuery(pendingRequestsArg);
+  const requests = requestsQuery.data;
+  const hasRequests = requests !== undefined && requests.items.length > 0;
   const items = getLoadedItems(query);
   // Undefined while the list is not selecting.
   const [selectedKeys, setSelectedKeys] = useState<string[]>();
@@ -60,17 +71,32 @@ export function ReviewList(): ReactElement {
         getKey={getItemKey}
         getSectionTitle={({ mark }) => formatLongDate(mark.workDate)}
         renderItem={renderItem}
-        header={header}
+        header={
+          <>
+            {header}
+            {hasRequests && !selectedKeys && (
+              <MarkRequestSection page={requests} />
+            )}
+          </>
+        }
         skeleton={<Skeleton cardHeights={[240, 240]} rowCount={0} />}
         emptyState={
-          <EmptyState
-            icon={CircleCheck}
-            tone="success"
-            title={t('review.empty.title')}
-            description={t('review.empty.description')}
-          />
+          !hasRequests && (
+            <EmptyState
+              icon={CircleCheck}
+              tone="success"
+              title={t('review.empty.title')}
+              description={t('review.empty.description')}
+            />
+          )
         }
-        onRefresh={() => Promise.all([query.refetch(), countQuery.refetch()])}
+        onRefresh={() =>
+          Promise.all([
+            query.refetch(),
+            countQuery.refetch(),
+            requestsQuery.refetch(),
+          ])
+        }
       />
       {selectedKeys && (
         <SelectionBar

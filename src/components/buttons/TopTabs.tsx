@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, useThemeColors } from '../../themes';
+import { Badge } from '../feedback/Badge';
+import { Typography } from '../text/Typography';
+import { Touchable } from './Touchable';
+
+interface TopTabsProps<Value extends string> {
+  /** `count` is the number of items that wait in a tab. */
+  tabs: readonly { value: Value; label: string; count?: number }[];
+  selectedValue: Value;
+  onSelect(value: Value): void;
+}
+
+/** Underlined tabs below a title bar. */
+export function TopTabs<Value extends string>({
+  tabs,
+  selectedValue,
+  onSelect,
+}: TopTabsProps<Value>): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <View role="tablist" style={[styles.row, { borderColor: colors.border }]}>
+      {tabs.map(({ value, label, count }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(value)}
+            style={styles.tab}
+          >
+            <Typography
+              variant="label"
+              color={isSelected ? 'text' : 'textSecondary'}
+              style={styles.label}
+            >
+              {label}
+            </Typography>
+            {count ? <Badge label={String(count)} tone="warning" /> : null}
+            {isSelected && (
+              <View
+                style={[styles.underline, { backgroundColor: colors.primary }]}
+              />
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    marginHorizontal: sizes.gutter,
+    marginBottom: spacing.md,
+    borderBottomWidth: 1,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  label: { flexShrink: 1 },
+  underline: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 2 },
+});

@@ -1,0 +1,81 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorState } from '../../../components/feedback/ErrorState';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { PeriodSwitcher } from '../../../components/inputs/PeriodSwitcher';
+import { useDateFormat } from '../../../hooks/useDateFormat';
+import {
+  convertToMinutes,
+  useDurationFormat,
+} from '../../../hooks/useDurationFormat';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useGetOwnAttendanceQuery } from '../../../redux/api/employeeApi';
+import { sizes } from '../../../themes';
+import { useAttendance } from '../AttendanceProvider';
+import { EmployeeTabScreen } from '../EmployeeTabScreen';
+import { getWeek } from '../week';
+import { HistoryDay } from './HistoryDay';
+
+const skeletonCardHeights = Array<number>(7).fill(62);
+
+export function HistoryScreen(): ReactElement {
+  const getErrorMessage = useErrorMessage();
+  const { formatDateRange } = useDateFormat();
+  const { formatLongDuration } = useDurationFormat();
+  const { today, recent, refreshError, refresh } = useAttendance();
+  const [weekOffset, setWeekOffset] = useState(0);
+  const { from, to, dates } = getWeek(today, weekOffset);
+
+  const isRecent = recent !== null && recent.from <= from && to <= recent.to;
+  const query = useGetOwnAttendanceQuery(isRecent ? skipToken : { from, to });
+  const {
+    currentData: attendance,
+    error,
+    refetch,
+  } = isRecent
+    ? { currentData: recent, error: refreshError, refetch: refresh }
+    : query;
+  const totalMinutes = attendance?.days
+    .filter(day => dates.includes(day.workDate))
+    .reduce((sum, day) => sum + convertToMinutes(day.workedSeconds), 0);
+
+  function renderDays(): ReactElement | ReactElement[] {
+    if (attendance) {
+      return dates
+        .filter(date => date <= today)
+        .map(date => (
+          <HistoryDay key={date} workDate={date} attendance={attendance} />
+        ));
+    }
+    return error ? (
+      <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+    ) : (
+      <View style={styles.skeleton}>
+        <Skeleton cardHeights={skeletonCardHeights} rowCount={0} />
+      </View>
+    );
+  }
+
+  return (
+    <EmployeeTabScreen
+      isStale={attendance !== undefined && error !== undefined}
+      onRefresh={refetch}
+    >
+      <PeriodSwitcher
+        title={formatDateRange(from, to)}
+        subtitle={
+          totalMinutes === undefined ? '–' : formatLongDuration(totalMinutes)
+        }
+        hasNext={weekOffset < 0}
+        onPrevious={() => setWeekOffset(weekOffset - 1)}
+        onNext={() => setWeekOffset(weekOffset + 1)}
+      />
+      {renderDays()}
+    </EmployeeTabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { marginHorizontal: -sizes.gutter },
+});

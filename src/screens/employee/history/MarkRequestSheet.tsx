@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../../components/feedback/Toast';
+import { ReasonField } from '../../../components/inputs/ReasonField';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import {
+  useCreateMarkRequestMutation,
+  type ReportRow,
+} from '../../../redux/api';
+import {
+  createCorrectionSchema,
+  getInitialValues,
+  type CorrectionDraft,
+  type CorrectionValues,
+} from '../../admin/corrections/form/correctionDraft';
+import { MarkTimeFields } from '../../admin/corrections/form/MarkTimeFields';
+import { proposeNextMark } from '../../admin/corrections/form/proposeNextMark';
+import { useAttendance } from '../AttendanceProvider';
+
+interface MarkRequestSheetProps {
+  workDate: string;
+  /** Undefined for a day without marks. */
+  day: ReportRow | undefined;
+  onClose(): void;
+}
+
+/** Whether a finished day ends with an IN. */
+export function isMissingOut(day: ReportRow | undefined): boolean {
+  return day?.intervals.at(-1)?.out === null && !day.stillIn;
+}
+
+/** Asks an administrator for a missing mark, with the fields of the correction that approval makes. */
+export function MarkRequestSheet({
+  workDate,
+  day,
+  onClose,
+}: MarkRequestSheetProps): ReactElement {
+  const { t } = useTranslation('markRequests');
+  const showToast = useToast();
+  const { formatLongDate, timeZone } = useDateFormat();
+  const { employee } = useAttendance();
+  const [createRequest] = useCreateMarkRequestMutation();
+  const draft: CorrectionDraft = {
+    action: 'add',
+    employee,
+    ...proposeNextMark(
+      { workDate, intervals: day?.intervals ?? [] },
+      timeZone,
+      new Date(),
+    ),
+  };
+  const form = useValidatedForm<CorrectionValues>({
+    schema: createCorrectionSchema(draft),
+    defaultValues: getInitialValues(draft),
+    errorFields: { already_marked: 'at', mark_already_requested: 'at' },
+    onSubmit: async ({ type, at, reason }) => {
+      await createRequest({ newMarkRequest: { type, at, reason } }).unwrap();
+      showToast(t('sheet.sent'));
+      onClose();
+    },
+  });
+
+  return (
+    <ConfirmSheet
+      title={t(isMissingOut(day) ? 'forgotOut' : 'ask')}
+      description={t('sheet.description', { date: formatLongDate(workDate) })}
+      confirmLabel={t('sheet.send')}
+      isBusy={form.isSubmitting}
+      errorMessage={form.submitError}
+      onConfirm={form.submit}
+      onClose={onClose}
+    >
+      <MarkTimeFields form={form} hasTypeChoice />
+      <ReasonField
+        control={form.control}
+        name="reason"
+        suggestions={[
+          t('sheet.reasons.forgot'),
+          t('sheet.reasons.station'),
+          t('sheet.reasons.offSite'),
+        ]}
+      />
+    </ConfirmSheet>
+  );
+}
