@@ -670,7 +670,7 @@ paths:
       tags: [enrollments]
       summary: Change the PIN that the caller uses at stations
       description: >
-        Refusals: 403 `invalid_pin`, `employee_not_allowed`; 429 past 5 wrong PINs in 15 minutes.
+        Refusals: 422 `wrong_pin`; 403 `employee_not_allowed`; 429 past 5 wrong PINs in 15 minutes.
 
       security: [{employee: []}]
       requestBody:
