@@ -153,3 +153,14 @@ func TestListCorrections_KeepsEachReasonNewestFirst(t *testing.T) {
 	assert.Equal(t, marker.Org.Admin.User.Email, entries[0].Author)
 	assert.Equal(t, added.ID, entries[1].Mark.ID)
 }
+
+func TestListCorrections_ListsAMovedMarkOnBothWorkDates(t *testing.T) {
+	marker := testutil.NewMarker(t)
+	original := marker.MarkAt("04 09:00")
+	marker.Correct(testutil.Object{"action": "change_time", "markId": original.ID, "at": testutil.ParseTime(t, "02 09:00")})
+
+	for workDate, expectedCount := range map[string]int{"2026-03-02": 1, "2026-03-03": 0, "2026-03-04": 1} {
+		page := testutil.Decode[gen.CorrectionPage](marker.Org.Admin.Get("/corrections?workDate="+workDate), http.StatusOK)
+		assert.Len(t, page.Items, expectedCount, workDate)
+	}
+}

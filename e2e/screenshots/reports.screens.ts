@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { createDemoOrg } from '../../dev/demo/createDemoOrg';
+import { openTab, pressButton, recordDay } from '../support/attendance';
+import { getServiceUrl } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+
+const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Castellanos';
+
+test('loading, failed and empty', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  const { page } = phone;
+  await expect(page.getByText('No employees yet')).toBeVisible();
+  const restoreRequests = await phone.failRequests('GET /reports');
+  const releaseRequests = await phone.holdRequests('GET /reports');
+  await openTab(page, 'Reports');
+  await phone.captureScreen('loading');
+
+  await releaseRequests();
+  await expect(page.getByLabel('Try again')).toBeVisible();
+  await phone.captureScreen('error');
+
+  await restoreRequests();
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('No marks in this range')).toBeVisible();
+  await phone.captureScreen('empty');
+});
+
+test('with hours', async ({ api, timeZone, openPhone }) => {
+  const admin = {
+    email: `${randomUUID()}@example.com`,
+    password: 'a password',
+  };
+  const { org, stations } = await createDemoOrg(api, {
+    admin,
+    timeZone,
+    databaseUrl: getServiceUrl('DATABASE'),
+    dayCount: 6,
+  });
+  await stations[0].api.post('/devices/heartbeat', { queuedMarkCount: 3 });
+  const phone = await openPhone({ signedInAs: admin });
+  const { page } = phone;
+  await openTab(page, 'Reports');
+  await expect(page.getByText('hours', { exact: true })).toBeVisible();
+  await phone.captureScreen('report', { includeTablet: true });
+
+  await pressButton(page, 'Export CSV');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await phone.captureScreen('export-check');
+
+  await phone.failRequests('GET /reports/export');
+  await pressButton(page, 'Export anyway');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await phone.captureScreen('export-failed');
+
+  await page.getByRole('button', { name: /^\d+ (\w+ )?– \d+ \w+$/ }).click();
+  await page.getByLabel('From').fill(org.getDate(31));
+  await phone.captureScreen('range-too-long');
+
+  await page.getByLabel('From').fill(org.getDate(30));
+  await pressButton(page, 'Apply');
+  await expect(page.getByText('hours', { exact: true })).toBeVisible();
+  await phone.captureScreen('report-31-days');
+});
+
+test('a day', async ({ org, openPhone }) => {
+  const station = await org.pairStation('Front gate');
+  const employee = await org.createEmployee({ name: LONG_NAME });
+  await recordDay(org, station, employee, ['06:00', '12:14', '22:00']);
+  await org.api.post('/corrections', {
+    action: 'void',
+    markId: (await org.listMarks(employee))[1].id,
+    reason: 'Wrong code typed',
+  });
+  await recordDay(org, station, employee, ['08:45'], 2);
+  await recordDay(org, station, employee, ['09:00', '12:30', '13:15'], 0);
+  const phone = await openPhone({ signedInAs: org.admin });
+  const { page } = phone;
+  await openTab(page, 'Reports');
+  await expect(page.getByText('1 missing out')).toBeVisible();
+  await phone.captureScreen('flags');
+
+  await pressButton(page, 'over 14 hours');
+  await expect(page.getByText('Is this a night shift?')).toBeVisible();
+  await phone.captureScreen('day');
+
+  await page.getByText('Voided OUT').scrollIntoViewIfNeeded();
+  await phone.captureScreen('day-corrections');
+
+  await pressButton(page, 'OUT · 22:00');
+  await phone.captureScreen('mark');
+});
