@@ -6,7 +6,6 @@ import (
 	"daymark/server/internal/database"
 	"daymark/server/internal/httpapi/gen"
 	"daymark/server/internal/mark"
-	"daymark/server/internal/report"
 )
 
 func (s *Server) ListIntegrationMarks(ctx context.Context, request gen.ListIntegrationMarksRequestObject) (gen.ListIntegrationMarksResponseObject, error) {
@@ -36,14 +35,11 @@ func (s *Server) ListIntegrationSites(ctx context.Context, request gen.ListInteg
 }
 
 func (s *Server) ListIntegrationTimesheets(ctx context.Context, request gen.ListIntegrationTimesheetsRequestObject) (gen.ListIntegrationTimesheetsResponseObject, error) {
-	params := request.Params
-	page, err := s.Reports.ListRows(ctx, getCaller(ctx),
-		report.Request{From: params.From.Time, To: params.To.Time, SiteID: params.SiteID, EmployeeID: params.EmployeeID},
-		database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
+	page, err := s.listReportPage(ctx, gen.ListReportRowsParams(request.Params))
 	if err != nil {
 		return nil, err
 	}
-	return gen.ListIntegrationTimesheets200JSONResponse{Items: mapSlice(page.Items, toReportRowResponse), NextCursor: page.NextCursor}, nil
+	return gen.ListIntegrationTimesheets200JSONResponse(page), nil
 }
 
 func (s *Server) ListIntegrationChanges(ctx context.Context, request gen.ListIntegrationChangesRequestObject) (gen.ListIntegrationChangesResponseObject, error) {

@@ -16,14 +16,21 @@ import (
 )
 
 func (s *Server) ListReportRows(ctx context.Context, request gen.ListReportRowsRequestObject) (gen.ListReportRowsResponseObject, error) {
-	params := request.Params
+	page, err := s.listReportPage(ctx, request.Params)
+	if err != nil {
+		return nil, err
+	}
+	return gen.ListReportRows200JSONResponse(page), nil
+}
+
+func (s *Server) listReportPage(ctx context.Context, params gen.ListReportRowsParams) (gen.ReportPage, error) {
 	page, err := s.Reports.ListRows(ctx, getCaller(ctx),
 		report.Request{From: params.From.Time, To: params.To.Time, SiteID: params.SiteID, EmployeeID: params.EmployeeID},
 		database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
-		return nil, err
+		return gen.ReportPage{}, err
 	}
-	return gen.ListReportRows200JSONResponse{Items: mapSlice(page.Items, toReportRowResponse), NextCursor: page.NextCursor}, nil
+	return gen.ReportPage{Items: mapSlice(page.Items, toReportRowResponse), NextCursor: page.NextCursor}, nil
 }
 
 func (s *Server) GetReportTotals(ctx context.Context, request gen.GetReportTotalsRequestObject) (gen.GetReportTotalsResponseObject, error) {
