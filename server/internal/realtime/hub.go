@@ -8,6 +8,7 @@ import (
 	"encoding/json"
 	"log/slog"
 	"sync"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
@@ -41,11 +42,16 @@ type Hub struct {
 	instanceID uuid.UUID
 	// outbound holds the deliveries that await NOTIFY to the other instances.
 	outbound chan delivery
+	// hasLostDelivery is true from a failure to send a delivery until the other instances are told.
+	hasLostDelivery atomic.Bool
 
 	mutex         sync.RWMutex
 	socketsByRoom map[Room]map[*socket]struct{}
+	socketCount   int
 	isClosed      bool
-	openSockets   sync.WaitGroup
+	// isListenerDown is true while the deliveries of other instances cannot arrive.
+	isListenerDown bool
+	openSockets    sync.WaitGroup
 }
 
 // NewHub returns a hub without sockets. Call Start to connect it to the other instances.
@@ -80,12 +86,21 @@ func (h *Hub) Reconnect(rooms ...Room) {
 	h.broadcast(delivery{Rooms: rooms, CloseCode: CloseReconnect})
 }
 
+// CountSockets returns the number of authenticated sockets on this instance.
+func (h *Hub) CountSockets() int {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	return h.socketCount
+}
+
 func (h *Hub) broadcast(item delivery) {
 	h.deliverLocally(item)
 	select {
 	case h.outbound <- item:
 	default:
-		h.logger.Warn("event not sent to other instances: outbound queue is full", "queueSize", outboundQueueSize)
+		if !h.hasLostDelivery.Swap(true) {
+			h.logger.Warn("events not sent to other instances: outbound queue is full", "queueSize", outboundQueueSize)
+		}
 	}
 }
 
@@ -99,14 +114,15 @@ func (h *Hub) deliverLocally(item delivery) {
 	}
 }
 
-// register adds the socket to its rooms, and returns false when the hub is closed.
+// register adds the socket to its rooms, and returns false when the hub is closed or is not listening.
 func (h *Hub) register(s *socket) bool {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	if h.isClosed {
+	if h.isClosed || h.isListenerDown {
 		return false
 	}
 	h.openSockets.Add(1)
+	h.socketCount++
 	for _, room := range s.rooms {
 		if h.socketsByRoom[room] == nil {
 			h.socketsByRoom[room] = map[*socket]struct{}{}
@@ -125,6 +141,7 @@ func (h *Hub) unregister(s *socket) {
 			delete(h.socketsByRoom, room)
 		}
 	}
+	h.socketCount--
 	h.openSockets.Done()
 }
 
@@ -136,6 +153,12 @@ func (h *Hub) reconnectLocalSockets() {
 			socket.enqueue(delivery{CloseCode: CloseReconnect})
 		}
 	}
+}
+
+func (h *Hub) setListenerDown(isDown bool) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.isListenerDown = isDown
 }
 
 // close refuses new sockets, closes the open ones and waits for them.

@@ -3,30 +3,33 @@ package realtime
 import (
 	"context"
 	"encoding/json"
-	"fmt"
 	"sync"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 )
 
 const (
 	notifyChannel = "daymark_events"
 	// maxPayloadBytes is PostgreSQL's limit for a NOTIFY payload.
-	maxPayloadBytes  = 7999
-	maxNotifyBatch   = 256
-	notifyTimeout    = 5 * time.Second
-	listenRetryDelay = time.Second
+	maxPayloadBytes = 7999
+	maxNotifyBatch  = 256
+	notifyTimeout   = 5 * time.Second
+	// statusInterval is the longest time between two notifications of a running instance.
+	statusInterval = 2 * time.Second
 )
 
-// notification carries a delivery to the other instances. Sequence makes each payload of a batch
-// distinct, because PostgreSQL merges equal payloads within a transaction.
+// notification carries a delivery, or only the sender's status, to the other instances. Sequence
+// makes each payload of a batch distinct, because PostgreSQL merges equal payloads within a transaction.
 type notification struct {
 	InstanceID uuid.UUID `json:"instanceId"`
 	Sequence   int       `json:"sequence"`
-	Delivery   delivery  `json:"delivery"`
+	Delivery   delivery  `json:"delivery,omitzero"`
+	// HasLostDelivery reports that the sender failed to send an earlier delivery.
+	HasLostDelivery bool `json:"hasLostDelivery,omitempty"`
+	// IsLast reports that the sender has sent everything and is stopping.
+	IsLast bool `json:"isLast,omitempty"`
 }
 
 // Start exchanges events with the other instances through LISTEN and NOTIFY, and returns once it
@@ -47,80 +50,57 @@ func (h *Hub) Start(ctx context.Context, db *gorm.DB, databaseURL string) (stop 
 	}, nil
 }
 
-func openListener(ctx context.Context, databaseURL string) (*pgx.Conn, error) {
-	ctx, cancel := context.WithTimeout(ctx, notifyTimeout)
-	defer cancel()
-	connection, err := pgx.Connect(ctx, databaseURL)
-	if err != nil {
-		return nil, fmt.Errorf("connect event listener: %w", err)
-	}
-	if _, err := connection.Exec(ctx, "LISTEN "+notifyChannel); err != nil {
-		_ = connection.Close(ctx) // err is the failure to report.
-		return nil, fmt.Errorf("listen on %s: %w", notifyChannel, err)
-	}
-	return connection, nil
-}
-
-func (h *Hub) listen(ctx context.Context, connection *pgx.Conn, databaseURL string) {
-	for {
-		err := h.receiveNotifications(ctx, connection)
-		_ = connection.Close(ctx) // The connection has already failed or been cancelled.
-		for err != nil {
-			if ctx.Err() != nil {
-				return
-			}
-			h.logger.Warn("event listener is disconnected", "error", err)
-			select {
-			case <-ctx.Done():
-			case <-time.After(listenRetryDelay):
-				connection, err = openListener(ctx, databaseURL)
-			}
-		}
-		// Events that other instances published in the meantime are lost.
-		h.reconnectLocalSockets()
-	}
-}
-
-// receiveNotifications returns only with an error.
-func (h *Hub) receiveNotifications(ctx context.Context, connection *pgx.Conn) error {
-	for {
-		received, err := connection.WaitForNotification(ctx)
-		if err != nil {
-			return err
-		}
-		var payload notification
-		if err := json.Unmarshal([]byte(received.Payload), &payload); err != nil {
-			return fmt.Errorf("decode notification: %w", err)
-		}
-		if payload.InstanceID != h.instanceID {
-			h.deliverLocally(payload.Delivery)
-		}
-	}
-}
-
-// sendOutbound sends the queued deliveries in batches until ctx is done and the queue is empty.
+// sendOutbound sends the queued deliveries and the instance's status until ctx is done.
 func (h *Hub) sendOutbound(ctx context.Context, db *gorm.DB) {
-	for ctx.Err() == nil || len(h.outbound) > 0 {
+	statusTicker := time.NewTicker(statusInterval)
+	defer statusTicker.Stop()
+	h.sendBatch(db, nil, false)
+	for ctx.Err() == nil {
 		select {
 		case <-ctx.Done():
+		case <-statusTicker.C:
+			h.sendBatch(db, h.takeOutbound(nil, maxNotifyBatch), false)
 		case first := <-h.outbound:
-			batch := []delivery{first}
-			for len(batch) < maxNotifyBatch && len(h.outbound) > 0 {
-				batch = append(batch, <-h.outbound)
-			}
-			if err := h.notify(ctx, db, batch); err != nil {
-				h.logger.Warn("events not sent to other instances", "eventCount", len(batch), "error", err)
-			}
+			h.sendBatch(db, h.takeOutbound([]delivery{first}, maxNotifyBatch), false)
 		}
+	}
+	h.sendBatch(db, h.takeOutbound(nil, outboundQueueSize), true)
+}
+
+// takeOutbound extends batch with queued deliveries, to at most maxCount.
+func (h *Hub) takeOutbound(batch []delivery, maxCount int) []delivery {
+	for len(batch) < maxCount && len(h.outbound) > 0 {
+		batch = append(batch, <-h.outbound)
+	}
+	return batch
+}
+
+// sendBatch never repeats a failed batch, which may have arrived. It reports the loss with the next one.
+func (h *Hub) sendBatch(db *gorm.DB, batch []delivery, isLast bool) {
+	notifications := make([]notification, max(1, len(batch)))
+	for index, item := range batch {
+		notifications[index].Delivery = item
+	}
+	last := &notifications[len(notifications)-1]
+	last.HasLostDelivery, last.IsLast = h.hasLostDelivery.Swap(false), isLast
+
+	err := h.notify(db, notifications)
+	if err != nil && len(batch) > 0 {
+		h.logger.Warn("events not sent to other instances", "eventCount", len(batch), "error", err)
+	}
+	if err != nil && (len(batch) > 0 || last.HasLostDelivery) {
+		h.hasLostDelivery.Store(true)
 	}
 }
 
-func (h *Hub) notify(ctx context.Context, db *gorm.DB, batch []delivery) error {
-	payloads := make([]json.RawMessage, len(batch))
-	for index, item := range batch {
-		payload, err := json.Marshal(notification{h.instanceID, index, item})
+func (h *Hub) notify(db *gorm.DB, notifications []notification) error {
+	payloads := make([]json.RawMessage, len(notifications))
+	for index, item := range notifications {
+		item.InstanceID, item.Sequence = h.instanceID, index
+		payload, err := json.Marshal(item)
 		if len(payload) > maxPayloadBytes {
-			payload, err = json.Marshal(notification{h.instanceID, index, delivery{Rooms: item.Rooms, CloseCode: CloseReconnect}})
+			item.Delivery = delivery{Rooms: item.Delivery.Rooms, CloseCode: CloseReconnect}
+			payload, err = json.Marshal(item)
 		}
 		if err != nil {
 			return err
@@ -131,7 +111,7 @@ func (h *Hub) notify(ctx context.Context, db *gorm.DB, batch []delivery) error {
 	if err != nil {
 		return err
 	}
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), notifyTimeout)
+	ctx, cancel := context.WithTimeout(context.Background(), notifyTimeout)
 	defer cancel()
 	return db.WithContext(ctx).
 		Exec("SELECT pg_notify(?, payload::text) FROM json_array_elements(?::json) payload", notifyChannel, string(encoded)).Error

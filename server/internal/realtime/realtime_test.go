@@ -116,7 +116,26 @@ func TestSocket_ReconnectsAndResumesAfterListenerFailure(t *testing.T) {
 		"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'").Error)
 
 	assert.Equal(t, realtime.CloseReconnect, socket.WaitForClose())
-	socket = remoteAdmin.OpenSocket()
+	socket = remoteAdmin.WaitForSocket()
 	publishToAdmins(org, nil)
 	assert.Equal(t, "test:event", socket.ReadEvent().Event)
+}
+
+func TestPublish_ReconnectsRemoteSocketAfterFailedNotify(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+	remote := org.Admin.WithServer(org.Server.StartInstance()).OpenSocket()
+	pool, err := org.Server.DB.DB()
+	require.NoError(t, err)
+	// NOTIFY times out while the test holds the only connection of the publishing instance.
+	pool.SetMaxOpenConns(1)
+	connection, err := pool.Conn(t.Context())
+	require.NoError(t, err)
+
+	publishToAdmins(org, nil)
+	// The next attempt carries the event, and the one after it begins when that has failed.
+	waitCount := pool.Stats().WaitCount
+	require.Eventually(t, func() bool { return pool.Stats().WaitCount >= waitCount+2 }, testutil.WaitTimeout, testutil.PollInterval)
+	require.NoError(t, connection.Close())
+
+	assert.Equal(t, realtime.CloseReconnect, remote.WaitForClose())
 }

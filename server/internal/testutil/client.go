@@ -83,9 +83,14 @@ func (c *Client) SendJSON(method, path string, body any) *Response {
 	return c.Send(method, path, "application/json", bytes.NewReader(content))
 }
 
-// PostForm posts a multipart form. A []byte value becomes a file, and a time.Time RFC 3339 text.
+// PostForm posts fields as EncodeForm encodes them.
 func (c *Client) PostForm(path string, fields Object) *Response {
-	t := c.server.t
+	contentType, body := EncodeForm(c.server.t, fields)
+	return c.Send(http.MethodPost, path, contentType, bytes.NewReader(body))
+}
+
+// EncodeForm returns a multipart body. A []byte value becomes a file, and a time.Time RFC 3339 text.
+func EncodeForm(t testing.TB, fields Object) (contentType string, content []byte) {
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
 	for name, value := range fields {
@@ -102,14 +107,23 @@ func (c *Client) PostForm(path string, fields Object) *Response {
 		}
 	}
 	require.NoError(t, form.Close())
-	return c.Send(http.MethodPost, path, form.FormDataContentType(), &body)
+	return form.FormDataContentType(), body.Bytes()
 }
 
 // Send sends body as it is.
 func (c *Client) Send(method, path, contentType string, body io.Reader) *Response {
+	response, err := c.TrySend(method, path, contentType, body)
+	require.NoError(c.server.t, err)
+	return response
+}
+
+// TrySend is Send for a request whose connection may fail.
+func (c *Client) TrySend(method, path, contentType string, body io.Reader) (*Response, error) {
 	t := c.server.t
 	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+path, body)
-	require.NoError(t, err)
+	if err != nil {
+		return nil, err
+	}
 	request.Header = c.Header.Clone()
 	if contentType != "" {
 		request.Header.Set("Content-Type", contentType)
@@ -119,11 +133,12 @@ func (c *Client) Send(method, path, contentType string, body io.Reader) *Respons
 	}
 
 	response, err := http.DefaultClient.Do(request)
-	require.NoError(t, err)
+	if err != nil {
+		return nil, err
+	}
 	defer response.Body.Close()
 	content, err := io.ReadAll(response.Body)
-	require.NoError(t, err)
-	return &Response{Status: response.StatusCode, Header: response.Header, Body: content, t: t}
+	return &Response{Status: response.StatusCode, Header: response.Header, Body: content, t: t}, err
 }
 
 // RequireStatus stops the test unless the response has the expected status.

@@ -34,6 +34,19 @@ func (c *Client) OpenSocket() *Socket {
 	return socket
 }
 
+// WaitForSocket is OpenSocket that connects again, as the app does, until the server accepts.
+func (c *Client) WaitForSocket() *Socket {
+	c.server.t.Helper()
+	for deadline := time.Now().Add(WaitTimeout); ; time.Sleep(PollInterval) {
+		socket := c.DialSocket()
+		_, err := socket.readMessage()
+		if err == nil {
+			return socket
+		}
+		require.True(socket.t, time.Now().Before(deadline), "socket was not accepted: %v", err)
+	}
+}
+
 // DialSocket connects and sends the client's credential, without waiting for the answer.
 func (c *Client) DialSocket() *Socket {
 	t := c.server.t

@@ -1,0 +1,105 @@
+package realtime_test
+
+import (
+	"bufio"
+	"context"
+	"log/slog"
+	"net"
+	"net/http"
+	"net/http/httptest"
+	"sync/atomic"
+	"testing"
+	"testing/synctest"
+	"time"
+
+	"github.com/gorilla/websocket"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"daymark/server/internal/access"
+	"daymark/server/internal/apperror"
+	"daymark/server/internal/realtime"
+	"daymark/server/internal/testutil"
+)
+
+// These tests run on synctest's clock, which needs a connection in memory.
+
+type pipeResponseWriter struct {
+	http.ResponseWriter
+	connection net.Conn
+}
+
+func (w pipeResponseWriter) Hijack() (net.Conn, *bufio.ReadWriter, error) {
+	return w.connection, bufio.NewReadWriter(bufio.NewReader(w.connection), bufio.NewWriter(w.connection)), nil
+}
+
+func authenticateAdmin(context.Context, string) (access.Caller, error) {
+	return access.Caller{Kind: access.Admin}, nil
+}
+
+func openPipeSocket(t *testing.T, authenticate access.Authenticator) (*realtime.Hub, *websocket.Conn) {
+	hub := realtime.NewHub(slog.New(slog.DiscardHandler))
+	clientEnd, serverEnd := net.Pipe()
+	go func() {
+		request, err := http.ReadRequest(bufio.NewReader(serverEnd))
+		if assert.NoError(t, err) {
+			hub.ServeSocket(pipeResponseWriter{httptest.NewRecorder(), serverEnd}, request, authenticate)
+		}
+	}()
+	dialer := websocket.Dialer{NetDial: func(string, string) (net.Conn, error) { return clientEnd, nil }}
+	connection, response, err := dialer.Dial("ws://pipe/ws", nil)
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
+	t.Cleanup(func() { _ = connection.Close() })
+
+	require.NoError(t, connection.WriteJSON(testutil.Object{"token": "token"}))
+	var ready realtime.Event
+	require.NoError(t, connection.ReadJSON(&ready))
+	return hub, connection
+}
+
+// readFor handles control frames for duration, and returns the error that ends the read.
+func readFor(t *testing.T, connection *websocket.Conn, duration time.Duration) error {
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(duration)))
+	_, _, err := connection.ReadMessage()
+	return err
+}
+
+func TestSocket_StaysOpenWhileClientAnswersPings(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		hub, connection := openPipeSocket(t, authenticateAdmin)
+
+		err := readFor(t, connection, time.Hour+time.Second)
+
+		assert.ErrorContains(t, err, "timeout")
+		assert.Equal(t, 1, hub.CountSockets())
+	})
+}
+
+func TestSocket_ClosesWhenClientStopsAnsweringPings(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		_, connection := openPipeSocket(t, authenticateAdmin)
+		connection.SetPingHandler(func(string) error { return nil })
+
+		err := readFor(t, connection, 70*time.Second)
+
+		assert.True(t, websocket.IsCloseError(err, realtime.CloseReconnect), "error: %v", err)
+	})
+}
+
+func TestSocket_ClosesWithinFiveMinutesOfLosingAccess(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		var isRevoked atomic.Bool
+		_, connection := openPipeSocket(t, func(ctx context.Context, token string) (access.Caller, error) {
+			if isRevoked.Load() {
+				return access.Caller{}, apperror.ErrUnauthenticated
+			}
+			return authenticateAdmin(ctx, token)
+		})
+
+		isRevoked.Store(true)
+		err := readFor(t, connection, 5*time.Minute+time.Second)
+
+		assert.True(t, websocket.IsCloseError(err, realtime.CloseUnauthenticated), "error: %v", err)
+	})
+}
