@@ -27,6 +27,8 @@ type Page[T any] struct {
 
 // position is the decoded form of a cursor.
 type position struct {
+	// DatabaseID identifies the cluster and database that issued the cursor. A restored dump has another.
+	DatabaseID string `json:"databaseId"`
 	// Since is the snapshot whose rows the client has. It is empty during the first pass.
 	Since string `json:"since,omitempty"`
 	// Until is the snapshot that ends the pass. It is empty between passes.
@@ -64,7 +66,7 @@ func ReadPage[T any](db *gorm.DB, table string, orgID uuid.UUID, request databas
 	isPassUnfinished := len(rows) > limit
 	// A pass that began in an earlier request ends at an old snapshot, so a new pass must follow it.
 	page := Page[T]{HasMore: isPassUnfinished || current.LastID != uuid.Nil}
-	next := position{Since: current.Until}
+	next := position{DatabaseID: current.DatabaseID, Since: current.Until}
 	if isPassUnfinished {
 		rows = rows[:limit]
 		next = current
@@ -103,11 +105,13 @@ func resumePass(db *gorm.DB, cursor *string) (position, error) {
 
 	var state struct {
 		Snapshot     string
+		DatabaseID   string
 		IsFromFuture bool
 	}
 	err = db.Raw(`SELECT snapshot::text, coalesce(greatest(
 			pg_snapshot_xmax(nullif(?, '')::pg_snapshot), pg_snapshot_xmax(nullif(?, '')::pg_snapshot)
-		) > pg_snapshot_xmax(snapshot), false) AS is_from_future
+		) > pg_snapshot_xmax(snapshot), false) AS is_from_future,
+		(SELECT system_identifier || ':' || oid FROM pg_control_system(), pg_database WHERE datname = current_database()) AS database_id
 		FROM pg_current_snapshot() AS snapshot`, current.Since, current.Until).Scan(&state).Error
 	if database.IsDataException(err) {
 		return position{}, database.ErrInvalidCursor
@@ -116,9 +120,9 @@ func resumePass(db *gorm.DB, cursor *string) (position, error) {
 		return position{}, fmt.Errorf("read current snapshot: %w", err)
 	}
 
-	// A cursor that is ahead of the database was issued before a restore, so the feed starts again.
-	if state.IsFromFuture {
-		return position{Until: state.Snapshot}, nil
+	// A cursor from another database, or ahead of this one, was issued before a restore, so the feed starts again.
+	if current.DatabaseID != state.DatabaseID || state.IsFromFuture {
+		return position{DatabaseID: state.DatabaseID, Until: state.Snapshot}, nil
 	}
 	if current.Until == "" {
 		current.Until = state.Snapshot
