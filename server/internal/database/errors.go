@@ -1,10 +1,12 @@
 package database
 
 import (
+	"database/sql"
 	"database/sql/driver"
 	"errors"
 	"io"
 	"net"
+	"slices"
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -22,6 +24,18 @@ const (
 	classTransactionRollback   = "40"
 	classInsufficientResources = "53"
 	classOperatorIntervention  = "57"
+	classSystemError           = "58"
+	codeReadOnlyTransaction    = "25006"
+)
+
+var (
+	// connectionErrors end a statement whose connection has failed. database/sql returns ErrTxDone
+	// after it has rolled back a transaction whose context expired.
+	connectionErrors = []error{driver.ErrBadConn, sql.ErrConnDone, sql.ErrTxDone, io.ErrUnexpectedEOF}
+	transientStates  = []string{
+		classConnectionException, classTransactionRollback, classInsufficientResources,
+		classOperatorIntervention, classSystemError, codeReadOnlyTransaction,
+	}
 )
 
 // IsUniqueViolation reports whether err violates the named unique constraint or index.
@@ -40,14 +54,13 @@ func IsDataException(err error) bool {
 }
 
 // IsTransient reports whether err is a database failure that a retry can outlast, such as a
-// restart or a deadlock.
+// restart, a failover, a full disk or a deadlock.
 func IsTransient(err error) bool {
 	var connectError *pgconn.ConnectError
 	var networkError net.Error
-	return errors.As(err, &connectError) || errors.As(err, &networkError) ||
-		errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) ||
-		hasClass(err, classConnectionException) || hasClass(err, classTransactionRollback) ||
-		hasClass(err, classInsufficientResources) || hasClass(err, classOperatorIntervention)
+	return errors.As(err, &connectError) || errors.As(err, &networkError) || pgconn.SafeToRetry(err) ||
+		slices.ContainsFunc(connectionErrors, func(target error) bool { return errors.Is(err, target) }) ||
+		slices.ContainsFunc(transientStates, func(state string) bool { return hasClass(err, state) })
 }
 
 // TranslateNotFound replaces gorm.ErrRecordNotFound with a 404 that names the resource, and

@@ -2,7 +2,6 @@ package enrollment
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -48,15 +47,9 @@ func (s *Service) Submit(ctx context.Context, caller access.Caller, submission S
 	if _, err := s.limiter.Take(ctx, submissionRule, caller.UserID.String()); err != nil {
 		return created, err
 	}
-	if created.PhotoRef, err = s.photos.Save(caller.OrgID, submission.Photo); err != nil {
-		return created, err
-	}
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		// The photo is removed here because a commit that reports an error may still have succeeded.
-		if err := s.insertEnrollment(tx, &created, key, submission.PIN); err != nil {
-			return errors.Join(err, s.photos.Remove(caller.OrgID, created.PhotoRef))
-		}
-		return nil
+	err = s.photos.SaveWithRecord(ctx, s.db, caller.OrgID, submission.Photo, func(tx *gorm.DB, photoRef string) error {
+		created.PhotoRef = photoRef
+		return s.insertEnrollment(tx, &created, key, submission.PIN)
 	})
 	if err != nil {
 		return created, err

@@ -67,7 +67,7 @@ func (s *Server) GetPhoto(ctx context.Context, request gen.GetPhotoRequestObject
 		return nil, err
 	}
 	if size := request.Params.Size; size != nil && *size == gen.PhotoSizeThumbnail {
-		if content, err = photo.CreateThumbnail(content); err != nil {
+		if content, err = photo.CreateThumbnail(ctx, content); err != nil {
 			return nil, err
 		}
 	}

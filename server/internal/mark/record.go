@@ -61,6 +61,10 @@ func (s *Service) Record(ctx context.Context, caller access.Caller, upload Uploa
 	stored, findErr := FindDetail(s.db.WithContext(ctx), caller.OrgID, upload.ID)
 	switch {
 	case findErr == nil && isSameSender(stored.Mark, caller, upload):
+		// The first attempt may have ended between its commit and its own confirmation.
+		if stored.PhotoRef != nil {
+			s.photos.Confirm(caller.OrgID, *stored.PhotoRef)
+		}
 		return Receipt{Detail: stored, IsReplay: true}, nil
 	case findErr == nil:
 		return Receipt{}, errIDConflict
@@ -95,21 +99,11 @@ func (s *Service) createWithinLimit(ctx context.Context, caller access.Caller, u
 }
 
 func (s *Service) createWithPhoto(ctx context.Context, caller access.Caller, upload Upload) (Receipt, error) {
-	photoRef, err := s.photos.Save(caller.OrgID, upload.Photo)
-	if err != nil {
-		return Receipt{}, err
-	}
 	var receipt Receipt
-	isCommitSent := false
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err := s.photos.SaveWithRecord(ctx, s.db, caller.OrgID, upload.Photo, func(tx *gorm.DB, photoRef string) (err error) {
 		receipt, err = createMark(tx, caller, upload, photoRef, s.clock.Now())
-		isCommitSent = err == nil
 		return err
 	})
-	// A commit that reports an error may still have taken effect, so its photo is kept.
-	if !isCommitSent {
-		_ = s.photos.Remove(caller.OrgID, photoRef) // A leftover file has no record and is harmless.
-	}
 	if database.IsUniqueViolation(err, "marks_pkey") {
 		return Receipt{}, errIDConflict
 	}

@@ -12,6 +12,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/photo"
@@ -23,7 +24,10 @@ var orgID = uuid.New()
 func createStoreWithPhoto(t *testing.T) (store *photo.Store, ref string) {
 	store, err := photo.NewStore(filepath.Join(t.TempDir(), "nested", "photos"))
 	require.NoError(t, err)
-	ref, err = store.Save(orgID, testutil.EncodeJPEG(t, 480, 640))
+	err = store.SaveWithRecord(t.Context(), testutil.NewServer(t).DB, orgID, testutil.EncodeJPEG(t, 480, 640), func(_ *gorm.DB, savedRef string) error {
+		ref = savedRef
+		return nil
+	})
 	require.NoError(t, err)
 	return store, ref
 }
@@ -91,14 +95,14 @@ func TestRemove_DeletesPhoto(t *testing.T) {
 	assert.ErrorIs(t, err, apperror.ErrNotFound)
 }
 
-func TestSave_ReturnsRetryableErrorWhenWriteFails(t *testing.T) {
+func TestSaveWithRecord_ReturnsRetryableErrorWhenWriteFails(t *testing.T) {
 	directory := t.TempDir()
 	store, err := photo.NewStore(directory)
 	require.NoError(t, err)
 	// A file takes the path of the organisation's directory.
 	require.NoError(t, os.WriteFile(filepath.Join(directory, orgID.String()), nil, 0o600))
 
-	_, err = store.Save(orgID, testutil.EncodeJPEG(t, 8, 8))
+	err = store.SaveWithRecord(t.Context(), nil, orgID, testutil.EncodeJPEG(t, 8, 8), nil)
 
 	assert.ErrorIs(t, err, apperror.ErrUnavailable)
 }

@@ -2,6 +2,7 @@
 package photo
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"io/fs"
@@ -11,6 +12,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"daymark/server/internal/apperror"
 )
@@ -18,6 +20,8 @@ import (
 const (
 	directoryMode = 0o750
 	fileMode      = 0o640
+	// saveTimeout bounds the time from the start of a photo's write to the commit of its record.
+	saveTimeout = time.Minute
 )
 
 // Store keeps each photo at <directory>/<org id>/<UTC date>/<ref>.jpg. A ref is a version 7 UUID,
@@ -30,28 +34,43 @@ type Store struct {
 
 // NewStore returns a store in directory, creating the directory when it is missing.
 func NewStore(directory string) (*Store, error) {
-	if err := createDirectory(directory); err != nil {
+	if err := createDirectory(filepath.Join(directory, pendingDirectoryName)); err != nil {
 		return nil, fmt.Errorf("create photo directory %q: %w", directory, err)
 	}
 	return &Store{directory: directory}, nil
 }
 
-// Save validates content, writes it under a new ref and syncs it to disk. Call it before the
-// transaction that stores the ref, and Remove when that transaction does not commit.
-func (s *Store) Save(orgID uuid.UUID, content []byte) (string, error) {
+// SaveWithRecord validates content, syncs it to disk under a new ref, and then runs insertRecord,
+// which stores the ref, in a transaction. The photo is removed when that transaction rolls back.
+// When its outcome is unknown, as after a crash, the photo stays pending for SweepOrphans.
+func (s *Store) SaveWithRecord(
+	ctx context.Context, db *gorm.DB, orgID uuid.UUID, content []byte, insertRecord func(tx *gorm.DB, ref string) error,
+) error {
 	if err := Validate(content); err != nil {
-		return "", err
+		return err
 	}
 	id, err := uuid.NewV7()
 	if err != nil {
-		return "", fmt.Errorf("generate photo ref: %w", err)
+		return fmt.Errorf("generate photo ref: %w", err)
 	}
-	path := s.buildPath(orgID, id)
-	if err := s.writeFile(path, content); err != nil {
-		_ = os.Remove(path) // The file may not exist; err is the failure to report.
-		return "", fmt.Errorf("write photo: %w: %w", err, apperror.ErrUnavailable)
+	ctx, cancel := context.WithTimeout(ctx, saveTimeout)
+	defer cancel()
+
+	isCommitSent := false
+	if err = s.writePending(orgID, id, content); err == nil {
+		err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+			err := insertRecord(tx, id.String())
+			isCommitSent = err == nil
+			return err
+		})
 	}
-	return id.String(), nil
+	switch {
+	case err == nil:
+		s.Confirm(orgID, id.String())
+	case !isCommitSent:
+		_ = s.removePending(orgID, id) // SweepOrphans tries again; err is the failure to report.
+	}
+	return err
 }
 
 // Open returns the organisation's photo, or apperror.ErrNotFound. The caller closes the file.
@@ -64,7 +83,10 @@ func (s *Store) Open(orgID uuid.UUID, ref string) (*os.File, error) {
 	if errors.Is(err, fs.ErrNotExist) {
 		return nil, apperror.NewNotFound("photo")
 	}
-	return file, err
+	if err != nil {
+		return nil, fmt.Errorf("open photo: %w: %w", err, apperror.ErrUnavailable)
+	}
+	return file, nil
 }
 
 // Remove deletes a photo that no record refers to.
