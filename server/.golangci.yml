@@ -25,7 +25,7 @@ linters:
     #   1. pure: model, apperror, access, clock, config, timesheet, pin
     #   2. infrastructure: database, changefeed, ratelimit, photo, realtime, jobs, mail
     #   3. accounts: org, auth, apikey, webhook
-    #   4. directory: employee, csvimport, enrollment, device, shift
+    #   4. directory: employee, csvimport, enrollment, device, shift, privacy
     #   5. attendance: mark, correction, markrequest, review, report, payperiod, alert
     #   6. transport: httpapi, app, testutil
     # Each rule names one layer and the earlier packages that must not import it.
@@ -65,10 +65,11 @@ linters:
             - {pkg: daymark/server/internal/enrollment, desc: it is in a later layer}
             - {pkg: daymark/server/internal/device, desc: it is in a later layer}
             - {pkg: daymark/server/internal/shift, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/privacy, desc: it is in a later layer}
         attendance:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/mark, desc: it is in a later layer}
@@ -81,7 +82,7 @@ linters:
         transport:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,mark,correction,markrequest,review,report,payperiod,alert}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy,mark,correction,markrequest,review,report,payperiod,alert}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/httpapi, desc: it is in a later layer}

@@ -1403,6 +1403,59 @@ paths:
               schema: {$ref: '#/components/schemas/PeriodLock'}
         default:
           $ref: '#/components/responses/Error'
+  /auth/delete-account:
+    post:
+      operationId: deleteAccount
+      tags: [auth]
+      summary: Delete the caller's account
+      description: >-
+        Erases the login, its enrollments and every photo of its employee. The employee and their marks remain. Answers 422 `wrong_password` when `currentPassword` does not match.
+      security: [{employee: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DeleteAccountRequest'}
+      responses:
+        '204':
+          description: The account is deleted and its sessions have ended.
+        default:
+          $ref: '#/components/responses/Error'
+  /org/deletion:
+    post:
+      operationId: scheduleOrgDeletion
+      tags: [org]
+      summary: Schedule the organisation's erasure in 30 days
+      description: >-
+        Everything works until then, and a repeated request keeps the first date. Answers 422 `org_name_mismatch` unless `orgName` is the organisation's name in any letter case.
+      security: [{admin: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ScheduleOrgDeletionRequest'}
+      responses:
+        '200':
+          description: The organisation with its `deletionDueAt`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Org'}
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: cancelOrgDeletion
+      tags: [org]
+      summary: Cancel the organisation's scheduled erasure
+      description: Answers 409 `org_deletion_due` once `deletionDueAt` has passed.
+      security: [{admin: []}]
+      responses:
+        '200':
+          description: The organisation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Org'}
+        default:
+          $ref: '#/components/responses/Error'
   /reports:
     get:
       operationId: listReportRows
@@ -2588,7 +2641,7 @@ components:
           $ref: '#/components/schemas/MarkSource'
         deviceId: {type: string, format: uuid, nullable: true}
         deviceName: {type: string, nullable: true}
-        photoRef: {type: string, nullable: true}
+        photoRef: {type: string, nullable: true, description: Null for an administrator's mark and after the photo has been deleted.}
         faceCount: {type: integer}
         offline: {type: boolean}
         voided: {type: boolean}
@@ -2661,29 +2714,37 @@ components:
       minimum: 0
       maximum: 168
       description: The hours in a week past which work is overtime. 0, the default, turns overtime off.
+    PhotoRetentionDays:
+      type: integer
+      minimum: 0
+      maximum: 3650
+      description: The photo of a mark is deleted this many days after the server received it. 0 keeps photos indefinitely.
     OrgSettings:
       type: object
       description: The part of the organisation that every member and station may read.
-      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, weekStartDay]
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, photoRetentionDays, weekStartDay]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        photoRetentionDays: {$ref: '#/components/schemas/PhotoRetentionDays'}
         weekStartDay: {$ref: '#/components/schemas/Weekday'}
     Org:
       type: object
-      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, weekStartDay, overtimeThresholdHours, joinCode, createdAt]
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, photoRetentionDays, weekStartDay, overtimeThresholdHours, joinCode, deletionDueAt, createdAt]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        photoRetentionDays: {$ref: '#/components/schemas/PhotoRetentionDays'}
         weekStartDay: {$ref: '#/components/schemas/Weekday'}
         overtimeThresholdHours: {$ref: '#/components/schemas/OvertimeThreshold'}
         joinCode: {type: string}
+        deletionDueAt: {type: string, format: date-time, nullable: true, description: When the organisation will be erased; null unless its deletion was requested.}
         createdAt: {type: string, format: date-time}
     UpdateOrgRequest:
       type: object
@@ -2692,6 +2753,7 @@ components:
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        photoRetentionDays: {$ref: '#/components/schemas/PhotoRetentionDays'}
         weekStartDay: {$ref: '#/components/schemas/Weekday'}
         overtimeThresholdHours: {$ref: '#/components/schemas/OvertimeThreshold'}
     Site:
@@ -2773,6 +2835,16 @@ components:
       required: [reason]
       properties:
         reason: {type: string, minLength: 1, maxLength: 500}
+    DeleteAccountRequest:
+      type: object
+      required: [currentPassword]
+      properties:
+        currentPassword: {type: string, format: password, minLength: 1}
+    ScheduleOrgDeletionRequest:
+      type: object
+      required: [orgName]
+      properties:
+        orgName: {type: string, minLength: 1, maxLength: 100}
     DayFlag:
       type: string
       enum: [ambiguous_pairs, long_interval, missing_in, missing_out]

@@ -11,6 +11,10 @@ CREATE TABLE organisations (
     overtime_threshold_hundredths integer NOT NULL DEFAULT 0 CHECK (overtime_threshold_hundredths >= 0),
     -- The latest date that a period lock has ever covered. A later mark needs no look-up of the locks.
     last_locked_date      date,
+    -- 0 keeps the photos of marks indefinitely.
+    photo_retention_days  integer NOT NULL DEFAULT 0 CHECK (photo_retention_days >= 0),
+    -- Until then a requested deletion can be cancelled.
+    deletion_due_at       timestamptz,
     join_code             text NOT NULL UNIQUE,
     created_at            timestamptz NOT NULL
 );

@@ -41,9 +41,13 @@ CREATE INDEX marks_employee_at_idx ON marks (employee_id, at);
 CREATE INDEX marks_org_at_idx ON marks (org_id, at, id);
 CREATE INDEX marks_change_idx ON marks (org_id, change_xid, id);
 CREATE INDEX marks_review_idx ON marks (org_id, work_date) WHERE needs_review;
+CREATE INDEX marks_photo_idx ON marks (org_id, received_at) WHERE photo_ref IS NOT NULL;
+-- Without it, the foreign key reads all of an organisation's marks for each deleted user.
+CREATE INDEX marks_corrected_by_idx ON marks (corrected_by) WHERE corrected_by IS NOT NULL;
 
+-- The change feed carries no photos, so deleting one does not repeat its mark there.
 CREATE TRIGGER marks_change_xid BEFORE UPDATE ON marks
-    FOR EACH ROW EXECUTE FUNCTION set_change_xid();
+    FOR EACH ROW WHEN (OLD.photo_ref IS NOT DISTINCT FROM NEW.photo_ref) EXECUTE FUNCTION set_change_xid();
 
 -- One row per employee and work date with a non-voided mark. Rows are derived from marks in the
 -- transaction that changes them, so that every reader of hours reads the same result.
@@ -90,6 +94,9 @@ CREATE TABLE corrections (
 );
 
 CREATE INDEX corrections_org_idx ON corrections (org_id, created_at, id);
+-- Without these, the foreign keys read every correction for each mark of an erased organisation.
+CREATE INDEX corrections_mark_idx ON corrections (mark_id);
+CREATE INDEX corrections_replaced_mark_idx ON corrections (replaced_mark_id) WHERE replaced_mark_id IS NOT NULL;
 
 -- +goose Down
 DROP TABLE corrections;

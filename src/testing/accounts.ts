@@ -21,6 +21,7 @@ export function createAccount(overrides: Partial<Me> = {}): Me {
       timeZone: 'Europe/London',
       employeeModeAllowed: false,
       overnightEnabled: false,
+      photoRetentionDays: 0,
       weekStartDay: 1,
     },
     sites: [{ id: 'site-1', name: 'Main site' }],

@@ -208,7 +208,7 @@ components:
           $ref: '#/components/schemas/MarkSource'
         deviceId: { type: string, format: uuid, nullable: true }
         deviceName: { type: string, nullable: true }
-        photoRef: { type: string, nullable: true }
+        photoRef: { type: string, nullable: true, description: Null for an administrator's mark and after the photo has been deleted. }
         faceCount: { type: integer }
         offline: { type: boolean }
         voided: { type: boolean }

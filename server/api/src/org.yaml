@@ -103,29 +103,37 @@ components:
       minimum: 0
       maximum: 168
       description: The hours in a week past which work is overtime. 0, the default, turns overtime off.
+    PhotoRetentionDays:
+      type: integer
+      minimum: 0
+      maximum: 3650
+      description: The photo of a mark is deleted this many days after the server received it. 0 keeps photos indefinitely.
     OrgSettings:
       type: object
       description: The part of the organisation that every member and station may read.
-      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, weekStartDay]
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, photoRetentionDays, weekStartDay]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        photoRetentionDays: {$ref: '#/components/schemas/PhotoRetentionDays'}
         weekStartDay: {$ref: '#/components/schemas/Weekday'}
     Org:
       type: object
-      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, weekStartDay, overtimeThresholdHours, joinCode, createdAt]
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, photoRetentionDays, weekStartDay, overtimeThresholdHours, joinCode, deletionDueAt, createdAt]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        photoRetentionDays: {$ref: '#/components/schemas/PhotoRetentionDays'}
         weekStartDay: {$ref: '#/components/schemas/Weekday'}
         overtimeThresholdHours: {$ref: '#/components/schemas/OvertimeThreshold'}
         joinCode: {type: string}
+        deletionDueAt: {type: string, format: date-time, nullable: true, description: When the organisation will be erased; null unless its deletion was requested.}
         createdAt: {type: string, format: date-time}
     UpdateOrgRequest:
       type: object
@@ -134,6 +142,7 @@ components:
         timeZone: {$ref: '#/components/schemas/TimeZone'}
         employeeModeAllowed: {type: boolean}
         overnightEnabled: {type: boolean}
+        photoRetentionDays: {$ref: '#/components/schemas/PhotoRetentionDays'}
         weekStartDay: {$ref: '#/components/schemas/Weekday'}
         overtimeThresholdHours: {$ref: '#/components/schemas/OvertimeThreshold'}
     Site:

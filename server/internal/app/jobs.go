@@ -11,5 +11,6 @@ func registerJobs(s *httpapi.Server) {
 	s.Jobs.Schedule("ratelimit:delete-expired", "*/15 * * * *", s.Limiter.DeleteExpired)
 	s.Jobs.Schedule("auth:delete-expired-sessions", "10 3 * * *", s.Auth.DeleteExpiredSessions)
 	s.Jobs.Schedule("photo:sweep-orphans", "25 * * * *", func(ctx context.Context) error { return s.Photos.SweepOrphans(ctx, s.DB) })
+	s.Privacy.RegisterJobs(s.Jobs)
 	s.Jobs.Schedule("jobs:delete-old-failures", "20 3 * * *", s.Jobs.DeleteOldFailures)
 }

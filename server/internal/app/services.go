@@ -20,6 +20,7 @@ import (
 	"daymark/server/internal/org"
 	"daymark/server/internal/payperiod"
 	"daymark/server/internal/photo"
+	"daymark/server/internal/privacy"
 	"daymark/server/internal/ratelimit"
 	"daymark/server/internal/realtime"
 	"daymark/server/internal/report"
@@ -65,6 +66,7 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	s.TokenAuthenticators[access.StationTokenPrefix] = s.Devices.Authenticate
 	s.Employees = employee.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
 	s.Enrollments = enrollment.NewService(db, s.Clock, s.Hub, s.Limiter, photos, options.Config.PINSecret)
+	s.Privacy = privacy.NewService(db, s.Clock, s.Hub, s.Auth, photos)
 	s.Imports = csvimport.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
 	s.Shifts = shift.NewService(db, s.Clock, s.Hub)
 

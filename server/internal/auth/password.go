@@ -23,11 +23,11 @@ const (
 	hashSlotTimeout  = 10 * time.Second
 )
 
-// ErrWrongPassword reports a wrong current password in a password change.
+// ErrWrongPassword reports a wrong current password of a signed-in user.
 var ErrWrongPassword = apperror.New(apperror.Invalid, "wrong_password", "The current password is wrong").
 	WithField("currentPassword", "does not match the account's password")
 
-var failedPasswordChangeRule = ratelimit.Rule{Name: "failed password changes", Limit: 10, Window: 15 * time.Minute}
+var failedPasswordCheckRule = ratelimit.Rule{Name: "wrong current passwords", Limit: 10, Window: 15 * time.Minute}
 
 // failureLimit is a rule and the key under which a failed comparison counts.
 type failureLimit struct {
@@ -35,19 +35,24 @@ type failureLimit struct {
 	key  string
 }
 
-// ChangePassword sets the caller's password and ends their other sessions.
-func (s *Service) ChangePassword(ctx context.Context, caller access.Caller, currentPassword, newPassword string) error {
+// VerifyPassword returns ErrWrongPassword unless currentPassword is the caller's.
+func (s *Service) VerifyPassword(ctx context.Context, caller access.Caller, currentPassword string) error {
 	user, err := findUser(s.db.WithContext(ctx), caller.OrgID, caller.UserID)
 	if err != nil {
 		return err
 	}
 	isMatch, err := s.comparePassword(ctx, currentPassword, []string{user.PasswordHash},
-		failureLimit{failedPasswordChangeRule, user.ID.String()})
-	if err != nil {
-		return err
-	}
-	if !isMatch {
+		failureLimit{failedPasswordCheckRule, user.ID.String()})
+	if err == nil && !isMatch {
 		return ErrWrongPassword
+	}
+	return err
+}
+
+// ChangePassword sets the caller's password and ends their other sessions.
+func (s *Service) ChangePassword(ctx context.Context, caller access.Caller, currentPassword, newPassword string) error {
+	if err := s.VerifyPassword(ctx, caller, currentPassword); err != nil {
+		return err
 	}
 	passwordHash, err := s.hashPassword(ctx, "newPassword", newPassword)
 	if err != nil {
@@ -56,10 +61,10 @@ func (s *Service) ChangePassword(ctx context.Context, caller access.Caller, curr
 
 	var endedSessionIDs []uuid.UUID
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Model(&user).Update("password_hash", passwordHash).Error; err != nil {
+		if err := tx.Model(&model.User{ID: caller.UserID}).Update("password_hash", passwordHash).Error; err != nil {
 			return err
 		}
-		return tx.Raw("DELETE FROM sessions WHERE user_id = ? AND id <> ? RETURNING id", user.ID, caller.SessionID).
+		return tx.Raw("DELETE FROM sessions WHERE user_id = ? AND id <> ? RETURNING id", caller.UserID, caller.SessionID).
 			Scan(&endedSessionIDs).Error
 	})
 	if err != nil {

@@ -24,6 +24,7 @@ func (s *Server) UpdateOrg(ctx context.Context, request gen.UpdateOrgRequestObje
 		TimeZone:               request.Body.TimeZone,
 		EmployeeModeAllowed:    request.Body.EmployeeModeAllowed,
 		OvernightEnabled:       request.Body.OvernightEnabled,
+		PhotoRetentionDays:     request.Body.PhotoRetentionDays,
 		WeekStartDay:           request.Body.WeekStartDay,
 		OvertimeThresholdHours: request.Body.OvertimeThresholdHours,
 	})
@@ -72,9 +73,11 @@ func toOrgResponse(organisation model.Organisation) gen.Org {
 		TimeZone:               organisation.TimeZone,
 		EmployeeModeAllowed:    organisation.EmployeeModeAllowed,
 		OvernightEnabled:       organisation.OvernightEnabled,
+		PhotoRetentionDays:     organisation.PhotoRetentionDays,
 		WeekStartDay:           organisation.WeekStartDay,
 		OvertimeThresholdHours: timesheet.ConvertToHours(organisation.OvertimeThresholdHundredths),
 		JoinCode:               organisation.JoinCode,
+		DeletionDueAt:          organisation.DeletionDueAt,
 		CreatedAt:              organisation.CreatedAt,
 	}
 }
@@ -86,6 +89,7 @@ func toOrgSettingsResponse(organisation model.Organisation) gen.OrgSettings {
 		TimeZone:            organisation.TimeZone,
 		EmployeeModeAllowed: organisation.EmployeeModeAllowed,
 		OvernightEnabled:    organisation.OvernightEnabled,
+		PhotoRetentionDays:  organisation.PhotoRetentionDays,
 		WeekStartDay:        organisation.WeekStartDay,
 	}
 }

@@ -23,6 +23,7 @@ import (
 	"daymark/server/internal/org"
 	"daymark/server/internal/payperiod"
 	"daymark/server/internal/photo"
+	"daymark/server/internal/privacy"
 	"daymark/server/internal/ratelimit"
 	"daymark/server/internal/realtime"
 	"daymark/server/internal/report"
@@ -60,4 +61,5 @@ type Server struct {
 
 	Enrollments  *enrollment.Service
 	MarkRequests *markrequest.Service
+	Privacy      *privacy.Service
 }

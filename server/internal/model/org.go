@@ -14,8 +14,12 @@ type Organisation struct {
 	TimeZone            string
 	EmployeeModeAllowed bool
 	OvernightEnabled    bool
-	JoinCode            string
-	CreatedAt           time.Time
+	// PhotoRetentionDays is 0 when the photos of marks are kept indefinitely.
+	PhotoRetentionDays int
+	// DeletionDueAt is nil unless an administrator has requested the organisation's deletion.
+	DeletionDueAt *time.Time
+	JoinCode      string
+	CreatedAt     time.Time
 	// WeekStartDay is an ISO weekday, 1 for Monday.
 	WeekStartDay int `gorm:"default:1"`
 	// OvertimeThresholdHundredths is the regular time of a week, in hundredths of an hour; 0 turns overtime off.

@@ -52,6 +52,7 @@ type Changes struct {
 	TimeZone               *string
 	EmployeeModeAllowed    *bool
 	OvernightEnabled       *bool
+	PhotoRetentionDays     *int
 	WeekStartDay           *int
 	OvertimeThresholdHours *float64
 }
@@ -98,7 +99,7 @@ func (s *Service) Update(ctx context.Context, orgID uuid.UUID, changes Changes) 
 			return err
 		}
 		updated = applyChanges(current, changes)
-		err = tx.Select("name", "time_zone", "employee_mode_allowed", "overnight_enabled", "week_start_day", "overtime_threshold_hundredths").
+		err = tx.Select("name", "time_zone", "employee_mode_allowed", "overnight_enabled", "photo_retention_days", "week_start_day", "overtime_threshold_hundredths").
 			Updates(&updated).Error
 		if err != nil || (updated.TimeZone == current.TimeZone && updated.OvernightEnabled == current.OvernightEnabled) {
 			return err
@@ -139,6 +140,9 @@ func applyChanges(organisation model.Organisation, changes Changes) model.Organi
 	}
 	if changes.OvernightEnabled != nil {
 		organisation.OvernightEnabled = *changes.OvernightEnabled
+	}
+	if changes.PhotoRetentionDays != nil {
+		organisation.PhotoRetentionDays = *changes.PhotoRetentionDays
 	}
 	if changes.WeekStartDay != nil {
 		organisation.WeekStartDay = *changes.WeekStartDay

@@ -741,6 +741,35 @@ const injectedRtkApi = api
           invalidatesTags: ["payPeriods"],
         },
       ),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/delete-account`,
+          method: "POST",
+          body: queryArg.deleteAccountRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      scheduleOrgDeletion: build.mutation<
+        ScheduleOrgDeletionApiResponse,
+        ScheduleOrgDeletionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/org/deletion`,
+          method: "POST",
+          body: queryArg.scheduleOrgDeletionRequest,
+        }),
+        invalidatesTags: ["org"],
+      }),
+      cancelOrgDeletion: build.mutation<
+        CancelOrgDeletionApiResponse,
+        CancelOrgDeletionApiArg
+      >({
+        query: () => ({ url: `/org/deletion`, method: "DELETE" }),
+        invalidatesTags: ["org"],
+      }),
       listReportRows: build.query<
         ListReportRowsApiResponse,
         ListReportRowsApiArg
@@ -1355,6 +1384,18 @@ export type UnlockPeriodApiArg = {
   id: string;
   unlockPeriodRequest: UnlockPeriodRequest;
 };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  deleteAccountRequest: DeleteAccountRequest;
+};
+export type ScheduleOrgDeletionApiResponse =
+  /** status 200 The organisation with its `deletionDueAt`. */ Org;
+export type ScheduleOrgDeletionApiArg = {
+  scheduleOrgDeletionRequest: ScheduleOrgDeletionRequest;
+};
+export type CancelOrgDeletionApiResponse =
+  /** status 200 The organisation. */ Org;
+export type CancelOrgDeletionApiArg = void;
 export type ListReportRowsApiResponse =
   /** status 200 One page of rows. */ ReportPage;
 export type ListReportRowsApiArg = {
@@ -1513,6 +1554,7 @@ export type ChangePasswordRequest = {
   currentPassword: string;
   newPassword: NewPassword;
 };
+export type PhotoRetentionDays = number;
 export type Weekday = number;
 export type OrgSettings = {
   id: string;
@@ -1520,6 +1562,7 @@ export type OrgSettings = {
   timeZone: TimeZone;
   employeeModeAllowed: boolean;
   overnightEnabled: boolean;
+  photoRetentionDays: PhotoRetentionDays;
   weekStartDay: Weekday;
 };
 export type Site = {
@@ -1600,6 +1643,7 @@ export type Mark = {
   source: MarkSource;
   deviceId: string | null;
   deviceName: string | null;
+  /** Null for an administrator's mark and after the photo has been deleted. */
   photoRef: string | null;
   faceCount: number;
   offline: boolean;
@@ -2068,9 +2112,12 @@ export type Org = {
   timeZone: TimeZone;
   employeeModeAllowed: boolean;
   overnightEnabled: boolean;
+  photoRetentionDays: PhotoRetentionDays;
   weekStartDay: Weekday;
   overtimeThresholdHours: OvertimeThreshold;
   joinCode: string;
+  /** When the organisation will be erased; null unless its deletion was requested. */
+  deletionDueAt: string | null;
   createdAt: string;
 };
 export type UpdateOrgRequest = {
@@ -2078,6 +2125,7 @@ export type UpdateOrgRequest = {
   timeZone?: TimeZone;
   employeeModeAllowed?: boolean;
   overnightEnabled?: boolean;
+  photoRetentionDays?: PhotoRetentionDays;
   weekStartDay?: Weekday;
   overtimeThresholdHours?: OvertimeThreshold;
 };
@@ -2134,6 +2182,12 @@ export type LockPeriodRequest = {
 };
 export type UnlockPeriodRequest = {
   reason: string;
+};
+export type DeleteAccountRequest = {
+  currentPassword: string;
+};
+export type ScheduleOrgDeletionRequest = {
+  orgName: string;
 };
 export type DailyTotal = {
   workDate: string;
@@ -2357,6 +2411,9 @@ export const {
   useLazyListPeriodLocksQuery,
   useLockPeriodMutation,
   useUnlockPeriodMutation,
+  useDeleteAccountMutation,
+  useScheduleOrgDeletionMutation,
+  useCancelOrgDeletionMutation,
   useListReportRowsQuery,
   useLazyListReportRowsQuery,
   useGetReportTotalsQuery,
