@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { OrgClient } from '../../dev/api/OrgClient';
 import { openTab, pressButton, recordDay } from '../support/attendance';
 import { expect, test } from '../support/fixtures';
@@ -11,6 +12,10 @@ async function createReviewItems(org: OrgClient) {
       org.createEmployee({ name }),
     ),
   );
+  await org.createEmployeeAccount(skewed, {
+    email: `${randomUUID()}@example.com`,
+    password: 'a password',
+  });
   await station.recordMark(skewed, {
     at: org.getInstant('09:41'),
     clockSkewMs: 40 * 60_000,
@@ -122,4 +127,8 @@ test('photos, in Spanish', async ({ org, openPhone }) => {
   await page.getByRole('checkbox', { name: 'Fotos' }).click();
   await expect(page.getByText('14:00').last()).toBeVisible();
   await phone.captureScreen('photos-es', { includeTablet: true });
+
+  await pressButton(page, 'Amara Okafor · SALIDA 12:00');
+  await expect(page.getByText('Foto de registro')).toBeVisible();
+  await phone.captureScreen('photo-es');
 });

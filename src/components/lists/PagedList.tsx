@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -57,6 +57,8 @@ export function PagedList<Item>({
   const getErrorMessage = useErrorMessage();
   const errorMessage =
     query.error && !query.isFetching ? getErrorMessage(query.error) : undefined;
+  const items = getLoadedItems(query);
+  const handleEndReached = useNextPage(query, items.length);
 
   if (!query.currentData) {
     return errorMessage ? (
@@ -66,7 +68,6 @@ export function PagedList<Item>({
     );
   }
 
-  const items = getLoadedItems(query);
   const refreshControl = <PullToRefresh onRefresh={onRefresh} />;
   const errorBanner = errorMessage && (
     <Banner
@@ -126,9 +127,28 @@ export function PagedList<Item>({
         </View>
       }
       onEndReachedThreshold={1}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      onEndReached={handleEndReached}
     />
   );
+}
+
+/**
+ * Returns the handler of the list's end. The request waits for any refetch in
+ * progress, during which `fetchNextPage` does nothing.
+ */
+function useNextPage(
+  { hasNextPage, isFetching, error, fetchNextPage }: PagedQuery<unknown>,
+  itemCount: number,
+): () => void {
+  const [itemCountAtEnd, setItemCountAtEnd] = useState<number>();
+  const isDue =
+    itemCountAtEnd === itemCount && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (isDue) {
+      fetchNextPage();
+    }
+  }, [isDue, fetchNextPage]);
+  return () => setItemCountAtEnd(itemCount);
 }
 
 function PageSpinner(): ReactElement {

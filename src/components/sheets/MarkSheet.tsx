@@ -50,6 +50,7 @@ export function MarkSheet({
           )}
         </View>
       )}
+      {children}
       {correction && <Banner message={correction} />}
       <Card isList>
         <ListRow title={t('origin')} value={origin} />
@@ -60,7 +61,6 @@ export function MarkSheet({
           )}`}
         />
       </Card>
-      {children}
       <Button label={t('common:close')} variant="secondary" onPress={onClose} />
     </Sheet>
   );

@@ -66,6 +66,8 @@ export function ReportsScreen(): ReactElement {
         <EmployeeChip employee={employee} onChange={setEmployee} />
       </ChipRow>
       <PagedList
+        // Another filter starts at the top of the list.
+        key={JSON.stringify(filter)}
         query={rowsQuery}
         getKey={row => `${row.workDate}/${row.employeeId}`}
         getSectionTitle={row => formatLongDate(row.workDate)}

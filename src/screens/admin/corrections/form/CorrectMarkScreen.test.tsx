@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   createApiError,
   createEmployee,
@@ -37,12 +37,18 @@ function getSavedBodies(api) {
 }
 
 function pickTime(at: string | number) {
-  fireEvent(screen.getByLabelText('Time'), 'change', new Date(at));
+  return act(async () =>
+    fireEvent(screen.getByLabelText('Time'), 'change', new Date(at)),
+  );
+}
+
+function pressSaveButton(name: string) {
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 function saveWithReason(buttonName: string, reason: string) {
   fireEvent.changeText(screen.getByLabelText('Reason'), reason);
-  fireEvent.press(screen.getByRole('button', { name: buttonName }));
+  return pressSaveButton(buttonName);
 }
 
 it('shows the resulting day before anything is saved', async () => {
@@ -58,7 +64,7 @@ it('adds a mark for the employee chosen in the form', async () => {
   fireEvent.press(screen.getByText('Choose an employee'));
   fireEvent.press(await screen.findByText('Amara Okafor'));
 
-  saveWithReason('Save mark', ' Left by the back door ');
+  await saveWithReason('Save mark', ' Left by the back door ');
 
   await screen.findByText('Mark added');
   expect(getSavedBodies(api)).toEqual([
@@ -74,9 +80,9 @@ it('adds a mark for the employee chosen in the form', async () => {
 
 it('changes a time to the picked minute, without its seconds', async () => {
   const api = renderForm({ action: 'change_time', mark });
-  pickTime('2026-03-02T08:30:07Z');
+  await pickTime('2026-03-02T08:30:07Z');
 
-  saveWithReason('Save new time', 'Came early');
+  await saveWithReason('Save new time', 'Came early');
 
   await screen.findByText('Time changed');
   expect(getSavedBodies(api)).toEqual([
@@ -93,7 +99,7 @@ it('voids a mark with a suggested reason', async () => {
   const api = renderForm({ action: 'void', mark });
 
   fireEvent.press(screen.getByText('Wrong person'));
-  fireEvent.press(screen.getByRole('button', { name: 'Void mark' }));
+  await pressSaveButton('Void mark');
 
   await screen.findByText('Mark voided');
   expect(getSavedBodies(api)).toEqual([
@@ -104,7 +110,7 @@ it('voids a mark with a suggested reason', async () => {
 it('refuses a blank reason', async () => {
   const api = renderForm(addDraft);
 
-  saveWithReason('Save mark', '  ');
+  await saveWithReason('Save mark', '  ');
 
   expect(await screen.findByText('Fill this in')).toBeVisible();
   expect(getSavedBodies(api)).toEqual([]);
@@ -113,7 +119,7 @@ it('refuses a blank reason', async () => {
 it('refuses a future time', async () => {
   renderForm(addDraft);
 
-  pickTime(Date.now() + 3_600_000);
+  await pickTime(Date.now() + 3_600_000);
 
   expect(
     await screen.findByText('Choose a time that has already passed'),
@@ -123,7 +129,7 @@ it('refuses a future time', async () => {
 it('refuses an unchanged time', async () => {
   renderForm({ action: 'change_time', mark });
 
-  saveWithReason('Save new time', 'Came early');
+  await saveWithReason('Save new time', 'Came early');
 
   expect(await screen.findByText('Choose a different time')).toBeVisible();
 });
@@ -139,7 +145,7 @@ it('shows a refusal of the preview', async () => {
 it('keeps the reason when saving fails', async () => {
   renderForm(addDraft, { 'POST /corrections': createNetworkError() });
 
-  saveWithReason('Save mark', 'Left by the back door');
+  await saveWithReason('Save mark', 'Left by the back door');
 
   expect(await screen.findByText('No connection')).toBeVisible();
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue(

@@ -11,7 +11,6 @@ import { Typography } from '../../../../components/text/Typography';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import type { Correction } from '../../../../redux/api';
 import { sizes, spacing } from '../../../../themes';
-import { joinDetails } from '../../../../utils/joinDetails';
 
 const appearances = {
   add: { icon: Plus, tone: 'success' },
@@ -51,9 +50,18 @@ export function CorrectionRow({
           {change}
         </Typography>
         {reason && <Typography variant="caption">“{reason}”</Typography>}
-        <Typography variant="caption" color="textSecondary">
-          {joinDetails(author, formatDateTime(createdAt))}
-        </Typography>
+        <View style={styles.attribution}>
+          <Typography
+            variant="caption"
+            color="textSecondary"
+            style={styles.author}
+          >
+            {author}
+          </Typography>
+          <Typography variant="caption" color="textSecondary">
+            {formatDateTime(createdAt)}
+          </Typography>
+        </View>
       </View>
     </>
   );
@@ -92,6 +100,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
+  attribution: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
+  author: { flexShrink: 1 },
   employeeLine: {
     flexDirection: 'row',
     alignItems: 'baseline',

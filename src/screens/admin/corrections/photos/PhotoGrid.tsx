@@ -45,6 +45,7 @@ export function PhotoGrid(): ReactElement {
         />
       </View>
       <PagedList
+        key={date}
         query={query}
         columnCount={Math.floor(width / minTileWidth)}
         getKey={({ id }) => id}

@@ -18,7 +18,7 @@ interface PhotoTileProps {
 export function PhotoTile({ mark, onPress }: PhotoTileProps): ReactElement {
   const { t } = useTranslation('markRow');
   const { formatTime } = useDateFormat();
-  const details = joinDetails(t(`types.${mark.type}`), formatTime(mark.at));
+  const details = `${t(`types.${mark.type}`)} ${formatTime(mark.at)}`;
   return (
     <Touchable
       aria-label={joinDetails(
@@ -38,7 +38,7 @@ export function PhotoTile({ mark, onPress }: PhotoTileProps): ReactElement {
         {mark.employeeName}
       </Typography>
       <Typography
-        variant="caption"
+        variant="small"
         color="textSecondary"
         style={mark.voided && styles.struckThrough}
       >

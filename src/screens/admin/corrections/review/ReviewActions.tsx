@@ -6,7 +6,7 @@ import { Button } from '../../../../components/buttons/Button';
 import { useToast } from '../../../../components/feedback/Toast';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import type { ReviewItem } from '../../../../redux/api';
-import { spacing } from '../../../../themes';
+import { spacing, useThemeColors } from '../../../../themes';
 import { AcceptSheet } from './AcceptSheet';
 import { useLikelyFix } from './useLikelyFix';
 import { useReviewDecision } from './useReviewDecision';
@@ -15,6 +15,7 @@ import { useReviewDecision } from './useReviewDecision';
 export function ReviewActions({ item }: { item: ReviewItem }): ReactElement {
   const { t } = useTranslation('corrections');
   const navigation = useNavigation();
+  const colors = useThemeColors();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const fix = useLikelyFix(item);
@@ -45,7 +46,8 @@ export function ReviewActions({ item }: { item: ReviewItem }): ReactElement {
         label={t('accept')}
         variant={fix ? 'secondary' : 'primary'}
         isBusy={isDeciding}
-        style={styles.decision}
+        // The secondary fill is too close to the card's colour.
+        style={[styles.decision, fix && { backgroundColor: colors.avatar }]}
         onPress={acceptItem}
       />
       <Button

@@ -16,6 +16,7 @@ import { joinDetails } from '../../../../utils/joinDetails';
 import { FacePhoto } from '../FacePhoto';
 import { useOpenWorkDay } from '../useOpenWorkDay';
 import { ReviewActions } from './ReviewActions';
+import { getItemKey } from './reviewItems';
 import { useReviewText } from './useReviewText';
 
 interface ReviewCardProps {
@@ -67,14 +68,12 @@ export function ReviewCard({ item, selection }: ReviewCardProps): ReactElement {
                 photoRef={mark.photoRef}
                 caption={t('review.markPhoto')}
               />
-              <CaptionedPhoto
-                photoRef={enrolledPhotoRef}
-                caption={t(
-                  enrolledPhotoRef
-                    ? 'review.enrolledPhoto'
-                    : 'review.noEnrolledPhoto',
-                )}
-              />
+              {enrolledPhotoRef && (
+                <CaptionedPhoto
+                  photoRef={enrolledPhotoRef}
+                  caption={t('review.enrolledPhoto')}
+                />
+              )}
             </View>
           )}
           <View style={styles.cause}>
@@ -83,13 +82,13 @@ export function ReviewCard({ item, selection }: ReviewCardProps): ReactElement {
           </View>
         </View>
       </Touchable>
-      {!selection && <ReviewActions key={mark.id} item={item} />}
+      {!selection && <ReviewActions key={getItemKey(item)} item={item} />}
     </Card>
   );
 }
 
 interface CaptionedPhotoProps {
-  photoRef: string | null;
+  photoRef: string;
   caption: string;
 }
 

@@ -20,22 +20,24 @@ export function VoidSheet({
   const { t } = useTranslation('corrections');
   const { decideItems } = useReviewDecision('void');
   const suggestions = useReasonSuggestions('void');
+  // One mark can be listed twice: for its own flag and for its day's.
+  const distinctItems = [
+    ...new Map(items.map(item => [item.mark.id, item])).values(),
+  ];
   const form = useValidatedForm({
     schema,
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
-      await decideItems(items, reason);
+      await decideItems(distinctItems, reason);
       onClose();
       onDecided?.();
     },
   });
-  // One mark can be listed twice: for its own flag and for its day's.
-  const markCount = new Set(items.map(({ mark }) => mark.id)).size;
 
   return (
     <ConfirmSheet
       isDestructive
-      title={t('review.voidSheet.title', { count: markCount })}
+      title={t('review.voidSheet.title', { count: distinctItems.length })}
       description={t('review.voidSheet.description')}
       confirmLabel={t('void')}
       isBusy={form.isSubmitting}
