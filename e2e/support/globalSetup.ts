@@ -83,6 +83,7 @@ export default async function startServices(): Promise<() => Promise<void>> {
       REDIS_URL: `redis://127.0.0.1:${redisPort}`,
       SMTP_URL: '',
       TRUSTED_PROXIES: '127.0.0.1/32',
+      WEBHOOK_ALLOWED_RANGES: '127.0.0.1/32',
     });
     await waitForUrl(`${serverUrl}/healthz`, () => server.exitCode !== null);
 

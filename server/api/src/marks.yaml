@@ -257,8 +257,9 @@ components:
         Data of the socket events `mark:created` (also sent when a pending mark is accepted) and
         `mark:voided`. Administrators, stations and the employee concerned receive them. `status`,
         `lastMarkAt` and `lastMark` are the employee's state after the change.
-      required: [id, employeeId, type, at, workDate, voided, needsReview, status, lastMarkAt]
+      required: [id, employeeId, siteId, type, at, workDate, voided, needsReview, status, lastMarkAt]
       properties:
+        siteId: { type: string, format: uuid, description: The site of the mark. }
         id: { type: string, format: uuid }
         employeeId: { type: string, format: uuid }
         type:

@@ -13,4 +13,5 @@ func registerJobs(s *httpapi.Server) {
 	s.Jobs.Schedule("photo:sweep-orphans", "25 * * * *", func(ctx context.Context) error { return s.Photos.SweepOrphans(ctx, s.DB) })
 	s.Privacy.RegisterJobs(s.Jobs)
 	s.Jobs.Schedule("jobs:delete-old-failures", "20 3 * * *", s.Jobs.DeleteOldFailures)
+	s.Webhooks.RegisterJobs(s.Jobs)
 }

@@ -26,6 +26,7 @@ import (
 	"daymark/server/internal/report"
 	"daymark/server/internal/review"
 	"daymark/server/internal/shift"
+	"daymark/server/internal/webhook"
 )
 
 // newServices constructs the feature services in their import order.
@@ -62,6 +63,11 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	}
 	s.APIKeys = apikey.NewService(db, s.Clock, s.Limiter)
 	s.TokenAuthenticators[access.APIKeyPrefix] = s.APIKeys.Authenticate
+	s.Webhooks = webhook.NewService(db, s.Clock, s.Limiter, webhook.Options{
+		MasterSecret:  options.Config.PINSecret,
+		AllowedRanges: options.Config.WebhookAllowedRanges,
+		BuildBody:     s.BuildWebhookBody,
+	})
 	s.Devices = device.NewService(db, s.Clock, s.Limiter, s.Auth, options.Config.PINSecret)
 	s.TokenAuthenticators[access.StationTokenPrefix] = s.Devices.Authenticate
 	s.Employees = employee.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)

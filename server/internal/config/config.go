@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/netip"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -25,6 +26,8 @@ type Config struct {
 	MailFrom         string         `env:"MAIL_FROM"`
 	TrustedProxies   []AddressRange `env:"TRUSTED_PROXIES"`
 	LogLevel         slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+
+	WebhookAllowedRanges []netip.Prefix `env:"WEBHOOK_ALLOWED_RANGES"`
 }
 
 // AddressRange is a range of IP addresses in CIDR notation.

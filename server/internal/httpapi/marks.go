@@ -88,6 +88,7 @@ func (s *Server) publishMarkEvents(events []mark.Event) {
 		data := gen.MarkEvent{
 			ID:          changed.ID,
 			EmployeeID:  changed.EmployeeID,
+			SiteID:      changed.SiteID,
 			Type:        gen.MarkType(changed.Type),
 			At:          changed.At,
 			WorkDate:    types.Date{Time: changed.WorkDate},

@@ -29,6 +29,7 @@ import (
 	"daymark/server/internal/report"
 	"daymark/server/internal/review"
 	"daymark/server/internal/shift"
+	"daymark/server/internal/webhook"
 )
 
 // Server holds what the handlers use. Package app fills it.
@@ -49,6 +50,8 @@ type Server struct {
 	Auth    *auth.Service
 	Devices *device.Service
 	Orgs    *org.Service
+
+	Webhooks *webhook.Service
 
 	Marks       *mark.Service
 	Corrections *correction.Service

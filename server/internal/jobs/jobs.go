@@ -33,6 +33,8 @@ type Kind[P any] struct {
 	Name string
 	// MaxAttempts is defaultMaxAttempts when zero.
 	MaxAttempts int
+	// IsSlow runs the jobs on separate workers, so that waiting for a remote server delays no other kind.
+	IsSlow bool
 }
 
 // Attempt describes the current run of a job.
@@ -68,6 +70,7 @@ func (k Kind[P]) Register(runner *Runner, handle func(ctx context.Context, paylo
 	}
 	runner.handlers[k.Name] = handler{
 		maxAttempts: k.MaxAttempts,
+		isSlow:      k.IsSlow,
 		handle: func(ctx context.Context, encoded string, attempt Attempt) error {
 			var payload P
 			if err := json.Unmarshal([]byte(encoded), &payload); err != nil {

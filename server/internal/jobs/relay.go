@@ -26,11 +26,22 @@ WHERE id IN (
     FOR UPDATE SKIP LOCKED)
 RETURNING id, kind, attempt_count`
 
+// AddSource makes each relay first call enqueueJobs, for a feature that keeps its due work in a table
+// of its own. Call it before Start.
+func (r *Runner) AddSource(enqueueJobs func(ctx context.Context) error) {
+	r.sources = append(r.sources, enqueueJobs)
+}
+
 // Relay turns due schedules into jobs and hands one batch of due jobs to asynq. A started runner
 // calls it every second, and it is safe on several instances at once.
 func (r *Runner) Relay(ctx context.Context) error {
 	if err := r.enqueueDueSchedules(ctx); err != nil {
 		return err
+	}
+	for _, enqueueJobs := range r.sources {
+		if err := enqueueJobs(ctx); err != nil {
+			return err
+		}
 	}
 	if err := r.client.Ping(); err != nil {
 		return fmt.Errorf("ping Redis: %w", err)
@@ -47,7 +58,7 @@ func (r *Runner) Relay(ctx context.Context) error {
 	for _, job := range dueJobs {
 		// The task id keeps a job that is still in Redis from being queued twice.
 		_, err := r.client.EnqueueContext(ctx, asynq.NewTask(job.Kind, []byte(job.ID.String())),
-			asynq.Queue(r.queueName), asynq.TaskID(fmt.Sprintf("%s:%d", job.ID, job.AttemptCount)))
+			asynq.Queue(r.getQueueName(r.handlers[job.Kind].isSlow)), asynq.TaskID(fmt.Sprintf("%s:%d", job.ID, job.AttemptCount)))
 		if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 			return fmt.Errorf("enqueue job %s: %w", job.ID, err)
 		}

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -19,6 +20,7 @@ const (
 	relayInterval      = time.Second
 	queuePollInterval  = 200 * time.Millisecond
 	workerCount        = 10
+	slowWorkerCount    = 50
 	failedJobRetention = 30 * 24 * time.Hour
 )
 
@@ -29,6 +31,7 @@ type Runner struct {
 	logger    *slog.Logger
 	handlers  map[string]handler
 	schedules map[string]cron.Schedule
+	sources   []func(ctx context.Context) error
 
 	client    *asynq.Client
 	queueName string
@@ -55,15 +58,14 @@ func (r *Runner) Start(ctx context.Context, redisURL string) (stop func(), err e
 		return nil, err
 	}
 
-	workers := asynq.NewServer(redisOptions, asynq.Config{
-		Concurrency:       workerCount,
-		Queues:            map[string]int{r.queueName: 1},
-		TaskCheckInterval: queuePollInterval,
-		// asynq logs every failed poll; the relay reports an outage once.
-		LogLevel: asynq.FatalLevel,
-	})
-	if err := workers.Start(asynq.HandlerFunc(r.processTask)); err != nil {
-		return nil, fmt.Errorf("start job workers: %w", err)
+	workers, err := r.startWorkers(redisOptions, r.getQueueName(false), workerCount)
+	if err != nil {
+		return nil, err
+	}
+	slowWorkers, err := r.startWorkers(redisOptions, r.getQueueName(true), slowWorkerCount)
+	if err != nil {
+		workers.Shutdown()
+		return nil, err
 	}
 	r.client = asynq.NewClient(redisOptions)
 
@@ -76,11 +78,35 @@ func (r *Runner) Start(ctx context.Context, redisURL string) (stop func(), err e
 	return func() {
 		cancel()
 		<-scheduler.Stop().Done()
-		workers.Shutdown()
+		var shutdowns sync.WaitGroup
+		shutdowns.Go(workers.Shutdown)
+		shutdowns.Go(slowWorkers.Shutdown)
+		shutdowns.Wait()
 		if err := r.client.Close(); err != nil {
 			r.logger.Warn("close Redis client", "error", err)
 		}
 	}, nil
+}
+
+func (r *Runner) getQueueName(isSlow bool) string {
+	if isSlow {
+		return r.queueName + ":slow"
+	}
+	return r.queueName
+}
+
+func (r *Runner) startWorkers(redisOptions asynq.RedisConnOpt, queueName string, concurrency int) (*asynq.Server, error) {
+	workers := asynq.NewServer(redisOptions, asynq.Config{
+		Concurrency:       concurrency,
+		Queues:            map[string]int{queueName: 1},
+		TaskCheckInterval: queuePollInterval,
+		// asynq logs every failed poll; the relay reports an outage once.
+		LogLevel: asynq.FatalLevel,
+	})
+	if err := workers.Start(asynq.HandlerFunc(r.processTask)); err != nil {
+		return nil, fmt.Errorf("start workers of queue %q: %w", queueName, err)
+	}
+	return workers, nil
 }
 
 // newRelayJob returns the cron entry, which logs only when the relay starts or stops failing.

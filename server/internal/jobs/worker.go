@@ -26,6 +26,7 @@ const (
 
 type handler struct {
 	maxAttempts int
+	isSlow      bool
 	handle      func(ctx context.Context, payload string, attempt Attempt) error
 }
 
@@ -66,7 +67,7 @@ func (r *Runner) runJob(ctx context.Context, jobID string) error {
 	changes := map[string]any{
 		"is_running":   false,
 		"leased_until": nil,
-		"run_at":       now.Add(computeRetryDelay(attempt.Number)),
+		"run_at":       now.Add(ComputeRetryDelay(attempt.Number)),
 		// The message may quote a remote server's bytes, which PostgreSQL could refuse.
 		"last_error": strings.ReplaceAll(strings.ToValidUTF8(handlerError.Error(), "?"), "\x00", "?"),
 	}
@@ -92,7 +93,8 @@ func (r *Runner) callHandler(ctx context.Context, job model.Job, attempt Attempt
 	return registered.handle(ctx, job.Payload, attempt)
 }
 
-func computeRetryDelay(attemptNumber int) time.Duration {
+// ComputeRetryDelay returns the time between a failed attempt, numbered from 1, and the next.
+func ComputeRetryDelay(attemptNumber int) time.Duration {
 	delay := firstRetryDelay
 	for range attemptNumber - 1 {
 		delay = min(delay*retryFactor, maxRetryDelay)
