@@ -1610,6 +1610,23 @@ paths:
                 $ref: '#/components/schemas/ReviewDecisionResult'
         default:
           $ref: '#/components/responses/Error'
+  /roll-call:
+    get:
+      operationId: getRollCall
+      tags: [rollCall]
+      summary: List everyone who is clocked in, with the site where they clocked in
+      description: |
+        Ordered by name. It lists each employee, of any status, whose latest mark is an IN of today's
+        work date or of the last 16 hours, so a night worker stays listed after midnight.
+      security: [{admin: []}]
+      responses:
+        '200':
+          description: The employees.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RollCall'}
+        default:
+          $ref: '#/components/responses/Error'
   /shifts:
     get:
       operationId: listShifts
@@ -1809,6 +1826,128 @@ paths:
                 oneOf:
                   - $ref: '#/components/schemas/MarkEvent'
                   - $ref: '#/components/schemas/Device'
+        default:
+          $ref: '#/components/responses/Error'
+  /webhooks:
+    get:
+      operationId: listWebhooks
+      tags: [webhooks]
+      summary: List the webhooks, oldest first
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of webhooks.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WebhookList'}
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createWebhook
+      tags: [webhooks]
+      summary: Add a webhook
+      description: |
+        Each delivery is a `WebhookMessage`, signed as Standard Webhooks. An unusable URL answers 422
+        `webhook_url_invalid`, and an eleventh webhook 409 `webhook_limit_reached`.
+      security: [{admin: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CreateWebhookRequest'}
+      responses:
+        '201':
+          description: The webhook and its secret, which cannot be read again.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WebhookWithSecret'}
+        default:
+          $ref: '#/components/responses/Error'
+  /webhooks/{id}:
+    patch:
+      operationId: updateWebhook
+      tags: [webhooks]
+      summary: Change, pause or resume a webhook
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UpdateWebhookRequest'}
+      responses:
+        '200':
+          description: The webhook.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Webhook'}
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteWebhook
+      tags: [webhooks]
+      summary: Delete a webhook with its log and its pending deliveries
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: The webhook is deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /webhooks/{id}/secret:
+    post:
+      operationId: replaceWebhookSecret
+      tags: [webhooks]
+      summary: Replace the signing secret
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The webhook and its new secret, which signs every later attempt.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WebhookWithSecret'}
+        default:
+          $ref: '#/components/responses/Error'
+  /webhooks/{id}/test:
+    post:
+      operationId: sendWebhookTest
+      tags: [webhooks]
+      summary: Send a `webhook.test` message once and wait for the outcome
+      description: An organisation may send 20 tests a minute.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The delivery, which may have failed.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WebhookDelivery'}
+        default:
+          $ref: '#/components/responses/Error'
+  /webhooks/{id}/deliveries:
+    get:
+      operationId: listWebhookDeliveries
+      tags: [webhooks]
+      summary: List the pending deliveries and the latest 100 finished ones, newest first
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of deliveries.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WebhookDeliveryList'}
         default:
           $ref: '#/components/responses/Error'
 components:
@@ -2689,8 +2828,9 @@ components:
       description: >
         Data of the socket events `mark:created` (also sent when a pending mark is accepted) and `mark:voided`. Administrators, stations and the employee concerned receive them. `status`, `lastMarkAt` and `lastMark` are the employee's state after the change.
 
-      required: [id, employeeId, type, at, workDate, voided, needsReview, status, lastMarkAt]
+      required: [id, employeeId, siteId, type, at, workDate, voided, needsReview, status, lastMarkAt]
       properties:
+        siteId: {type: string, format: uuid, description: The site of the mark.}
         id: {type: string, format: uuid}
         employeeId: {type: string, format: uuid}
         type:
@@ -3003,6 +3143,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SkippedReviewItem'
+    RollCall:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/RollCallEntry'}}
+    RollCallEntry:
+      type: object
+      required: [employeeId, code, name, siteId, clockedInAt]
+      properties:
+        employeeId: {type: string, format: uuid}
+        code: {type: string}
+        name: {type: string}
+        siteId: {type: string, format: uuid, description: "The site of the mark: the station's, else the employee's."}
+        clockedInAt: {type: string, format: date-time}
     TimeOfDay:
       type: string
       pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$'
@@ -3099,3 +3253,92 @@ components:
       properties:
         event: {type: string}
         data: {type: object, additionalProperties: true}
+    WebhookEvent:
+      type: string
+      enum:
+        - mark.created
+        - mark.updated
+        - mark.voided
+        - employee.created
+        - employee.updated
+        - station.status_changed
+        - station.offline
+        - station.online
+    Webhook:
+      type: object
+      required: [id, url, events, isEnabled, isFailing, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        url: {type: string}
+        events: {type: array, items: {$ref: '#/components/schemas/WebhookEvent'}}
+        isEnabled: {type: boolean, description: A paused webhook records no events.}
+        isFailing: {type: boolean, description: True when the latest attempt failed.}
+        createdAt: {type: string, format: date-time}
+    WebhookList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Webhook'}}
+        nextCursor: {type: string, nullable: true}
+    WebhookWithSecret:
+      type: object
+      required: [webhook, secret]
+      properties:
+        webhook: {$ref: '#/components/schemas/Webhook'}
+        secret: {type: string}
+    CreateWebhookRequest:
+      type: object
+      required: [url, events]
+      properties:
+        url: {type: string, minLength: 1, maxLength: 2000}
+        events: {type: array, minItems: 1, maxItems: 20, items: {$ref: '#/components/schemas/WebhookEvent'}}
+    UpdateWebhookRequest:
+      type: object
+      properties:
+        url: {type: string, minLength: 1, maxLength: 2000}
+        events: {type: array, minItems: 1, maxItems: 20, items: {$ref: '#/components/schemas/WebhookEvent'}}
+        isEnabled: {type: boolean}
+    WebhookDeliveryStatus:
+      type: string
+      enum: [pending, delivered, failed]
+    WebhookFailure:
+      type: string
+      enum: [error_status, redirect, timeout, address_not_allowed, host_not_found, certificate_invalid, connection_failed]
+    WebhookDelivery:
+      type: object
+      required: [id, event, status, attemptCount, createdAt]
+      properties:
+        id: {type: string, format: uuid, description: The value of the `webhook-id` header.}
+        event: {type: string, description: 'A `WebhookEvent`, or `webhook.test`.'}
+        status: {$ref: '#/components/schemas/WebhookDeliveryStatus'}
+        attemptCount: {type: integer}
+        createdAt: {type: string, format: date-time}
+        lastAttemptAt: {type: string, format: date-time}
+        nextAttemptAt: {type: string, format: date-time, description: Present while a retry is scheduled.}
+        responseStatus: {type: integer, description: The HTTP status of the latest attempt.}
+        failure: {$ref: '#/components/schemas/WebhookFailure'}
+    WebhookDeliveryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/WebhookDelivery'}}
+        nextCursor: {type: string, nullable: true}
+    WebhookMessage:
+      type: object
+      description: The body of a delivery.
+      required: [type, timestamp, data]
+      properties:
+        type: {type: string, description: 'A `WebhookEvent`, or `webhook.test`.'}
+        timestamp: {type: string, format: date-time, description: When the event happened.}
+        data:
+          description: A `Mark`, an `Employee` or a `WebhookStation` as it is at sending; an empty object in a test.
+    WebhookStation:
+      type: object
+      required: [id, orgId, name, siteId, status, lastSeenAt]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        name: {type: string}
+        siteId: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/DeviceStatus'}
+        lastSeenAt: {type: string, format: date-time, nullable: true}

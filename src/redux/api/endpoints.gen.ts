@@ -16,8 +16,10 @@ export const addTagTypes = [
   "payPeriods",
   "reports",
   "review",
+  "rollCall",
   "shifts",
   "system",
+  "webhooks",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -860,6 +862,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["review"],
       }),
+      getRollCall: build.query<GetRollCallApiResponse, GetRollCallApiArg>({
+        query: () => ({ url: `/roll-call` }),
+        providesTags: ["rollCall"],
+      }),
       listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
         query: () => ({ url: `/shifts` }),
         providesTags: ["shifts"],
@@ -940,6 +946,81 @@ const injectedRtkApi = api
       openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
         query: () => ({ url: `/ws` }),
         providesTags: ["system"],
+      }),
+      listWebhooks: build.query<ListWebhooksApiResponse, ListWebhooksApiArg>({
+        query: (queryArg) => ({
+          url: `/webhooks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["webhooks"],
+      }),
+      createWebhook: build.mutation<
+        CreateWebhookApiResponse,
+        CreateWebhookApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks`,
+          method: "POST",
+          body: queryArg.createWebhookRequest,
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      updateWebhook: build.mutation<
+        UpdateWebhookApiResponse,
+        UpdateWebhookApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.updateWebhookRequest,
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      deleteWebhook: build.mutation<
+        DeleteWebhookApiResponse,
+        DeleteWebhookApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      replaceWebhookSecret: build.mutation<
+        ReplaceWebhookSecretApiResponse,
+        ReplaceWebhookSecretApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/${encodeURIComponent(String(queryArg.id))}/secret`,
+          method: "POST",
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      sendWebhookTest: build.mutation<
+        SendWebhookTestApiResponse,
+        SendWebhookTestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/${encodeURIComponent(String(queryArg.id))}/test`,
+          method: "POST",
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      listWebhookDeliveries: build.query<
+        ListWebhookDeliveriesApiResponse,
+        ListWebhookDeliveriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/${encodeURIComponent(String(queryArg.id))}/deliveries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["webhooks"],
       }),
     }),
     overrideExisting: false,
@@ -1455,6 +1536,8 @@ export type DecideReviewItemsApiResponse =
 export type DecideReviewItemsApiArg = {
   reviewDecisionRequest: ReviewDecisionRequest;
 };
+export type GetRollCallApiResponse = /** status 200 The employees. */ RollCall;
+export type GetRollCallApiArg = void;
 export type ListShiftsApiResponse = /** status 200 The shifts. */ ShiftList;
 export type ListShiftsApiArg = void;
 export type CreateShiftApiResponse = /** status 201 The new shift. */ Shift;
@@ -1502,6 +1585,47 @@ export type GetOpenApiDocumentApiResponse =
 export type GetOpenApiDocumentApiArg = void;
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg = void;
+export type ListWebhooksApiResponse =
+  /** status 200 A page of webhooks. */ WebhookList;
+export type ListWebhooksApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type CreateWebhookApiResponse =
+  /** status 201 The webhook and its secret, which cannot be read again. */ WebhookWithSecret;
+export type CreateWebhookApiArg = {
+  createWebhookRequest: CreateWebhookRequest;
+};
+export type UpdateWebhookApiResponse = /** status 200 The webhook. */ Webhook;
+export type UpdateWebhookApiArg = {
+  id: string;
+  updateWebhookRequest: UpdateWebhookRequest;
+};
+export type DeleteWebhookApiResponse = unknown;
+export type DeleteWebhookApiArg = {
+  id: string;
+};
+export type ReplaceWebhookSecretApiResponse =
+  /** status 200 The webhook and its new secret, which signs every later attempt. */ WebhookWithSecret;
+export type ReplaceWebhookSecretApiArg = {
+  id: string;
+};
+export type SendWebhookTestApiResponse =
+  /** status 200 The delivery, which may have failed. */ WebhookDelivery;
+export type SendWebhookTestApiArg = {
+  id: string;
+};
+export type ListWebhookDeliveriesApiResponse =
+  /** status 200 A page of deliveries. */ WebhookDeliveryList;
+export type ListWebhookDeliveriesApiArg = {
+  id: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
 export type UserRole = "admin" | "employee";
 export type User = {
   id: string;
@@ -2256,6 +2380,17 @@ export type ReviewDecisionRequest = {
   /** Required for `void`. */
   reason?: string;
 };
+export type RollCallEntry = {
+  employeeId: string;
+  code: string;
+  name: string;
+  /** The site of the mark: the station's, else the employee's. */
+  siteId: string;
+  clockedInAt: string;
+};
+export type RollCall = {
+  items: RollCallEntry[];
+};
 export type TimeOfDay = string;
 export type Shift = {
   id: string;
@@ -2302,6 +2437,8 @@ export type Health = {
   status: string;
 };
 export type MarkEvent = {
+  /** The site of the mark. */
+  siteId: string;
   id: string;
   employeeId: string;
   type: MarkType;
@@ -2312,6 +2449,70 @@ export type MarkEvent = {
   status: LiveStatus;
   lastMarkAt: string | null;
   lastMark?: LastMark;
+};
+export type WebhookEvent =
+  | "mark.created"
+  | "mark.updated"
+  | "mark.voided"
+  | "employee.created"
+  | "employee.updated"
+  | "station.status_changed"
+  | "station.offline"
+  | "station.online";
+export type Webhook = {
+  id: string;
+  url: string;
+  events: WebhookEvent[];
+  /** A paused webhook records no events. */
+  isEnabled: boolean;
+  /** True when the latest attempt failed. */
+  isFailing: boolean;
+  createdAt: string;
+};
+export type WebhookList = {
+  items: Webhook[];
+  nextCursor: string | null;
+};
+export type WebhookWithSecret = {
+  webhook: Webhook;
+  secret: string;
+};
+export type CreateWebhookRequest = {
+  url: string;
+  events: WebhookEvent[];
+};
+export type UpdateWebhookRequest = {
+  url?: string;
+  events?: WebhookEvent[];
+  isEnabled?: boolean;
+};
+export type WebhookDeliveryStatus = "pending" | "delivered" | "failed";
+export type WebhookFailure =
+  | "error_status"
+  | "redirect"
+  | "timeout"
+  | "address_not_allowed"
+  | "host_not_found"
+  | "certificate_invalid"
+  | "connection_failed";
+export type WebhookDelivery = {
+  /** The value of the `webhook-id` header. */
+  id: string;
+  /** A `WebhookEvent`, or `webhook.test`. */
+  event: string;
+  status: WebhookDeliveryStatus;
+  attemptCount: number;
+  createdAt: string;
+  lastAttemptAt?: string;
+  /** Present while a retry is scheduled. */
+  nextAttemptAt?: string;
+  /** The HTTP status of the latest attempt. */
+  responseStatus?: number;
+  failure?: WebhookFailure;
+};
+export type WebhookDeliveryList = {
+  items: WebhookDelivery[];
+  nextCursor: string | null;
 };
 export const {
   useRegisterOrgMutation,
@@ -2427,6 +2628,8 @@ export const {
   useGetReviewCountQuery,
   useLazyGetReviewCountQuery,
   useDecideReviewItemsMutation,
+  useGetRollCallQuery,
+  useLazyGetRollCallQuery,
   useListShiftsQuery,
   useLazyListShiftsQuery,
   useCreateShiftMutation,
@@ -2445,4 +2648,13 @@ export const {
   useLazyGetOpenApiDocumentQuery,
   useOpenSocketQuery,
   useLazyOpenSocketQuery,
+  useListWebhooksQuery,
+  useLazyListWebhooksQuery,
+  useCreateWebhookMutation,
+  useUpdateWebhookMutation,
+  useDeleteWebhookMutation,
+  useReplaceWebhookSecretMutation,
+  useSendWebhookTestMutation,
+  useListWebhookDeliveriesQuery,
+  useLazyListWebhookDeliveriesQuery,
 } = injectedRtkApi;
