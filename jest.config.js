@@ -8,6 +8,7 @@ const untranspiledPackages = [
   '@reduxjs',
   '@sentry',
   '@shopify/flash-list',
+  'd3-',
   'expo',
   'immer',
   'lucide-react-native',

@@ -24,7 +24,6 @@ export interface CurvedTab {
 interface TabRenderProps {
   routeName: string;
   selectedTab: string;
-  navigate(routeName: string): void;
 }
 
 // The library's declarations target React Navigation 6 and do not resolve with version 7.
@@ -55,22 +54,21 @@ interface CurvedTabsProps {
   rightTab: CurvedTab;
   /** Sits in the bar's notch. */
   centerButton: ReactElement;
+  /** Navigates to a tab. The library's own callback uses a signature that React Navigation 7 deprecates. */
+  onSelect(name: string): void;
 }
 
 export function CurvedTabs({
   leftTab,
   rightTab,
   centerButton,
+  onSelect,
 }: CurvedTabsProps): ReactElement {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
-  function renderTab({
-    routeName,
-    selectedTab,
-    navigate,
-  }: TabRenderProps): ReactElement {
+  function renderTab({ routeName, selectedTab }: TabRenderProps): ReactElement {
     const { label, icon } = routeName === leftTab.name ? leftTab : rightTab;
     const isSelected = routeName === selectedTab;
     const color = isSelected ? 'success' : 'textSecondary';
@@ -78,7 +76,7 @@ export function CurvedTabs({
       <Touchable
         role="tab"
         aria-selected={isSelected}
-        onPress={() => navigate(routeName)}
+        onPress={() => onSelect(routeName)}
         style={styles.tab}
       >
         <Icon icon={icon} size={22} color={color} />

@@ -6,8 +6,11 @@ import { ClockButton } from '../screens/employee/ClockButton';
 import { HistoryScreen } from '../screens/employee/history/HistoryScreen';
 import { TodayScreen } from '../screens/employee/today/TodayScreen';
 import { CurvedTabs } from './CurvedTabs';
+import type { ScreenProps } from './types';
 
-export function EmployeeTabs(): ReactElement {
+export function EmployeeTabs({
+  navigation,
+}: ScreenProps<'EmployeeTabs'>): ReactElement {
   const { t } = useTranslation('employee');
   return (
     <CurvedTabs
@@ -23,6 +26,7 @@ export function EmployeeTabs(): ReactElement {
         icon: CalendarDays,
         component: HistoryScreen,
       }}
+      onSelect={screen => navigation.navigate('EmployeeTabs', { screen })}
       centerButton={<ClockButton />}
     />
   );

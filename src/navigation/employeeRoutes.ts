@@ -12,7 +12,7 @@ type EnrollmentParamList = {
 };
 
 type HomeParamList = {
-  EmployeeTabs: undefined;
+  EmployeeTabs: { screen: string } | undefined;
   Clock: undefined;
   Profile: undefined;
   ChangePin: undefined;

@@ -18,7 +18,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { usePlatform } from '../../platform/PlatformContext';
-import { radii, spacing, useThemeColors, type ColorName } from '../../themes';
+import {
+  radii,
+  sizes,
+  spacing,
+  useThemeColors,
+  type ColorName,
+} from '../../themes';
 import { Glow } from '../images/Glow';
 import { Icon, type IconComponent } from '../images/Icon';
 import { Screen } from '../layout/Screen';
@@ -58,6 +64,7 @@ export function TimedResult({
   const scale = useSharedValue(0.7);
   const progress = useSharedValue(0);
   const fill = colors[toneFills[tone]];
+  const textWidth = Math.min(420, width - 2 * sizes.gutter);
   const ringSize = Math.min(176, Math.round(Math.min(width, height) * 0.44));
 
   const startResult = useEffectEvent(() => {
@@ -110,7 +117,7 @@ export function TimedResult({
             </View>
           </Animated.View>
         </View>
-        <View style={styles.texts}>{children}</View>
+        <View style={[styles.texts, { maxWidth: textWidth }]}>{children}</View>
       </ScrollContent>
       <View style={[styles.track, { backgroundColor: colors.border }]}>
         <Animated.View
@@ -135,7 +142,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: 420,
   },
   track: {
     alignSelf: 'center',

@@ -9,8 +9,8 @@ import { Typography } from '../../components/text/Typography';
 import { fonts, radii, useThemeColors } from '../../themes';
 import { useAttendance } from './AttendanceProvider';
 
-const buttonSize = 74;
-const lockSize = 52;
+const buttonSize = 68;
+const lockSize = 48;
 
 /** The raised In/Out button, or a lock in its place when this phone may not mark. */
 export function ClockButton(): ReactElement {
@@ -56,7 +56,7 @@ export function ClockButton(): ReactElement {
 
 const styles = StyleSheet.create({
   ring: {
-    top: -34,
+    top: -36,
     width: buttonSize,
     height: buttonSize,
     padding: 3,
@@ -70,9 +70,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   label: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 26 },
-  longLabel: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  longLabel: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 18 },
   lock: {
-    top: -18,
+    top: -20,
     alignItems: 'center',
     justifyContent: 'center',
     width: lockSize,

@@ -1,4 +1,4 @@
-import type { Mark } from '../../redux/api';
+import type { Mark, ReportRow } from '../../redux/api';
 import { isoDatePattern } from '../../utils/dateFormat';
 import { moment } from '../../utils/moment';
 import {
@@ -56,6 +56,15 @@ export function getWorkday(
     nextType: next.type,
     elapsedSeconds: sumPairSeconds(ends),
   };
+}
+
+/** The server's `day`, with the running timer while it is the workday and still open. */
+export function applyWorkday(day: ReportRow, workday: Workday): ReportRow {
+  // The phone's copy of the day may date from a workday that has ended since.
+  const stillIn = day.stillIn && day.workDate === workday.workDate;
+  return stillIn
+    ? { ...day, workedSeconds: workday.elapsedSeconds }
+    : { ...day, stillIn };
 }
 
 /** The non-voided marks in time order, with the type and work date of each queued one resolved. */

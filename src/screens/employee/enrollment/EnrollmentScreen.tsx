@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Avatar } from '../../../components/images/Avatar';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
@@ -14,6 +15,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useSiteName } from '../../../hooks/useSiteName';
 import { useGetMeQuery, type OwnEnrollment } from '../../../redux/api';
+import { joinDetails } from '../../../utils/joinDetails';
 import { EnrollmentForm } from './EnrollmentForm';
 import { EnrollmentTitleBar } from './EnrollmentTitleBar';
 
@@ -42,7 +44,7 @@ function EnrollmentStatus({
   enrollment,
   onRetry,
 }: EnrollmentStatusProps): ReactElement {
-  const { t } = useTranslation(['enrollment', 'employees', 'common']);
+  const { t } = useTranslation(['enrollment', 'common']);
   const getErrorMessage = useErrorMessage();
   const { error, refetch } = useGetMeQuery();
   const siteName = useSiteName(enrollment.siteId);
@@ -80,9 +82,11 @@ function EnrollmentStatus({
           />
         )}
         <Card isList>
-          <ListRow title={t('employees:fields.name')} value={enrollment.name} />
-          <ListRow title={t('employees:fields.code')} value={enrollment.code} />
-          <ListRow title={t('employees:fields.site')} value={siteName} />
+          <ListRow
+            leading={<Avatar name={enrollment.name} />}
+            title={enrollment.name}
+            subtitle={joinDetails(enrollment.code, siteName)}
+          />
         </Card>
       </ScrollContent>
     </Screen>

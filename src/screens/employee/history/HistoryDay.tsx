@@ -9,6 +9,7 @@ import { MarkSheet } from '../../../components/sheets/MarkSheet';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import type { Mark } from '../../../redux/api';
 import type { OwnAttendance } from '../../../redux/api/employeeApi';
+import { applyWorkday } from '../../../services/employees/workday';
 import { useAttendance } from '../AttendanceProvider';
 import { MarkRequestRow, MarkRequestStatusBadge } from './MarkRequestRow';
 import { isMissingOut, MarkRequestSheet } from './MarkRequestSheet';
@@ -32,11 +33,7 @@ export function HistoryDay({
   const isOnDate = (item: { workDate: string }): boolean =>
     item.workDate === workDate;
   const storedDay = attendance.days.find(isOnDate);
-  // The phone's copy may date from a workday that has ended since.
-  const day = storedDay && {
-    ...storedDay,
-    stillIn: storedDay.stillIn && isOnDate(workday),
-  };
+  const day = storedDay && applyWorkday(storedDay, workday);
   const requests = attendance.requests.filter(isOnDate);
   const unsentCount = unsentMarks.filter(
     mark => formatIsoDate(mark.at) === workDate,

@@ -11,6 +11,7 @@ import {
 } from '../../../hooks/useDurationFormat';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useGetOwnAttendanceQuery } from '../../../redux/api/employeeApi';
+import { applyWorkday } from '../../../services/employees/workday';
 import { sizes } from '../../../themes';
 import { useAttendance } from '../AttendanceProvider';
 import { EmployeeTabScreen } from '../EmployeeTabScreen';
@@ -23,7 +24,7 @@ export function HistoryScreen(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const { formatDateRange } = useDateFormat();
   const { formatLongDuration } = useDurationFormat();
-  const { today, recent, refreshError, refresh } = useAttendance();
+  const { today, workday, recent, refreshError, refresh } = useAttendance();
   const [weekOffset, setWeekOffset] = useState(0);
   const { from, to, dates } = getWeek(today, weekOffset);
 
@@ -38,6 +39,7 @@ export function HistoryScreen(): ReactElement {
     : query;
   const totalMinutes = attendance?.days
     .filter(day => dates.includes(day.workDate))
+    .map(day => applyWorkday(day, workday))
     .reduce((sum, day) => sum + convertToMinutes(day.workedSeconds), 0);
 
   function renderDays(): ReactElement | ReactElement[] {

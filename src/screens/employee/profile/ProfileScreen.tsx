@@ -28,7 +28,8 @@ export function ProfileScreen({
   const { t } = useTranslation(['employee', 'employees']);
   const { org } = useAccount();
   const { employee, unsentMarks } = useAttendance();
-  const photo = usePhotoSource(employee.photoRef, 'full');
+  const thumbnail = usePhotoSource(employee.photoRef);
+  const photo = usePhotoSource(employee.photoRef, 'full') ?? thumbnail;
   const siteName = useSiteName(employee.siteId);
   const isActive = employee.status === 'active';
 
@@ -52,14 +53,18 @@ export function ProfileScreen({
           <ListRow
             icon={Hash}
             title={t('employees:fields.code')}
-            value={employee.code}
+            subtitle={employee.code}
           />
           <ListRow
             icon={MapPin}
             title={t('employees:fields.site')}
-            value={siteName}
+            subtitle={siteName}
           />
-          <ListRow icon={Building} title={t('profile.org')} value={org.name} />
+          <ListRow
+            icon={Building}
+            title={t('profile.org')}
+            subtitle={org.name}
+          />
         </Card>
         <PreferencesSection />
         <AccountSection

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import type { ReportRow } from '../../../redux/api';
+import { applyWorkday } from '../../../services/employees/workday';
 import { useAttendance } from '../AttendanceProvider';
 import { MarkRequestSheet } from '../history/MarkRequestSheet';
 
@@ -27,7 +28,7 @@ export function MissingOutNotice(): ReactElement {
         <Banner
           tone="warning"
           message={t('notice', { date: formatLongDate(day.workDate) })}
-          onPress={() => setOpenDay(day)}
+          onPress={() => setOpenDay(applyWorkday(day, workday))}
         />
       )}
       {openDay && (
