@@ -14,6 +14,8 @@ import type {
   Pairing,
   PairingCode,
   RegisterOrgRequest,
+  Shift,
+  ShiftRequest,
   Site,
   SiteList,
   UpdateOrgRequest,
@@ -166,6 +168,31 @@ export class OrgClient {
       reason,
     });
     return mark;
+  }
+
+  /** By default 09:00 to 17:00 on every day, with 5 grace minutes. */
+  createShift(
+    fields: Partial<ShiftRequest> & { name: string },
+  ): Promise<Shift> {
+    return this.api.post('/shifts', {
+      startTime: '09:00',
+      endTime: '17:00',
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      graceMinutes: 5,
+      ...fields,
+    });
+  }
+
+  async assignShift(
+    shift: Shift,
+    employees: { id: string }[],
+    from = this.getDate(),
+  ): Promise<void> {
+    await this.api.post('/shift-assignments', {
+      shiftId: shift.id,
+      employeeIds: employees.map(({ id }) => id),
+      from,
+    });
   }
 
   async listMarks(employee: { id: string }): Promise<Mark[]> {

@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import type { LoginRequest, Site } from '../../src/redux/api/endpoints.gen';
 import type { ApiClient } from '../api/ApiClient';
 import { OrgClient, type EmployeeWithPin } from '../api/OrgClient';
@@ -42,7 +43,10 @@ export async function createDemoOrg(
     orgName: 'Harbour Foods',
     timeZone,
   });
-  await org.updateSettings({ employeeModeAllowed: true });
+  await org.updateSettings({
+    employeeModeAllowed: true,
+    overtimeThresholdHours: 40,
+  });
 
   const demo: DemoOrg = { org, sites: [], stations: [], employees: [] };
   for (const demoSite of DEMO_SITES) {
@@ -111,9 +115,38 @@ async function populateSite(
       }
     }),
   );
+  await assignShifts(org, demoSite, employees, org.getDate(dayCount));
   demo.sites.push(site);
   demo.stations.push(...stations);
   demo.employees.push(...employees);
+}
+
+async function assignShifts(
+  org: OrgClient,
+  { shifts }: DemoSite,
+  employees: EmployeeWithPin[],
+  from: string,
+): Promise<void> {
+  for (const [
+    shiftIndex,
+    { name, weekdays, startMinute, durationMinutes },
+  ] of shifts.entries()) {
+    const shift = await org.createShift({
+      name,
+      weekdays,
+      startTime: formatMinuteOfDay(startMinute),
+      endTime: formatMinuteOfDay(startMinute + durationMinutes),
+    });
+    await org.assignShift(
+      shift,
+      employees.filter((_, index) => index % shifts.length === shiftIndex),
+      from,
+    );
+  }
+}
+
+function formatMinuteOfDay(minute: number): string {
+  return moment.utc(0).add(minute, 'minutes').format('HH:mm');
 }
 
 /** Moves the oldest mark of a few employees 15 minutes earlier. */

@@ -1,4 +1,7 @@
 export interface DemoShift {
+  name: string;
+  /** ISO weekdays. */
+  weekdays: number[];
   /** Minutes after local midnight. */
   startMinute: number;
   durationMinutes: number;
@@ -13,12 +16,20 @@ export interface DemoSite {
   employeeNames: string[];
 }
 
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+const WEDNESDAY_TO_SUNDAY = [3, 4, 5, 6, 7];
+const FRIDAY_TO_TUESDAY = [1, 2, 5, 6, 7];
+
 function defineShift(
+  name: string,
+  weekdays: number[],
   startHour: number,
   durationHours: number,
   hasLunchBreak = false,
 ): DemoShift {
   return {
+    name,
+    weekdays,
     startMinute: startHour * 60,
     durationMinutes: durationHours * 60,
     hasLunchBreak,
@@ -32,7 +43,11 @@ export const DEMO_SITES: DemoSite[] = [
       { name: 'Staff entrance', model: 'Pixel 8a' },
       { name: 'Bakery door', model: 'iPhone SE' },
     ],
-    shifts: [defineShift(8, 9, true), defineShift(6, 8), defineShift(13.5, 8)],
+    shifts: [
+      defineShift('Kitchen day', MONDAY_TO_FRIDAY, 8, 9, true),
+      defineShift('Bakery', FRIDAY_TO_TUESDAY, 6, 8),
+      defineShift('Kitchen late', WEDNESDAY_TO_SUNDAY, 13.5, 8),
+    ],
     employeeNames: [
       'Amara Okafor',
       'Luis Hernández',
@@ -60,9 +75,9 @@ export const DEMO_SITES: DemoSite[] = [
     name: 'North warehouse',
     stations: [{ name: 'Loading bay', model: 'Galaxy Tab A9' }],
     shifts: [
-      defineShift(7, 8.5, true),
-      defineShift(5.5, 8),
-      defineShift(12, 8),
+      defineShift('Warehouse day', MONDAY_TO_FRIDAY, 7, 8.5, true),
+      defineShift('Goods in', FRIDAY_TO_TUESDAY, 5.5, 8),
+      defineShift('Dispatch', WEDNESDAY_TO_SUNDAY, 12, 8),
     ],
     employeeNames: [
       'Marcus Bell',
@@ -87,9 +102,9 @@ export const DEMO_SITES: DemoSite[] = [
     name: 'Market café',
     stations: [{ name: 'Back counter', model: 'iPad mini' }],
     shifts: [
-      defineShift(6.5, 6),
-      defineShift(9, 8.5, true),
-      defineShift(12, 6),
+      defineShift('Café opening', FRIDAY_TO_TUESDAY, 6.5, 6),
+      defineShift('Café day', WEDNESDAY_TO_SUNDAY, 9, 8.5, true),
+      defineShift('Café closing', FRIDAY_TO_TUESDAY, 12, 6),
     ],
     employeeNames: [
       'Emma Novak',

@@ -4,6 +4,7 @@ import type { MarkType } from '../../src/redux/api/endpoints.gen';
 import type { DemoShift } from './demoSites';
 
 const ABSENCE_RATE = 0.04;
+const LATE_RATE = 0.08;
 const MISSING_OUT_RATE = 0.012;
 
 export interface PlannedMark {
@@ -16,7 +17,7 @@ function hashToFraction(seed: string): number {
   return createHash('sha256').update(seed).digest().readUInt32BE() / 2 ** 32;
 }
 
-/** The marks of five working days a week, from `dayCount` days ago until now. */
+/** The marks of the shift's weekdays, from `dayCount` days ago until now. */
 export function planMarks(
   employeeIndex: number,
   shift: DemoShift,
@@ -27,7 +28,7 @@ export function planMarks(
   for (let daysAgo = dayCount; daysAgo >= 0; daysAgo--) {
     const day = moment.tz(timeZone).subtract(daysAgo, 'days').startOf('day');
     const seed = `${employeeIndex}/${daysAgo}`;
-    const isDayOff = (day.day() + employeeIndex) % 7 < 2;
+    const isDayOff = !shift.weekdays.includes(day.isoWeekday());
     if (isDayOff || hashToFraction(`${seed}/absence`) < ABSENCE_RATE) {
       continue;
     }
@@ -37,6 +38,9 @@ export function planMarks(
       hashToFraction(`${seed}/missing out`) < MISSING_OUT_RATE
     ) {
       minutes.pop();
+    }
+    if (hashToFraction(`${seed}/late`) < LATE_RATE) {
+      minutes[0] += 20;
     }
     minutes.forEach((minute, index) => {
       const type = index % 2 === 0 ? 'in' : 'out';

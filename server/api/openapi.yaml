@@ -2862,7 +2862,7 @@ components:
     OrgSettings:
       type: object
       description: The part of the organisation that every member and station may read.
-      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, photoRetentionDays, weekStartDay]
+      required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, photoRetentionDays, weekStartDay, overtimeThresholdHours]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
@@ -2871,6 +2871,7 @@ components:
         overnightEnabled: {type: boolean}
         photoRetentionDays: {$ref: '#/components/schemas/PhotoRetentionDays'}
         weekStartDay: {$ref: '#/components/schemas/Weekday'}
+        overtimeThresholdHours: {$ref: '#/components/schemas/OvertimeThreshold'}
     Org:
       type: object
       required: [id, name, timeZone, employeeModeAllowed, overnightEnabled, photoRetentionDays, weekStartDay, overtimeThresholdHours, joinCode, deletionDueAt, createdAt]

@@ -24,6 +24,14 @@ import {
   settingsScreens,
   type SettingsParamList,
 } from '../screens/admin/settings/routes';
+import {
+  payPeriodsScreens,
+  type PayPeriodsParamList,
+} from '../screens/admin/payPeriods/routes';
+import {
+  shiftsScreens,
+  type ShiftsParamList,
+} from '../screens/admin/shifts/routes';
 import type { AdminTab, AdminTabParamList, ScreenMap } from './types';
 
 /** In display order. */
@@ -39,6 +47,8 @@ export const adminTabs: AdminTab[] = [
 type AreaParamList = ApiKeysParamList &
   CorrectionsParamList &
   EmployeesParamList &
+  PayPeriodsParamList &
+  ShiftsParamList &
   ReportsParamList &
   SettingsParamList;
 
@@ -46,6 +56,8 @@ export const adminScreens: ScreenMap<AreaParamList> = {
   ...apiKeysScreens,
   ...correctionsScreens,
   ...employeesScreens,
+  ...payPeriodsScreens,
+  ...shiftsScreens,
   ...reportsScreens,
   ...settingsScreens,
 };

@@ -23,6 +23,7 @@ export function createAccount(overrides: Partial<Me> = {}): Me {
       overnightEnabled: false,
       photoRetentionDays: 0,
       weekStartDay: 1,
+      overtimeThresholdHours: 0,
     },
     sites: [{ id: 'site-1', name: 'Main site' }],
     employee: null,

@@ -4,3 +4,4 @@ export * from './employees';
 export * from './fakeAdapters';
 export * from './mockApi';
 export * from './renderScreen';
+export * from './shifts';

@@ -30,6 +30,10 @@ export interface DateFormat {
   formatDateTime(value: DateInput): string;
   /** Thu */
   formatWeekday(value: DateInput): string;
+  /** Thu, for the ISO weekday 4 */
+  formatWeekdayNumber(weekday: number): string;
+  /** An instant whose local time is `time`, given as `HH:mm`. Its date has no meaning. */
+  parseTimeOfDay(time: string): Date;
   /** 1 – 14 Jan, or 28 Dec – 3 Jan */
   formatDateRange(from: DateInput, to: DateInput): string;
   /** 5 minutes ago */
@@ -67,6 +71,11 @@ export function createDateFormat({
     formatDateTime: value => toMoment(value).format(`D MMM, ${timePattern}`),
     formatWeekday: value =>
       capitalizeFirstLetter(toMoment(value).format('ddd')),
+    formatWeekdayNumber: weekday =>
+      capitalizeFirstLetter(toMoment().isoWeekday(weekday).format('ddd')),
+    // Clocks do not change in mid-January, so every time exists on that date.
+    parseTimeOfDay: time =>
+      toMoment(`${toMoment().year()}-01-15T${time}`).toDate(),
     formatDateRange: (from, to) => {
       const start = toMoment(from);
       if (start.isSame(toMoment(to), 'day')) {

@@ -9,7 +9,14 @@ it.each([
   ['thisMonth', '2028-03-01', '2028-03-05'],
   ['lastMonth', '2028-02-01', '2028-02-29'],
 ])('resolves %s on a Sunday of a leap year', (preset, from, to) => {
-  expect(getPresetRange(preset, '2028-03-05')).toEqual({ from, to });
+  expect(getPresetRange(preset, '2028-03-05', 1)).toEqual({ from, to });
+});
+
+it('starts a week on the given weekday', () => {
+  expect(getPresetRange('lastWeek', '2028-03-05', 7)).toEqual({
+    from: '2028-02-27',
+    to: '2028-03-04',
+  });
 });
 
 it.each([

@@ -25,8 +25,21 @@ export function addDays(date: string, dayCount: number): string {
   return moment.utc(date).add(dayCount, 'days').format(isoDatePattern);
 }
 
-/** Weeks start on Monday. No preset ends after `today`. */
-export function getPresetRange(preset: RangePreset, today: string): DateRange {
+/** The week that holds `date`. `weekStartDay` is an ISO weekday, 1 for Monday. */
+export function getWeekRange(date: string, weekStartDay: number): DateRange {
+  const from = addDays(
+    date,
+    -((moment.utc(date).isoWeekday() - weekStartDay + 7) % 7),
+  );
+  return { from, to: addDays(from, 6) };
+}
+
+/** No preset ends after `today`. */
+export function getPresetRange(
+  preset: RangePreset,
+  today: string,
+  weekStartDay: number,
+): DateRange {
   const date = moment.utc(today);
   switch (preset) {
     case 'today':
@@ -34,9 +47,9 @@ export function getPresetRange(preset: RangePreset, today: string): DateRange {
     case 'yesterday':
       return getEnclosingRange(date.subtract(1, 'day'), 'day');
     case 'thisWeek':
-      return { ...getEnclosingRange(date, 'isoWeek'), to: today };
+      return { ...getWeekRange(today, weekStartDay), to: today };
     case 'lastWeek':
-      return getEnclosingRange(date.subtract(1, 'week'), 'isoWeek');
+      return getWeekRange(addDays(today, -7), weekStartDay);
     case 'last14Days':
       return { from: addDays(today, -13), to: today };
     case 'thisMonth':
@@ -46,10 +59,7 @@ export function getPresetRange(preset: RangePreset, today: string): DateRange {
   }
 }
 
-function getEnclosingRange(
-  date: Moment,
-  unit: 'day' | 'isoWeek' | 'month',
-): DateRange {
+function getEnclosingRange(date: Moment, unit: 'day' | 'month'): DateRange {
   return {
     from: date.clone().startOf(unit).format(isoDatePattern),
     to: date.clone().endOf(unit).format(isoDatePattern),

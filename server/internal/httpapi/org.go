@@ -84,13 +84,14 @@ func toOrgResponse(organisation model.Organisation) gen.Org {
 
 func toOrgSettingsResponse(organisation model.Organisation) gen.OrgSettings {
 	return gen.OrgSettings{
-		ID:                  organisation.ID,
-		Name:                organisation.Name,
-		TimeZone:            organisation.TimeZone,
-		EmployeeModeAllowed: organisation.EmployeeModeAllowed,
-		OvernightEnabled:    organisation.OvernightEnabled,
-		PhotoRetentionDays:  organisation.PhotoRetentionDays,
-		WeekStartDay:        organisation.WeekStartDay,
+		ID:                     organisation.ID,
+		Name:                   organisation.Name,
+		TimeZone:               organisation.TimeZone,
+		EmployeeModeAllowed:    organisation.EmployeeModeAllowed,
+		OvernightEnabled:       organisation.OvernightEnabled,
+		PhotoRetentionDays:     organisation.PhotoRetentionDays,
+		WeekStartDay:           organisation.WeekStartDay,
+		OvertimeThresholdHours: timesheet.ConvertToHours(organisation.OvertimeThresholdHundredths),
 	}
 }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../themes';
@@ -32,6 +33,7 @@ export function DateRangeSheet({
   const { t } = useTranslation(['reports', 'errors']);
   const { toMoment, formatIsoDate } = useDateFormat();
   const today = useToday();
+  const { weekStartDay } = useAccount().org;
   const [draft, setDraft] = useState(range);
   const errorCode = findRangeError(draft);
 
@@ -44,7 +46,7 @@ export function DateRangeSheet({
     <Sheet title={t('range.title')} onClose={onClose}>
       <View style={styles.presets}>
         {rangePresets.map(preset => {
-          const { from, to } = getPresetRange(preset, today);
+          const { from, to } = getPresetRange(preset, today, weekStartDay);
           return (
             <Chip
               key={preset}

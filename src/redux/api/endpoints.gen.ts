@@ -1680,6 +1680,7 @@ export type ChangePasswordRequest = {
 };
 export type PhotoRetentionDays = number;
 export type Weekday = number;
+export type OvertimeThreshold = number;
 export type OrgSettings = {
   id: string;
   name: string;
@@ -1688,6 +1689,7 @@ export type OrgSettings = {
   overnightEnabled: boolean;
   photoRetentionDays: PhotoRetentionDays;
   weekStartDay: Weekday;
+  overtimeThresholdHours: OvertimeThreshold;
 };
 export type Site = {
   id: string;
@@ -2229,7 +2231,6 @@ export type MarkUpload = {
 };
 export type MarkOrder = "asc" | "desc";
 export type PhotoSize = "full" | "thumbnail";
-export type OvertimeThreshold = number;
 export type Org = {
   id: string;
   name: string;

@@ -1,5 +1,10 @@
 import type { RealtimeEventName } from '../../services/realtime/events';
-import { allCacheTags, markChangeTags, type CacheTag } from '.';
+import {
+  allCacheTags,
+  markChangeTags,
+  shiftChangeTags,
+  type CacheTag,
+} from '.';
 
 /**
  * The cached queries that each WebSocket event makes stale. Mark events are too
@@ -9,6 +14,8 @@ export const eventTags: Partial<Record<RealtimeEventName, CacheTag[]>> = {
   // Any event may have been missed while the socket was down.
   ready: allCacheTags,
   'org:updated': allCacheTags,
+  'lock:changed': ['payPeriods'],
+  'shift:changed': shiftChangeTags,
   'employee:changed': ['employees'],
   'enrollment:changed': ['enrollments', 'auth'],
   'mark-request:changed': ['markRequests'],

@@ -10,9 +10,13 @@ export const allCacheTags: CacheTag[] = [...addTagTypes];
 export const markChangeTags: CacheTag[] = [
   'corrections',
   'marks',
+  'payPeriods',
   'reports',
   'review',
 ];
+
+/** The queries that a change to a shift or an assignment makes stale. */
+export const shiftChangeTags: CacheTag[] = ['live', 'reports', 'shifts'];
 
 /**
  * A generated query provides its OpenAPI tag, and a mutation invalidates its
@@ -31,6 +35,9 @@ export const api = generatedApi.enhanceEndpoints({
       invalidatesTags: ['markRequests', ...markChangeTags],
     },
     rejectMarkRequest: { invalidatesTags: ['markRequests', 'review'] },
+    assignShift: { invalidatesTags: shiftChangeTags },
+    removeShift: { invalidatesTags: shiftChangeTags },
+    updateShift: { invalidatesTags: shiftChangeTags },
     listAdmins: { extraOptions: { allPages: true } },
     listApiKeys: { extraOptions: { allPages: true } },
     listCorrections: { extraOptions: { allPages: true } },
@@ -44,6 +51,9 @@ export const api = generatedApi.enhanceEndpoints({
       providesTags: ['enrollments', 'employees'],
     },
     listMarks: { extraOptions: { allPages: true } },
+    listShiftAssignments: { extraOptions: { allPages: true } },
+    // A shift counts its active employees.
+    listShifts: { providesTags: ['shifts', 'employees'] },
     listSites: { extraOptions: { allPages: true } },
   },
 });

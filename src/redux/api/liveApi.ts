@@ -65,6 +65,9 @@ export function applyMarkEvent({
         if (entry) {
           entry.status = status;
           entry.lastMarkAt = lastMarkAt;
+          if (entry.shift && status === 'in') {
+            entry.shift.arrivedAt ??= lastMarkAt;
+          }
         }
       }),
     );

@@ -4,6 +4,8 @@ import {
   type ListMarksApiArg,
   type ListReportRowsApiArg,
   type Mark,
+  type PayPeriodRow,
+  type PeriodLock,
   type ReportRow,
   type ReviewItem,
 } from '.';
@@ -35,6 +37,8 @@ export const {
   useListReviewPagesInfiniteQuery,
   useListCorrectionPagesInfiniteQuery,
   useListMarkPagesInfiniteQuery,
+  useListPayPeriodPagesInfiniteQuery,
+  useListLockPagesInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
     listReportPages: build.infiniteQuery<Page<ReportRow>, ReportFilter, Cursor>(
@@ -45,6 +49,21 @@ export const {
         providesTags: ['reports'],
       },
     ),
+    listPayPeriodPages: build.infiniteQuery<
+      Page<PayPeriodRow>,
+      ReportFilter,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({ queryArg, pageParam }) =>
+        createPageRequest('/pay-periods', pageParam, queryArg),
+      providesTags: ['payPeriods'],
+    }),
+    listLockPages: build.infiniteQuery<Page<PeriodLock>, void, Cursor>({
+      infiniteQueryOptions,
+      query: ({ pageParam }) => createPageRequest('/period-locks', pageParam),
+      providesTags: ['payPeriods'],
+    }),
     listReviewPages: build.infiniteQuery<Page<ReviewItem>, void, Cursor>({
       infiniteQueryOptions,
       query: ({ pageParam }) => createPageRequest('/review', pageParam),

@@ -9,6 +9,8 @@ export interface RealtimeEvents {
   'enrollment:changed': unknown;
   'mark-request:changed': unknown;
   'review:changed': unknown;
+  'shift:changed': unknown;
+  'lock:changed': unknown;
   'device:status': Device;
   'mark:created': MarkEvent;
   'mark:voided': MarkEvent;

@@ -15,6 +15,8 @@ import markRequests from './markRequests.json';
 import marking from './marking.json';
 import reports from './reports.json';
 import settings from './settings.json';
+import payPeriods from './payPeriods.json';
+import shifts from './shifts.json';
 import station from './station.json';
 import live from './live.json';
 import validation from './validation.json';
@@ -37,6 +39,8 @@ export const es = {
   marking,
   reports,
   settings,
+  payPeriods,
+  shifts,
   station,
   live,
   validation,

@@ -7,12 +7,19 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PullToRefresh } from '../../../components/lists/PullToRefresh';
 import { SearchResultList } from '../../../components/lists/SearchResultList';
 import { useAccount } from '../../../hooks/useAccount';
+import { useNow } from '../../../hooks/useNow';
 import type { LiveEntry, LiveStatus } from '../../../redux/api';
 import { sizes, spacing } from '../../../themes';
 import { LiveCountsCard } from './LiveCountsCard';
 import { LiveNotices } from './LiveNotices';
 import { LiveRow } from './LiveRow';
 import { SetupChecklist } from './SetupChecklist';
+import {
+  getShiftState,
+  shiftStateIntervalMs,
+  type ShiftState,
+} from './shiftState';
+import { ShiftStateChips } from './ShiftStateChips';
 
 interface LiveListProps {
   sortedEntries: LiveEntry[];
@@ -25,17 +32,26 @@ export function LiveList({
   hasRefreshFailed,
   onRefresh,
 }: LiveListProps): ReactElement {
-  const { t } = useTranslation(['live', 'common']);
+  const { t } = useTranslation(['live', 'common', 'shifts']);
   const { sites } = useAccount();
   const [siteId, setSiteId] = useState<string>();
   const [status, setStatus] = useState<LiveStatus>();
-  const employeeIds = useMemo(
+  const [shiftState, setShiftState] = useState<ShiftState>();
+  const nowMs = useNow(shiftStateIntervalMs);
+  const siteEntries = useMemo(
     () =>
       sortedEntries
         .filter(entry => !siteId || entry.siteId === siteId)
-        .filter(entry => !status || entry.status === status)
-        .map(entry => entry.employeeId),
-    [sortedEntries, siteId, status],
+        .map(entry => ({ entry, state: getShiftState(entry, nowMs) })),
+    [sortedEntries, siteId, nowMs],
+  );
+  const employeeIds = useMemo(
+    () =>
+      siteEntries
+        .filter(({ entry }) => !status || entry.status === status)
+        .filter(({ state }) => !shiftState || state === shiftState)
+        .map(({ entry }) => entry.employeeId),
+    [siteEntries, status, shiftState],
   );
 
   return (
@@ -55,7 +71,7 @@ export function LiveList({
         </ChipRow>
       )}
       <SearchResultList
-        searchKey={`${siteId} ${status}`}
+        searchKey={`${siteId} ${status} ${shiftState}`}
         data={employeeIds}
         keyExtractor={employeeId => employeeId}
         renderItem={renderRow}
@@ -67,6 +83,11 @@ export function LiveList({
               selectedStatus={status}
               onSelectStatus={setStatus}
             />
+            <ShiftStateChips
+              states={siteEntries.map(({ state }) => state)}
+              selectedState={shiftState}
+              onSelect={setShiftState}
+            />
             <LiveNotices
               hasRefreshFailed={hasRefreshFailed}
               onRetry={onRefresh}
@@ -75,7 +96,14 @@ export function LiveList({
           </View>
         }
         ListEmptyComponent={
-          <EmptyState icon={Users} title={t(`noMatch.${status ?? 'site'}`)} />
+          <EmptyState
+            icon={Users}
+            title={
+              shiftState
+                ? t('shifts:live.noMatch')
+                : t(`noMatch.${status ?? 'site'}`)
+            }
+          />
         }
       />
     </>

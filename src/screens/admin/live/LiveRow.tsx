@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/feedback/Badge';
 import { Avatar } from '../../../components/images/Avatar';
 import { ListRow } from '../../../components/lists/ListRow';
-import { Typography } from '../../../components/text/Typography';
-import { useDateFormat } from '../../../hooks/useDateFormat';
 import { usePhotoSource } from '../../../hooks/usePhotoSource';
 import { useSiteName } from '../../../hooks/useSiteName';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLiveEntry } from '../../../redux/api/liveApi';
-import { liveStatusColors } from './liveStatuses';
+import { LiveRowStatus } from './LiveRowStatus';
 
 /** Subscribes to its own entry, so that an event re-renders no other row. */
 export const LiveRow = memo(function LiveRowContent({
@@ -18,35 +14,23 @@ export const LiveRow = memo(function LiveRowContent({
 }: {
   employeeId: string;
 }): ReactElement | null {
-  const { t } = useTranslation('live');
   const navigation = useNavigation();
-  const { formatTime } = useDateFormat();
   const entry = useAppSelector(state => selectLiveEntry(state, employeeId));
   const photo = usePhotoSource(entry?.photoRef);
   const siteName = useSiteName(entry?.siteId);
   if (!entry) {
     return null;
   }
-  const { name, status, lastMarkAt } = entry;
+  const { name, status, shift } = entry;
+  // A day off is no absence to draw attention to.
+  const dotStatus = status === 'absent' && shift?.isDayOff ? 'out' : status;
 
   return (
     <ListRow
       title={name}
       subtitle={siteName}
-      leading={<Avatar name={name} photo={photo} status={status} />}
-      trailing={
-        <>
-          {lastMarkAt && (
-            <Typography variant="caption" color="textSecondary">
-              {formatTime(lastMarkAt)}
-            </Typography>
-          )}
-          <Badge
-            label={t(`status.${status}`)}
-            tone={liveStatusColors[status].badge}
-          />
-        </>
-      }
+      leading={<Avatar name={name} photo={photo} status={dotStatus} />}
+      trailing={<LiveRowStatus entry={entry} />}
       onPress={() => navigation.navigate('EmployeeDetail', { employeeId })}
     />
   );

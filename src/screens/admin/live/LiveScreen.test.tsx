@@ -5,11 +5,12 @@ import { useUserConnection } from '../../../hooks/useUserConnection';
 import {
   createAccount,
   createNetworkError,
+  createShiftDay,
   mockApi,
   renderScreen,
 } from '../../../testing';
 import { LiveScreen } from './LiveScreen';
-import { sortIntervalMs } from './useLiveBoard';
+import { latenessRefetchDelayMs, sortIntervalMs } from './useLiveBoard';
 
 const account = createAccount({
   sites: [
@@ -222,4 +223,61 @@ it('hides the checklist with employees and a station', async () => {
   await renderLoadedLive();
 
   expect(screen.queryByText('Pair a station')).toBeNull();
+});
+
+describe('with shifts', () => {
+  const lateDay = createShiftDay({
+    arrivedAt: '2027-01-14T09:12:00Z',
+    minutesLate: 12,
+  });
+  const laterDay = createShiftDay({
+    startsAt: '2027-01-14T09:10:00Z',
+    lateFrom: '2027-01-14T09:13:00Z',
+  });
+
+  function createLive(shift, status = 'absent') {
+    return { ...live, items: [entries[0], { ...entries[1], status, shift }] };
+  }
+
+  it.each([
+    ['Not arrived', createShiftDay(), 'absent'],
+    ['Day off', createShiftDay({ isDayOff: true }), 'absent'],
+    ['Due 09:10', laterDay, 'absent'],
+    ['12 min late', lateDay, 'in'],
+  ])('labels a row "%s"', async (expected, shift, status) => {
+    renderLive({ 'GET /live': createLive(shift, status) });
+
+    expect(await screen.findByText(expected)).toBeVisible();
+  });
+
+  it('shows "Not arrived" once the grace has passed', async () => {
+    renderLive({ 'GET /live': createLive(laterDay) });
+    await screen.findByText('Due 09:10');
+
+    await act(() => jest.advanceTimersByTimeAsync(75_000));
+
+    expect(screen.getByText('Not arrived')).toBeVisible();
+  });
+
+  it('filters by a count', async () => {
+    renderLive({ 'GET /live': createLive(createShiftDay()) });
+
+    fireEvent.press(await screen.findByText('1 not arrived'));
+
+    expect(screen.queryByText('Amara')).toBeNull();
+    expect(screen.getByText('Jonas')).toBeVisible();
+  });
+
+  it.each([
+    ['a late', createShiftDay(), 2],
+    ['no punctual', laterDay, 1],
+  ])('refetches after %s arrival', async (_, shift, expectedRequestCount) => {
+    const { api } = renderLive({ 'GET /live': createLive(shift) });
+    await screen.findByText('Jonas');
+
+    await act(async () => api.emitEvent('mark:created', jonasClocksIn));
+    await act(() => jest.advanceTimersByTimeAsync(latenessRefetchDelayMs));
+
+    expect(api.getRequests('GET /live')).toHaveLength(expectedRequestCount);
+  });
 });

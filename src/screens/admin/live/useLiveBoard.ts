@@ -13,12 +13,16 @@ import { api, type LiveEntry, type MarkEvent } from '../../../redux/api';
 import {
   applyMarkEvent,
   selectLiveEntries,
+  selectLiveEntry,
   useGetLiveBoardQuery,
 } from '../../../redux/api/liveApi';
 import type { RootState } from '../../../redux/rootReducer';
+import { isLatenessStale } from './shiftState';
 
 /** However many events arrive, the list is reordered once in this time. */
 export const sortIntervalMs = 2000;
+/** However many late arrivals there are, Live is refetched for them once in this time. */
+export const latenessRefetchDelayMs = 3000;
 /** An overnight shift lapses with time, which no event announces. */
 const pollingIntervalMs = 5 * 60_000;
 
@@ -71,11 +75,29 @@ export function useLiveBoard(): LiveBoardState {
   useLayoutEffect(sortEntries, [sortEntries, loadedAt]);
 
   const sortTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(sortTimer.current), []);
+  const refetchTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(
+    () => () => {
+      clearTimeout(sortTimer.current);
+      clearTimeout(refetchTimer.current);
+    },
+    [],
+  );
 
   async function handleMarkEvent(event: MarkEvent): Promise<void> {
     if (event.needsReview) {
       dispatch(api.util.invalidateTags(['review']));
+    }
+    if (
+      isLatenessStale(
+        selectLiveEntry(store.getState(), event.employeeId),
+        event,
+      )
+    ) {
+      refetchTimer.current ??= setTimeout(() => {
+        refetchTimer.current = undefined;
+        refetch();
+      }, latenessRefetchDelayMs);
     }
     await dispatch(applyMarkEvent(event));
     sortTimer.current ??= setTimeout(() => {

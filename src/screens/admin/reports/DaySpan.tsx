@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Typography } from '../../../components/text/Typography';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useShiftText } from '../../../hooks/useShiftText';
 import type { DayFlag } from '../../../redux/api';
 import { getDayFaults, type WorkDay } from './dayFaults';
 
-/** A day's first in, last out and faults on one line: "08:45 – missing out". */
+/** A day's first in, last out, faults and lateness on one line: "08:45 – missing out". */
 export function DaySpan({ day }: { day: WorkDay }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatTime, formatIsoDate } = useDateFormat();
+  const { formatMinutesLate } = useShiftText();
   const start = day.intervals.at(0)?.in;
   const end = day.intervals.at(-1)?.out;
   const otherFaults = getDayFaults(day).filter(
@@ -49,6 +51,12 @@ export function DaySpan({ day }: { day: WorkDay }): ReactElement {
           {' – '}
           {renderEnd()}
           {otherFaults.map(fault => renderFault(fault, ' · '))}
+          {day.minutesLate ? (
+            <Typography
+              variant="caption"
+              color="warning"
+            >{` · ${formatMinutesLate(day.minutesLate)}`}</Typography>
+          ) : null}
         </>
       )}
     </Typography>

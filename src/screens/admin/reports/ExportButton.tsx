@@ -12,12 +12,24 @@ import { useCheckExportMutation } from '../../../redux/api/reportApi';
 import { ExportCheckSheet } from './ExportCheckSheet';
 import { hasOpenPoints } from './OpenPointsCard';
 
-/** Exports the report, after a warning if its hours could still change. */
-export function ExportButton({
-  filter,
-}: {
+const files = {
+  report: { url: '/reports/export', namePrefix: 'daymark' },
+  payPeriod: { url: '/pay-periods/export', namePrefix: 'daymark-pay-period' },
+};
+
+interface ExportButtonProps {
+  file: keyof typeof files;
   filter: ReportFilter;
-}): ReactElement {
+  /** A locked range cannot change, so it is exported without the warning. */
+  isLocked?: boolean;
+}
+
+/** Exports a range as CSV, after a warning if its hours could still change. */
+export function ExportButton({
+  file,
+  filter,
+  isLocked,
+}: ExportButtonProps): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
@@ -31,9 +43,9 @@ export function ExportButton({
   function exportReport(): Promise<void> {
     setOpenCheck(undefined);
     return download.downloadCsv({
-      url: '/reports/export',
+      url: files[file].url,
       params: filter,
-      fileName: `daymark-${filter.from}-${filter.to}.csv`,
+      fileName: `${files[file].namePrefix}-${filter.from}-${filter.to}.csv`,
     });
   }
 
@@ -64,7 +76,7 @@ export function ExportButton({
         label={t('export.action')}
         icon={Share}
         isBusy={checkState.isLoading || download.isDownloading}
-        onPress={checkAndExport}
+        onPress={isLocked ? exportReport : checkAndExport}
       />
       {openCheck && (
         <ExportCheckSheet

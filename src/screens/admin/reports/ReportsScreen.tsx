@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../../components/buttons/Chip';
 import { DateRangeChip } from '../../../components/buttons/DateRangeChip';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { SettingsButton } from '../../../components/buttons/SettingsButton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { TitleBar } from '../../../components/layout/TitleBar';
 import { getLoadedItems, PagedList } from '../../../components/lists/PagedList';
+import { useAccount } from '../../../hooks/useAccount';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
 import { useToday } from '../../../hooks/useToday';
@@ -30,14 +33,16 @@ import { TotalsCard } from './TotalsCard';
 const queryOptions = { refetchOnMountOrArgChange: true };
 
 export function ReportsScreen(): ReactElement {
-  const { t } = useTranslation(['reports', 'app']);
+  const { t } = useTranslation(['reports', 'app', 'payPeriods']);
   const navigation = useNavigation();
   const { timeZone, formatLongDate } = useDateFormat();
   const today = useToday();
+  const { weekStartDay } = useAccount().org;
   const [selectedRange, setSelectedRange] = useState<DateRange>();
   const [siteId, setSiteId] = useState<string>();
   const [employee, setEmployee] = useState<Employee>();
-  const range = selectedRange ?? getPresetRange('last14Days', today);
+  const range =
+    selectedRange ?? getPresetRange('last14Days', today, weekStartDay);
   const filter = { ...range, siteId, employeeId: employee?.id };
 
   const rowsQuery = useListReportPagesInfiniteQuery(filter, queryOptions);
@@ -54,11 +59,20 @@ export function ReportsScreen(): ReactElement {
   }
 
   return (
-    <Screen footer={hasRows && <ExportButton filter={filter} />}>
+    <Screen footer={hasRows && <ExportButton file="report" filter={filter} />}>
       <TitleBar
         title={t('app:tabs.Reports')}
         subtitle={t('timeZone', { timeZone: timeZone.replaceAll('_', ' ') })}
-        actions={<SettingsButton />}
+        actions={
+          <>
+            <IconButton
+              icon={Wallet}
+              label={t('payPeriods:title')}
+              onPress={() => navigation.navigate('PayPeriod')}
+            />
+            <SettingsButton />
+          </>
+        }
       />
       <ChipRow>
         <DateRangeChip range={range} onChange={setSelectedRange} />

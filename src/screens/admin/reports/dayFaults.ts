@@ -3,7 +3,7 @@ import type { DayFlag, ReportRow } from '../../../redux/api';
 /** What a report row and a correction's preview both say about a day. */
 export type WorkDay = Pick<
   ReportRow,
-  'workDate' | 'workedHours' | 'flags' | 'stillIn' | 'intervals'
+  'workDate' | 'workedHours' | 'flags' | 'stillIn' | 'intervals' | 'minutesLate'
 >;
 
 /** The day's flags, without a `missing_out` that only means "still in". */

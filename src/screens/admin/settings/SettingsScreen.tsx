@@ -8,6 +8,7 @@ import { AccountSection } from '../../account/AccountSection';
 import { PreferencesSection } from '../../account/PreferencesSection';
 import { ClockingSection } from './ClockingSection';
 import { OrgSection } from './OrgSection';
+import { ShiftsAndPaySection } from './ShiftsAndPaySection';
 
 export function SettingsScreen({
   navigation,
@@ -19,6 +20,7 @@ export function SettingsScreen({
       <ScrollContent>
         <OrgSection />
         <ClockingSection />
+        <ShiftsAndPaySection />
         <PreferencesSection />
         <AccountSection />
       </ScrollContent>

@@ -9,6 +9,7 @@ import { TitleBar } from '../../../../components/layout/TitleBar';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import type { ScreenProps } from '../../../../navigation/types';
 import { useGetEmployeeQuery } from '../../../../redux/api';
+import { EmployeeShiftRow } from '../../shifts/EmployeeShiftRow';
 import { EmployeeActions } from './EmployeeActions';
 import { EmployeeSummary } from './EmployeeSummary';
 import { MarkHistory } from './MarkHistory';
@@ -52,6 +53,7 @@ export function EmployeeDetailScreen({
       <MarkHistory employeeId={employee.id}>
         <EmployeeSummary employee={employee} />
         <EmployeeActions employee={employee} />
+        <EmployeeShiftRow employeeId={employee.id} />
       </MarkHistory>
     </Screen>
   );
