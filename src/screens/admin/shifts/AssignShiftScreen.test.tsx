@@ -30,7 +30,7 @@ function createApi(routes = {}) {
       },
       { employeeId: 'amara', shiftId: 'shift-2', from: '2027-01-18', to: null },
     ]),
-    'POST /shift-assignments': undefined,
+    'POST /shift-assignments': '',
     ...routes,
   });
 }

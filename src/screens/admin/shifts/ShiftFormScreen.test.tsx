@@ -85,7 +85,7 @@ it('shows a name in use beside its field', async () => {
 });
 
 it('removes the shift after a confirmation', async () => {
-  const api = mockApi({ 'DELETE /shifts/shift-1': undefined });
+  const api = mockApi({ 'DELETE /shifts/shift-1': '' });
   const { onNavigate } = renderScreen(ShiftFormScreen, {
     api,
     params: { shift },
