@@ -1,5 +1,8 @@
 version: '2'
 
+run:
+  build-tags: [heavy]
+
 linters:
   default: standard
   enable:
@@ -23,7 +26,7 @@ linters:
           msg: Save upserts, Or escapes the organisation filter, and the schema comes from SQL migrations
     # Imports run one way. A package imports its own layer and earlier ones:
     #   1. pure: model, apperror, access, clock, config, timesheet, pin
-    #   2. infrastructure: database, changefeed, ratelimit, photo, realtime, jobs, mail
+    #   2. infrastructure: database, changefeed, ratelimit, photo, realtime, jobs, mail, metrics
     #   3. accounts: org, auth, apikey, webhook
     #   4. directory: employee, csvimport, enrollment, device, shift, privacy
     #   5. attendance: mark, correction, markrequest, review, report, payperiod, alert
@@ -44,10 +47,11 @@ linters:
             - {pkg: daymark/server/internal/realtime, desc: it is in a later layer}
             - {pkg: daymark/server/internal/jobs, desc: it is in a later layer}
             - {pkg: daymark/server/internal/mail, desc: it is in a later layer}
+            - {pkg: daymark/server/internal/metrics, desc: it is in a later layer}
         accounts:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/org, desc: it is in a later layer}
@@ -57,7 +61,7 @@ linters:
         directory:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics,org,auth,apikey,webhook}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/employee, desc: it is in a later layer}
@@ -69,7 +73,7 @@ linters:
         attendance:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/mark, desc: it is in a later layer}
@@ -82,7 +86,7 @@ linters:
         transport:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy,mark,correction,markrequest,review,report,payperiod,alert}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy,mark,correction,markrequest,review,report,payperiod,alert}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/httpapi, desc: it is in a later layer}

@@ -44,22 +44,20 @@ func serve(ctx context.Context, environ []string, logOutput io.Writer) (err erro
 		return err
 	}
 
-	listener, err := net.Listen("tcp", settings.HTTPAddress)
+	serveError := make(chan error, 2)
+	if settings.MetricsAddress != "" {
+		metricsServer, err := startHTTPServer(settings.MetricsAddress, instance.MetricsHandler, logger, serveError)
+		if err != nil {
+			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+		}
+		defer metricsServer.Close()
+		logger.Info("serving metrics", "address", metricsServer.Addr)
+	}
+	server, err := startHTTPServer(settings.HTTPAddress, instance.Handler, logger, serveError)
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
-	server := &http.Server{
-		Handler:           instance.Handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       readTimeout,
-		WriteTimeout:      writeTimeout,
-		IdleTimeout:       idleTimeout,
-		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
-	}
-	serveError := make(chan error, 1)
-	go func() { serveError <- server.Serve(listener) }()
-	logger.Info("listening", "address", listener.Addr().String())
+	logger.Info("listening", "address", server.Addr)
 
 	select {
 	case err := <-serveError:
@@ -73,4 +71,24 @@ func serve(ctx context.Context, environ []string, logOutput io.Writer) (err erro
 		return errors.Join(fmt.Errorf("finish requests: %w", err), server.Close())
 	}
 	return nil
+}
+
+// startHTTPServer serves handler in the background, and sends the error that ends it to serveError.
+func startHTTPServer(address string, handler http.Handler, logger *slog.Logger, serveError chan<- error) (*http.Server, error) {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return nil, err
+	}
+	server := &http.Server{
+		Addr:              listener.Addr().String(),
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
+	}
+	go func() { serveError <- server.Serve(listener) }()
+	return server, nil
 }

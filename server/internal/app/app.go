@@ -12,6 +12,7 @@ import (
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
 	"daymark/server/internal/httpapi"
+	"daymark/server/internal/metrics"
 )
 
 // Options holds the settings and the dependencies that tests replace.
@@ -24,8 +25,9 @@ type Options struct {
 
 // App is one running server instance, without its listener.
 type App struct {
-	Handler  http.Handler
-	Services *httpapi.Server
+	Handler        http.Handler
+	MetricsHandler http.Handler
+	Services       *httpapi.Server
 	// stopWorkers holds the stop function of each background worker, in starting order.
 	stopWorkers []func()
 }
@@ -50,7 +52,11 @@ func Start(ctx context.Context, options Options) (_ *App, err error) {
 		return nil, err
 	}
 	registerJobs(services)
-	handler, err := httpapi.NewRouter(services, options.Config.TrustedProxies)
+	registry, err := metrics.NewRegistry(db, options.Clock, services.Hub.CountSockets)
+	if err != nil {
+		return nil, err
+	}
+	handler, err := httpapi.NewRouter(services, options.Config.TrustedProxies, registry)
 	if err != nil {
 		return nil, err
 	}
@@ -58,7 +64,7 @@ func Start(ctx context.Context, options Options) (_ *App, err error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: handler, Services: services, stopWorkers: []func(){stopHub}}, nil
+	return &App{Handler: handler, MetricsHandler: registry.NewHandler(), Services: services, stopWorkers: []func(){stopHub}}, nil
 }
 
 // StartJobs starts running background jobs through the Redis at redisURL.

@@ -50,7 +50,7 @@ var (
 	ErrAlreadyDecided  = New(Conflict, "already_decided", "The request has already been approved or rejected")
 	ErrValidation      = New(Invalid, "validation_failed", "The request is invalid")
 	ErrRateLimited     = New(RateLimited, "rate_limited", "Too many requests")
-	ErrUnavailable     = New(Unavailable, "unavailable", "The service is temporarily unavailable")
+	ErrUnavailable     = &Error{Kind: Unavailable, Code: "unavailable", Message: "The service is temporarily unavailable", RetryAfter: 5 * time.Second}
 )
 
 // New returns an error with a stable code and a client-safe message.

@@ -20,6 +20,7 @@ type Config struct {
 	TokenSecret      string         `env:"TOKEN_SECRET,required"`
 	PINSecret        string         `env:"PIN_SECRET,required"`
 	HTTPAddress      string         `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MetricsAddress   string         `env:"METRICS_ADDRESS"`
 	PhotoDirectory   string         `env:"PHOTO_DIRECTORY" envDefault:"photos"`
 	RedisURL         string         `env:"REDIS_URL" envDefault:"redis://127.0.0.1:6379"`
 	SMTPURL          string         `env:"SMTP_URL"`

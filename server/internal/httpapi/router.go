@@ -12,10 +12,13 @@ import (
 	"daymark/server/api"
 	"daymark/server/internal/config"
 	"daymark/server/internal/httpapi/gen"
+	"daymark/server/internal/metrics"
 )
 
+const socketPath = "/ws"
+
 // NewRouter returns the handler of every operation. It fails when a route has no security rule.
-func NewRouter(server *Server, trustedProxies []config.AddressRange) (http.Handler, error) {
+func NewRouter(server *Server, trustedProxies []config.AddressRange, registry *metrics.Registry) (http.Handler, error) {
 	operations, err := parseOperations(api.Document)
 	if err != nil {
 		return nil, err
@@ -26,6 +29,7 @@ func NewRouter(server *Server, trustedProxies []config.AddressRange) (http.Handl
 	router.HTTPErrorHandler = writeError
 	router.IPExtractor = newIPExtractor(trustedProxies)
 	router.Use(
+		observeRequests(registry, operations),
 		server.logRequest,
 		middleware.RecoverWithConfig(middleware.RecoverConfig{
 			DisableStackAll:     true,
@@ -36,9 +40,10 @@ func NewRouter(server *Server, trustedProxies []config.AddressRange) (http.Handl
 		}),
 		setResponseHeaders,
 		server.enforceOperationRules(operations),
+		serializeLargeBodies(operations),
 	)
 	gen.RegisterHandlers(router, gen.NewStrictHandler(server, []gen.StrictMiddlewareFunc{validateRequest}))
-	router.GET("/ws", server.openSocket)
+	router.GET(socketPath, server.openSocket)
 
 	for _, route := range router.Routes() {
 		if _, ok := operations[routeKey{route.Method, route.Path}]; !ok {
