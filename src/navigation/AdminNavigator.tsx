@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useUserConnection } from '../hooks/useUserConnection';
+import { useRollCallSync } from '../screens/admin/rollCall/useRollCallSync';
 import { adminScreens, adminTabs } from './adminRoutes';
 import { AdminTabBar } from './AdminTabBar';
 import { ScreenStack } from './ScreenStack';
@@ -14,6 +15,7 @@ const screens = { AdminTabs, ...adminScreens };
 
 export function AdminNavigator(): ReactElement {
   useUserConnection();
+  useRollCallSync();
   return <ScreenStack screens={screens} />;
 }
 

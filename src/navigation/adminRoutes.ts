@@ -21,6 +21,10 @@ import {
   type ReportsParamList,
 } from '../screens/admin/reports/routes';
 import {
+  rollCallScreens,
+  type RollCallParamList,
+} from '../screens/admin/rollCall/routes';
+import {
   settingsScreens,
   type SettingsParamList,
 } from '../screens/admin/settings/routes';
@@ -32,6 +36,10 @@ import {
   shiftsScreens,
   type ShiftsParamList,
 } from '../screens/admin/shifts/routes';
+import {
+  webhooksScreens,
+  type WebhooksParamList,
+} from '../screens/admin/webhooks/routes';
 import type { AdminTab, AdminTabParamList, ScreenMap } from './types';
 
 /** In display order. */
@@ -45,6 +53,8 @@ export const adminTabs: AdminTab[] = [
 
 /** The screens that open above the tabs. */
 type AreaParamList = ApiKeysParamList &
+  RollCallParamList &
+  WebhooksParamList &
   CorrectionsParamList &
   EmployeesParamList &
   PayPeriodsParamList &
@@ -54,6 +64,8 @@ type AreaParamList = ApiKeysParamList &
 
 export const adminScreens: ScreenMap<AreaParamList> = {
   ...apiKeysScreens,
+  ...rollCallScreens,
+  ...webhooksScreens,
   ...correctionsScreens,
   ...employeesScreens,
   ...payPeriodsScreens,

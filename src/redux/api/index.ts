@@ -38,6 +38,7 @@ export const api = generatedApi.enhanceEndpoints({
     assignShift: { invalidatesTags: shiftChangeTags },
     removeShift: { invalidatesTags: shiftChangeTags },
     updateShift: { invalidatesTags: shiftChangeTags },
+    getRollCall: { providesTags: ['rollCall', 'employees'] },
     listAdmins: { extraOptions: { allPages: true } },
     listApiKeys: { extraOptions: { allPages: true } },
     listCorrections: { extraOptions: { allPages: true } },

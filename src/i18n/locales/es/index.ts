@@ -19,7 +19,9 @@ import payPeriods from './payPeriods.json';
 import shifts from './shifts.json';
 import station from './station.json';
 import live from './live.json';
+import rollCall from './rollCall.json';
 import validation from './validation.json';
+import webhooks from './webhooks.json';
 
 export const es = {
   account,
@@ -43,5 +45,7 @@ export const es = {
   shifts,
   station,
   live,
+  rollCall,
   validation,
+  webhooks,
 };

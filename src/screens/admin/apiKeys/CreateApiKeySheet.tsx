@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { SecretSheet } from '../../../components/sheets/SecretSheet';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import {
   useCreateApiKeyMutation,
@@ -10,7 +11,6 @@ import {
   type CreatedApiKey,
 } from '../../../redux/api';
 import { nameSchema } from '../../../utils/fieldSchemas';
-import { NewApiKeySheet } from './NewApiKeySheet';
 
 const schema = Joi.object<CreateApiKeyRequest>({ label: nameSchema });
 
@@ -31,7 +31,15 @@ export function CreateApiKeySheet({
   });
 
   if (createdKey) {
-    return <NewApiKeySheet createdKey={createdKey} onClose={onClose} />;
+    return (
+      <SecretSheet
+        title={t('created.title')}
+        description={createdKey.label}
+        secret={createdKey.key}
+        warning={t('created.warning')}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <ConfirmSheet

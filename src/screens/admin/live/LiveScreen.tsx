@@ -15,6 +15,7 @@ import { TitleBar } from '../../../components/layout/TitleBar';
 import { PullToRefresh } from '../../../components/lists/PullToRefresh';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { RollCallButton } from '../rollCall/RollCallButton';
 import { LiveList } from './LiveList';
 import { SetupChecklist } from './SetupChecklist';
 import { useLiveBoard } from './useLiveBoard';
@@ -68,7 +69,12 @@ export function LiveScreen(): ReactElement {
       <TitleBar
         title={t('tabs.Live')}
         subtitle={formatLongDate(date)}
-        actions={<SettingsButton />}
+        actions={
+          <>
+            <RollCallButton />
+            <SettingsButton />
+          </>
+        }
       />
       {renderContent()}
     </Screen>

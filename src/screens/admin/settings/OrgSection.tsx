@@ -3,6 +3,7 @@ import Building from 'lucide-react-native/icons/building';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Webhook from 'lucide-react-native/icons/webhook';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
@@ -14,7 +15,7 @@ import { NameSheet } from '../../../components/sheets/NameSheet';
 import { TimeZoneRow } from './TimeZoneRow';
 
 export function OrgSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'apiKeys', 'auth']);
+  const { t } = useTranslation(['settings', 'apiKeys', 'webhooks', 'auth']);
   const navigation = useNavigation();
   const { org, sites } = useAccount();
   const [updateOrg] = useUpdateOrgMutation();
@@ -45,6 +46,11 @@ export function OrgSection(): ReactElement {
           title={t('apiKeys:title')}
           icon={KeyRound}
           onPress={() => navigation.navigate('ApiKeys')}
+        />
+        <ListRow
+          title={t('webhooks:title')}
+          icon={Webhook}
+          onPress={() => navigation.navigate('Webhooks')}
         />
       </Card>
       {isRenaming && (

@@ -1,0 +1,64 @@
+import { createHmac } from 'node:crypto';
+import { expect } from './support/fixtures';
+import { expectText, pressButton } from './support/station';
+import { test } from './support/webhookReceiver';
+
+test('a webhook added in Settings receives a signed mark', async ({
+  org,
+  openPhone,
+  receiver,
+}) => {
+  const employee = await org.createEmployee({ name: 'Amara Okafor' });
+  const station = await org.pairStation();
+  const phone = await openPhone({ signedInAs: org.admin });
+  await pressButton(phone, 'Settings');
+  await pressButton(phone, 'Webhooks');
+  await pressButton(phone, 'New webhook');
+  await phone.page.getByLabel('URL').fill(receiver.url);
+  await pressButton(phone, 'Add webhook');
+  await pressButton(phone, 'Copy or share');
+  const secret = (await phone.waitForShare()).text;
+  await pressButton(phone, 'Done');
+
+  const mark = await station.recordMark(employee);
+
+  await expect.poll(() => receiver.requests).toHaveLength(1);
+  const [{ headers, body }] = receiver.requests;
+  const signature = createHmac(
+    'sha256',
+    Buffer.from(secret.replace('whsec_', ''), 'base64'),
+  )
+    .update(`${headers['webhook-id']}.${headers['webhook-timestamp']}.${body}`)
+    .digest('base64');
+  expect(headers['webhook-signature']).toBe(`v1,${signature}`);
+  expect(JSON.parse(body)).toMatchObject({ type: 'mark.created', data: mark });
+});
+
+test('a test that fails is delivered after the URL is edited', async ({
+  org,
+  openPhone,
+  receiver,
+}) => {
+  receiver.status = 404;
+  await org.api.post('/webhooks', {
+    url: `${receiver.url}/old`,
+    events: ['mark.created'],
+  });
+  const phone = await openPhone({ signedInAs: org.admin });
+  await pressButton(phone, 'Settings');
+  await pressButton(phone, 'Webhooks');
+  await phone.page.getByRole('button', { name: '/old' }).click();
+  await pressButton(phone, 'Send test');
+  await expectText(phone, 'The tool answered with error 404');
+
+  receiver.status = 200;
+  await pressButton(phone, 'Edit webhook');
+  await phone.page.getByLabel('URL').fill(`${receiver.url}/new`);
+  await pressButton(phone, 'Save');
+  await pressButton(phone, 'Send test');
+
+  await expectText(phone, 'Delivered');
+  await expect(
+    phone.page.getByText('/new').filter({ visible: true }),
+  ).toBeVisible();
+});

@@ -1,0 +1,44 @@
+import WebhookIcon from 'lucide-react-native/icons/webhook';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/feedback/Badge';
+import { IconCircle } from '../../../components/images/IconCircle';
+import { ListRow } from '../../../components/lists/ListRow';
+import type { Webhook } from '../../../redux/api';
+
+const stateTones = {
+  active: 'success',
+  failing: 'danger',
+  paused: 'neutral',
+} as const;
+
+function getState({ isEnabled, isFailing }: Webhook): keyof typeof stateTones {
+  if (!isEnabled) {
+    return 'paused';
+  }
+  return isFailing ? 'failing' : 'active';
+}
+
+interface WebhookRowProps {
+  webhook: Webhook;
+  onPress?(): void;
+}
+
+export function WebhookRow({
+  webhook,
+  onPress,
+}: WebhookRowProps): ReactElement {
+  const { t } = useTranslation('webhooks');
+  const state = getState(webhook);
+  return (
+    <ListRow
+      title={webhook.url.replace(/^https?:\/\//i, '')}
+      subtitle={t('eventCount', { count: webhook.events.length })}
+      leading={
+        <IconCircle icon={WebhookIcon} size={40} tone={stateTones[state]} />
+      }
+      trailing={<Badge label={t(`state.${state}`)} tone={stateTones[state]} />}
+      onPress={onPress}
+    />
+  );
+}
