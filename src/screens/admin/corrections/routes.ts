@@ -1,7 +1,7 @@
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { AdminTab, ScreenMap } from '../../../navigation/types';
 import { CorrectionsScreen } from './CorrectionsScreen';
-import type { CorrectionDraft } from './form/correctionDraft';
+import type { CorrectionDraft } from '../../../services/corrections/correction-draft';
 import { CorrectMarkScreen } from './form/CorrectMarkScreen';
 import { ReviewCountBadge } from './review/ReviewCountBadge';
 

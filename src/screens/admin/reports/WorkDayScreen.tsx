@@ -19,7 +19,7 @@ import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Mark } from '../../../redux/api';
-import { proposeNextMark } from '../corrections/form/proposeNextMark';
+import { proposeNextMark } from '../../../services/corrections/propose-next-mark';
 import { CorrectionRow } from '../corrections/history/CorrectionRow';
 import { MarkActionsSheet } from '../corrections/MarkActionsSheet';
 import { OvernightRow } from '../settings/OvernightRow';

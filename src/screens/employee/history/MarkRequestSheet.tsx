@@ -14,9 +14,9 @@ import {
   getInitialValues,
   type CorrectionDraft,
   type CorrectionValues,
-} from '../../admin/corrections/form/correctionDraft';
-import { MarkTimeFields } from '../../admin/corrections/form/MarkTimeFields';
-import { proposeNextMark } from '../../admin/corrections/form/proposeNextMark';
+} from '../../../services/corrections/correction-draft';
+import { MarkTimeFields } from '../../../components/inputs/MarkTimeFields';
+import { proposeNextMark } from '../../../services/corrections/propose-next-mark';
 import { useAttendance } from '../AttendanceProvider';
 
 interface MarkRequestSheetProps {

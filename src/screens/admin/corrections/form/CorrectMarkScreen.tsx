@@ -19,10 +19,10 @@ import {
   createCorrectionSchema,
   getInitialValues,
   type CorrectionValues,
-} from './correctionDraft';
+} from '../../../../services/corrections/correction-draft';
 import { CorrectionPreview } from './CorrectionPreview';
 import { EmployeeField } from './EmployeeField';
-import { MarkTimeFields } from './MarkTimeFields';
+import { MarkTimeFields } from '../../../../components/inputs/MarkTimeFields';
 import { useReasonSuggestions } from './useReasonSuggestions';
 
 /** Adds a mark, voids one or changes its time, and shows the resulting day first. */

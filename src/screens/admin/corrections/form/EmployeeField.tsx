@@ -4,7 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../../../components/inputs/SelectField';
 import { EmployeePickerSheet } from '../../../../components/sheets/EmployeePickerSheet';
-import type { CorrectionValues } from './correctionDraft';
+import type { CorrectionValues } from '../../../../services/corrections/correction-draft';
 
 export function EmployeeField({
   control,

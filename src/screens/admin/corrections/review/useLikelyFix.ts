@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import type { ReviewItem } from '../../../../redux/api';
-import type { CorrectionDraft } from '../form/correctionDraft';
+import type { CorrectionDraft } from '../../../../services/corrections/correction-draft';
 
 interface LikelyFix {
   label: string;

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../../components/buttons/Chip';
-import { DateField } from '../../../../components/inputs/DateField';
-import { FieldFrame } from '../../../../components/inputs/FieldFrame';
-import { Typography } from '../../../../components/text/Typography';
-import { useDateFormat } from '../../../../hooks/useDateFormat';
-import { spacing } from '../../../../themes';
-import type { CorrectionValues } from './correctionDraft';
+import { Chip } from '../buttons/Chip';
+import { DateField } from './DateField';
+import { FieldFrame } from './FieldFrame';
+import { Typography } from '../text/Typography';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { spacing } from '../../themes';
+import type { CorrectionValues } from '../../services/corrections/correction-draft';
 
 interface MarkTimeFieldsProps {
   form: UseFormReturn<CorrectionValues>;

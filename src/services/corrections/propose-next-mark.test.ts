@@ -1,4 +1,4 @@
-import { proposeNextMark } from './proposeNextMark';
+import { proposeNextMark } from './propose-next-mark';
 
 const toInstant = (time: string | null) => time && `2027-01-13T${time}:00.000Z`;
 const nextDay = new Date('2027-01-14T12:00:00Z');

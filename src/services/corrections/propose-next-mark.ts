@@ -1,5 +1,5 @@
-import type { MarkType, ReportRow } from '../../../../redux/api';
-import { moment, type Moment } from '../../../../utils/moment';
+import type { MarkType, ReportRow } from '../../redux/api';
+import { moment, type Moment } from '../../utils/moment';
 
 const defaultShiftHours = 8;
 const defaultStartTime = '09:00';

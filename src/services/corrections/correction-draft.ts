@@ -1,7 +1,7 @@
 import Joi from 'joi';
-import type { CorrectionRequest, Mark, MarkType } from '../../../../redux/api';
-import { reasonSchema } from '../../../../utils/fieldSchemas';
-import { moment } from '../../../../utils/moment';
+import type { CorrectionRequest, Mark, MarkType } from '../../redux/api';
+import { reasonSchema } from '../../utils/fieldSchemas';
+import { moment } from '../../utils/moment';
 
 export interface EmployeeRef {
   id: string;
