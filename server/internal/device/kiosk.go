@@ -15,12 +15,6 @@ import (
 	"daymark/server/internal/ratelimit"
 )
 
-// The refusals that a PIN change and a mark share.
-var (
-	ErrInvalidPIN         = apperror.New(apperror.Forbidden, "invalid_pin", "Wrong code or PIN")
-	ErrEmployeeNotAllowed = apperror.New(apperror.Forbidden, "employee_not_allowed", "Not allowed – contact your administrator")
-)
-
 var (
 	errWrongPassword = apperror.New(apperror.Forbidden, "wrong_password", "The password is not an administrator's")
 
@@ -63,18 +57,7 @@ func (s *Service) ChangePIN(ctx context.Context, caller access.Caller, employeeI
 		return err
 	}
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		current, err := employee.Lock(tx, caller.OrgID, employeeID)
-		if err != nil {
-			return err
-		}
-		if !pin.VerifyProof(pinProof, current.PINHash) {
-			return ErrInvalidPIN
-		}
-		if current.Status != model.EmployeeActive {
-			return ErrEmployeeNotAllowed
-		}
-		state := model.EmployeeState{Status: current.Status, PINHash: pinKey.ComputeHash(employeeID, newPIN)}
-		return employee.UpdateState(tx, caller.OrgID, employeeID, state, s.clock.Now())
+		return employee.ReplacePIN(tx, caller.OrgID, employeeID, pinProof, pinKey.ComputeHash(employeeID, newPIN), s.clock.Now())
 	})
 	if err != nil {
 		return err

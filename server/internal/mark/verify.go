@@ -29,8 +29,8 @@ var (
 	refusalByCause = map[model.ReviewCause]error{
 		model.CauseStationRevoked:       device.ErrStationDisabled,
 		model.CauseStationDisabled:      device.ErrStationDisabled,
-		model.CauseEmployeeNotActive:    device.ErrEmployeeNotAllowed,
-		model.CauseInvalidPIN:           device.ErrInvalidPIN,
+		model.CauseEmployeeNotActive:    employee.ErrNotAllowed,
+		model.CauseInvalidPIN:           employee.ErrInvalidPIN,
 		model.CauseEmployeeModeDisabled: errEmployeeModeDisabled,
 		model.CauseFutureTime:           errClockSkewExceeded,
 	}
@@ -49,7 +49,7 @@ func validateUpload(caller access.Caller, upload Upload) (Upload, error) {
 	case upload.FaceCount != 1:
 		return upload, apperror.NewInvalidField("faceCount", "must be 1")
 	case caller.Kind == access.Employee && caller.EmployeeID == nil:
-		return upload, device.ErrEmployeeNotAllowed
+		return upload, employee.ErrNotAllowed
 	case caller.Kind == access.Employee:
 		upload.EmployeeID = caller.EmployeeID
 	case upload.EmployeeID == nil:
