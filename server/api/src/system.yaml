@@ -58,6 +58,7 @@ paths:
         | `mark-request:changed` | administrators, the employee concerned | none; a correction request was made or decided |
         | `shift:changed` | all | none; a shift or an assignment changed |
         | `lock:changed` | administrators | none; a pay period was locked or unlocked |
+        | `alert:changed` | administrators | none; an alert was raised or read, or the alert settings changed |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 
         The server closes with 4401 when the credential is invalid, has expired or has lost access,

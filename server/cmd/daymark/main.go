@@ -12,7 +12,8 @@ import (
 
 const usage = `usage: daymark <command>
 
-  serve    apply pending migrations and serve the API
+  serve                   apply pending migrations and serve the API
+  reset-password <email>  give an account a random password, print it and end its sessions
 
 required environment variables: DATABASE_URL, TOKEN_SECRET, PIN_SECRET`
 
@@ -29,6 +30,9 @@ func runCommand(arguments []string) error {
 
 	if len(arguments) == 1 && arguments[0] == "serve" {
 		return serve(ctx, os.Environ(), os.Stderr)
+	}
+	if len(arguments) == 2 && arguments[0] == "reset-password" {
+		return resetPassword(ctx, os.Environ(), arguments[1], os.Stdout)
 	}
 	return errors.New(usage)
 }

@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"daymark/server/internal/access"
+	"daymark/server/internal/alert"
 	"daymark/server/internal/apikey"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/correction"
@@ -54,7 +55,7 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	s.Orgs = org.NewService(db, s.Hub, func(tx *gorm.DB, updated model.Organisation) error {
 		return mark.ResolveRecentMarks(tx, updated, s.Clock.Now())
 	})
-	s.Auth, err = auth.NewService(db, s.Clock, s.Limiter, s.Hub, auth.Options{
+	s.Auth, err = auth.NewService(db, s.Clock, s.Limiter, s.Hub, s.Mail, auth.Options{
 		TokenSecret:      options.Config.TokenSecret,
 		PasswordHashCost: options.PasswordHashCost,
 	})
@@ -82,6 +83,8 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	s.Reviews = review.NewService(db, s.Clock)
 	s.Reports = report.NewService(db, s.Clock)
 	s.PayPeriods = payperiod.NewService(db, s.Clock, s.Hub)
+	s.Outages = device.NewOutageDetector(db, s.Clock)
+	s.Alerts = alert.NewService(db, s.Clock, s.Hub, s.Mail)
 
 	return s, nil
 }

@@ -54,26 +54,47 @@ func (s *Service) ChangePassword(ctx context.Context, caller access.Caller, curr
 	if err := s.VerifyPassword(ctx, caller, currentPassword); err != nil {
 		return err
 	}
+	user, err := findUser(s.db.WithContext(ctx), caller.OrgID, caller.UserID)
+	if err != nil {
+		return err
+	}
+	return s.replacePassword(ctx, user, newPassword, caller.SessionID)
+}
+
+// replacePassword sets the user's password and ends their sessions, apart from keptSessionID.
+func (s *Service) replacePassword(ctx context.Context, user model.User, newPassword string, keptSessionID uuid.UUID) error {
 	passwordHash, err := s.hashPassword(ctx, "newPassword", newPassword)
 	if err != nil {
 		return err
 	}
-
 	var endedSessionIDs []uuid.UUID
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Model(&model.User{ID: caller.UserID}).Update("password_hash", passwordHash).Error; err != nil {
-			return err
-		}
-		return tx.Raw("DELETE FROM sessions WHERE user_id = ? AND id <> ? RETURNING id", caller.UserID, caller.SessionID).
-			Scan(&endedSessionIDs).Error
+		endedSessionIDs, err = storePasswordHash(tx, user, passwordHash, keptSessionID)
+		return err
 	})
 	if err != nil {
-		return fmt.Errorf("change password: %w", err)
+		return fmt.Errorf("replace password: %w", err)
 	}
-	for _, sessionID := range endedSessionIDs {
+	s.disconnectSessions(endedSessionIDs)
+	return nil
+}
+
+// storePasswordHash also deletes the user's reset code, and their sessions apart from keptSessionID.
+func storePasswordHash(tx *gorm.DB, user model.User, passwordHash string, keptSessionID uuid.UUID) (endedSessionIDs []uuid.UUID, err error) {
+	if err := tx.Model(&user).Update("password_hash", passwordHash).Error; err != nil {
+		return nil, err
+	}
+	if err := tx.Delete(&model.PasswordReset{}, "email = ?", user.Email).Error; err != nil {
+		return nil, err
+	}
+	err = tx.Raw("DELETE FROM sessions WHERE user_id = ? AND id <> ? RETURNING id", user.ID, keptSessionID).Scan(&endedSessionIDs).Error
+	return endedSessionIDs, err
+}
+
+func (s *Service) disconnectSessions(sessionIDs []uuid.UUID) {
+	for _, sessionID := range sessionIDs {
 		s.hub.Disconnect(sessionID)
 	}
-	return nil
 }
 
 // VerifyAdminPassword reports whether password belongs to any administrator of the organisation.

@@ -11,6 +11,7 @@ import (
 
 	"daymark/server/internal/access"
 	"daymark/server/internal/clock"
+	"daymark/server/internal/mail"
 	"daymark/server/internal/ratelimit"
 	"daymark/server/internal/realtime"
 )
@@ -30,6 +31,7 @@ type Service struct {
 	clock   clock.Clock
 	limiter *ratelimit.Limiter
 	hub     *realtime.Hub
+	mail    *mail.Sender
 
 	tokenSecret      []byte
 	passwordHashCost int
@@ -40,13 +42,13 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clk clock.Clock, limiter *ratelimit.Limiter, hub *realtime.Hub, options Options) (*Service, error) {
+func NewService(db *gorm.DB, clk clock.Clock, limiter *ratelimit.Limiter, hub *realtime.Hub, sender *mail.Sender, options Options) (*Service, error) {
 	dummyHash, err := bcrypt.GenerateFromPassword([]byte(access.GenerateToken("")), options.PasswordHashCost)
 	if err != nil {
 		return nil, fmt.Errorf("generate dummy password hash: %w", err)
 	}
 	return &Service{
-		db: db, clock: clk, limiter: limiter, hub: hub,
+		db: db, clock: clk, limiter: limiter, hub: hub, mail: sender,
 		tokenSecret:      []byte(options.TokenSecret),
 		passwordHashCost: options.PasswordHashCost,
 		hashSlots:        semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/2))),

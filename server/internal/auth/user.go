@@ -100,6 +100,28 @@ func (s *Service) RemoveAdmin(ctx context.Context, orgID, userID uuid.UUID) erro
 	return nil
 }
 
+// FindEmployeeAccount returns the employee and their account, which is nil when they have none.
+func (s *Service) FindEmployeeAccount(ctx context.Context, orgID, employeeID uuid.UUID) (model.Employee, *model.User, error) {
+	db := s.db.WithContext(ctx)
+	var employee model.Employee
+	if err := db.Take(&employee, "org_id = ? AND id = ?", orgID, employeeID).Error; err != nil {
+		return employee, nil, database.TranslateNotFound(err, "employee")
+	}
+	var user model.User
+	result := db.Find(&user, "org_id = ? AND employee_id = ? AND removed_at IS NULL", orgID, employeeID)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return employee, nil, result.Error
+	}
+	return employee, &user, nil
+}
+
+// FindAdmins returns the organisation's administrators.
+func FindAdmins(db *gorm.DB, orgID uuid.UUID) ([]model.User, error) {
+	var admins []model.User
+	err := selectAdmins(db, orgID).Find(&admins).Error
+	return admins, err
+}
+
 func selectAdmins(db *gorm.DB, orgID uuid.UUID) *gorm.DB {
 	return db.Where("org_id = ? AND role = ? AND removed_at IS NULL", orgID, model.RoleAdmin)
 }
@@ -108,6 +130,12 @@ func findUser(db *gorm.DB, orgID, userID uuid.UUID) (model.User, error) {
 	var user model.User
 	err := db.Take(&user, "org_id = ? AND id = ? AND removed_at IS NULL", orgID, userID).Error
 	return user, database.TranslateNotFound(err, "user")
+}
+
+func findUserByEmail(db *gorm.DB, email string) (model.User, error) {
+	var user model.User
+	err := db.Take(&user, "email = ? AND removed_at IS NULL", strings.ToLower(email)).Error
+	return user, database.TranslateNotFound(err, "account")
 }
 
 func insertUser(db *gorm.DB, orgID uuid.UUID, role model.Role, email, passwordHash string) (model.User, error) {

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"daymark/server/internal/access"
+	"daymark/server/internal/alert"
 	"daymark/server/internal/apikey"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/clock"
@@ -45,6 +46,9 @@ type Server struct {
 
 	// TokenAuthenticators maps the prefix of an opaque token to its lookup.
 	TokenAuthenticators map[string]access.Authenticator
+
+	Alerts  *alert.Service
+	Outages *device.OutageDetector
 
 	APIKeys *apikey.Service
 	Auth    *auth.Service

@@ -7,12 +7,10 @@ import (
 	"time"
 
 	"daymark/server/internal/access"
+	"daymark/server/internal/device"
 	"daymark/server/internal/model"
 	"daymark/server/internal/review"
 )
-
-// stationOfflineDelay is the time without a heartbeat after which a station is offline.
-const stationOfflineDelay = 15 * time.Minute
 
 // ExportCheck lists what could still change the hours of a report.
 type ExportCheck struct {
@@ -62,6 +60,6 @@ func (s scope) isSynced(station model.Device) bool {
 	if station.Status != model.DeviceActive || station.LastSeenAt == nil {
 		return true
 	}
-	isOnline := s.now.Sub(*station.LastSeenAt) <= stationOfflineDelay
+	isOnline := s.now.Sub(*station.LastSeenAt) <= device.OfflineDelay
 	return isOnline || s.rules.GetLocalDate(*station.LastSeenAt).After(*s.filter.To)
 }
