@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"time"
 
 	"daymark/server/internal/access"
 	"daymark/server/internal/device"
