@@ -12,6 +12,192 @@ info:
     - White space around text is removed, except in passwords.
     - A request body is limited to 256 KB unless the operation sets `x-body-limit-bytes`.
 paths:
+  /mail-status:
+    get:
+      operationId: getMailStatus
+      tags: [accountMail]
+      summary: Check whether the server can send e-mail
+      security: []
+      responses:
+        '200':
+          description: Whether an SMTP server is configured.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MailStatus'}
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/request-password-reset:
+    post:
+      operationId: requestPasswordReset
+      tags: [accountMail]
+      summary: Send a password reset code by e-mail
+      description: >
+        The answer is the same whether or not the address has an account. A new code replaces the previous one. Refusals: 409 `mail_not_configured`; 429 past 5 requests an hour for one e-mail address.
+
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetRequest'}
+      responses:
+        '204':
+          description: The code will be sent if the address has an account.
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      tags: [accountMail]
+      summary: Set a new password with a reset code and end the account's sessions
+      description: >
+        A code works once, for 30 minutes and 5 attempts. Answers 422 `reset_code_invalid` otherwise.
+
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ResetPasswordRequest'}
+      responses:
+        '200':
+          description: The user is signed in.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AuthSession'}
+        default:
+          $ref: '#/components/responses/Error'
+  /employees/{id}/account:
+    get:
+      operationId: getEmployeeAccount
+      tags: [employees]
+      summary: Get the account that is linked to an employee
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The account's e-mail address.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/EmployeeAccount'}
+        default:
+          $ref: '#/components/responses/Error'
+  /employees/{id}/reset-password:
+    post:
+      operationId: resetEmployeePassword
+      tags: [accountMail]
+      summary: Give an employee's account a random password and end its sessions
+      description: Answers 409 `employee_has_no_account`.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The new password, which is not shown again.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TemporaryPassword'}
+        default:
+          $ref: '#/components/responses/Error'
+  /employees/{id}/invite:
+    post:
+      operationId: inviteEmployee
+      tags: [accountMail]
+      summary: Send the join code to an employee's e-mail address
+      description: >
+        Refusals: 409 `mail_not_configured`, `employee_has_no_email`, `employee_has_account`; 429 past 3 invitations a day for one employee, or 500 for the organisation.
+
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InvitationRequest'}
+      responses:
+        '204':
+          description: The invitation will be sent.
+        default:
+          $ref: '#/components/responses/Error'
+  /alerts:
+    get:
+      operationId: listAlerts
+      tags: [alerts]
+      summary: List the alerts of the last 30 days, newest first
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of alerts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AlertList'}
+        default:
+          $ref: '#/components/responses/Error'
+  /alerts/summary:
+    get:
+      operationId: getAlertSummary
+      tags: [alerts]
+      summary: Count the caller's unread alerts
+      security: [{admin: []}]
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AlertSummary'}
+        default:
+          $ref: '#/components/responses/Error'
+  /alerts/{id}/read:
+    post:
+      operationId: readAlerts
+      tags: [alerts]
+      summary: Mark an alert and all earlier ones as read by the caller
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: The alerts are read.
+        default:
+          $ref: '#/components/responses/Error'
+  /alert-settings:
+    get:
+      operationId: getAlertSettings
+      tags: [alerts]
+      summary: Get the organisation's alert settings
+      description: Every kind is off until an administrator turns it on.
+      security: [{admin: []}]
+      responses:
+        '200':
+          description: The settings.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AlertSettings'}
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: replaceAlertSettings
+      tags: [alerts]
+      summary: Replace the organisation's alert settings
+      security: [{admin: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AlertSettings'}
+      responses:
+        '200':
+          description: The stored settings.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AlertSettings'}
+        default:
+          $ref: '#/components/responses/Error'
   /auth/register-org:
     post:
       operationId: registerOrg
@@ -1812,6 +1998,7 @@ paths:
         | `mark-request:changed` | administrators, the employee concerned | none; a correction request was made or decided |
         | `shift:changed` | all | none; a shift or an assignment changed |
         | `lock:changed` | administrators | none; a pay period was locked or unlocked |
+        | `alert:changed` | administrators | none; an alert was raised or read, or the alert settings changed |
         | `device:status` | administrators; the station that an administrator changed | `Device` |
 
         The server closes with 4401 when the credential is invalid, has expired or has lost access,
@@ -2031,6 +2218,107 @@ components:
           type: object
           description: The reason for each rejected field, by field name.
           additionalProperties: {type: string}
+    MailLanguage:
+      type: string
+      description: The language of an e-mail.
+      enum: [en, es]
+    MailStatus:
+      type: object
+      required: [isConfigured]
+      properties:
+        isConfigured: {type: boolean}
+    PasswordResetRequest:
+      type: object
+      required: [email, language]
+      properties:
+        email: {type: string, format: email, maxLength: 254}
+        language: {$ref: '#/components/schemas/MailLanguage'}
+    ResetPasswordRequest:
+      type: object
+      required: [email, code, newPassword]
+      properties:
+        email: {type: string, format: email, maxLength: 254}
+        code: {type: string, minLength: 8, maxLength: 8, description: The 8 digits from the e-mail.}
+        newPassword: {$ref: '#/components/schemas/NewPassword'}
+    EmployeeAccount:
+      type: object
+      required: [email]
+      properties:
+        email: {type: string, nullable: true, description: Null when the employee has no account.}
+    TemporaryPassword:
+      type: object
+      required: [email, temporaryPassword]
+      properties:
+        email: {type: string}
+        temporaryPassword: {type: string}
+    InvitationRequest:
+      type: object
+      required: [language]
+      properties:
+        language: {$ref: '#/components/schemas/MailLanguage'}
+    AlertKind:
+      type: string
+      enum: [station_offline, station_clock, pin_lockout, enrollment_waiting, no_show, digest]
+    AlertSettings:
+      type: object
+      required: [appKinds, emailKinds, digestHour, language]
+      properties:
+        appKinds:
+          type: array
+          description: The kinds that are listed in the app.
+          maxItems: 6
+          items: {$ref: '#/components/schemas/AlertKind'}
+        emailKinds:
+          type: array
+          description: The kinds that are sent to every administrator by e-mail.
+          maxItems: 6
+          items: {$ref: '#/components/schemas/AlertKind'}
+        digestHour: {type: integer, minimum: 0, maximum: 23, description: In the organisation's time zone.}
+        language: {$ref: '#/components/schemas/MailLanguage'}
+    AlertSubject:
+      type: object
+      description: A station or a person, as they were named when the alert was raised.
+      required: [id, name, locationName, at]
+      properties:
+        id: {type: string, format: uuid, nullable: true, description: The device or the employee. Null for the lockout of an unknown code.}
+        name: {type: string, description: Empty for the lockout of an unknown code.}
+        locationName: {type: string, description: The station of a lockout; otherwise the site.}
+        at: {type: string, format: date-time, description: 'The last heartbeat, the lockout, the enrollment or the start of the shift.'}
+    AlertDigest:
+      type: object
+      required: [reviewCount, enrollmentCount]
+      properties:
+        reviewCount: {type: integer}
+        enrollmentCount: {type: integer}
+    Alert:
+      type: object
+      description: Everything of one kind that one check found.
+      required: [id, kind, subjectCount, subjects, digest, isUnread, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/AlertKind'}
+        subjectCount: {type: integer}
+        subjects:
+          type: array
+          description: The first 20 subjects. Empty for a digest.
+          items: {$ref: '#/components/schemas/AlertSubject'}
+        digest:
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/AlertDigest'}]
+        isUnread: {type: boolean}
+        createdAt: {type: string, format: date-time}
+    AlertList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Alert'}}
+        nextCursor: {type: string, nullable: true}
+    AlertSummary:
+      type: object
+      required: [isEnabled, unreadCount]
+      properties:
+        isEnabled: {type: boolean, description: Whether any kind is listed in the app.}
+        unreadCount: {type: integer}
     NewPassword:
       type: string
       format: password

@@ -1,10 +1,12 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "accountMail",
+  "employees",
+  "alerts",
   "auth",
   "corrections",
   "devices",
   "stations",
-  "employees",
   "enrollments",
   "imports",
   "apiKeys",
@@ -27,6 +29,106 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getMailStatus: build.query<GetMailStatusApiResponse, GetMailStatusApiArg>(
+        {
+          query: () => ({ url: `/mail-status` }),
+          providesTags: ["accountMail"],
+        },
+      ),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/request-password-reset`,
+          method: "POST",
+          body: queryArg.passwordResetRequest,
+        }),
+        invalidatesTags: ["accountMail"],
+      }),
+      resetPassword: build.mutation<
+        ResetPasswordApiResponse,
+        ResetPasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/reset-password`,
+          method: "POST",
+          body: queryArg.resetPasswordRequest,
+        }),
+        invalidatesTags: ["accountMail"],
+      }),
+      getEmployeeAccount: build.query<
+        GetEmployeeAccountApiResponse,
+        GetEmployeeAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/account`,
+        }),
+        providesTags: ["employees"],
+      }),
+      resetEmployeePassword: build.mutation<
+        ResetEmployeePasswordApiResponse,
+        ResetEmployeePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/reset-password`,
+          method: "POST",
+        }),
+        invalidatesTags: ["accountMail"],
+      }),
+      inviteEmployee: build.mutation<
+        InviteEmployeeApiResponse,
+        InviteEmployeeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/invite`,
+          method: "POST",
+          body: queryArg.invitationRequest,
+        }),
+        invalidatesTags: ["accountMail"],
+      }),
+      listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["alerts"],
+      }),
+      getAlertSummary: build.query<
+        GetAlertSummaryApiResponse,
+        GetAlertSummaryApiArg
+      >({
+        query: () => ({ url: `/alerts/summary` }),
+        providesTags: ["alerts"],
+      }),
+      readAlerts: build.mutation<ReadAlertsApiResponse, ReadAlertsApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["alerts"],
+      }),
+      getAlertSettings: build.query<
+        GetAlertSettingsApiResponse,
+        GetAlertSettingsApiArg
+      >({
+        query: () => ({ url: `/alert-settings` }),
+        providesTags: ["alerts"],
+      }),
+      replaceAlertSettings: build.mutation<
+        ReplaceAlertSettingsApiResponse,
+        ReplaceAlertSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/alert-settings`,
+          method: "PUT",
+          body: queryArg.alertSettings,
+        }),
+        invalidatesTags: ["alerts"],
+      }),
       registerOrg: build.mutation<RegisterOrgApiResponse, RegisterOrgApiArg>({
         query: (queryArg) => ({
           url: `/auth/register-org`,
@@ -1026,6 +1128,56 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type GetMailStatusApiResponse =
+  /** status 200 Whether an SMTP server is configured. */ MailStatus;
+export type GetMailStatusApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ResetPasswordApiResponse =
+  /** status 200 The user is signed in. */ AuthSession;
+export type ResetPasswordApiArg = {
+  resetPasswordRequest: ResetPasswordRequest;
+};
+export type GetEmployeeAccountApiResponse =
+  /** status 200 The account's e-mail address. */ EmployeeAccount;
+export type GetEmployeeAccountApiArg = {
+  id: string;
+};
+export type ResetEmployeePasswordApiResponse =
+  /** status 200 The new password, which is not shown again. */ TemporaryPassword;
+export type ResetEmployeePasswordApiArg = {
+  id: string;
+};
+export type InviteEmployeeApiResponse = unknown;
+export type InviteEmployeeApiArg = {
+  id: string;
+  invitationRequest: InvitationRequest;
+};
+export type ListAlertsApiResponse =
+  /** status 200 One page of alerts. */ AlertList;
+export type ListAlertsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The greatest number of items in the page; 100 when omitted. */
+  limit?: number;
+};
+export type GetAlertSummaryApiResponse =
+  /** status 200 The count. */ AlertSummary;
+export type GetAlertSummaryApiArg = void;
+export type ReadAlertsApiResponse = unknown;
+export type ReadAlertsApiArg = {
+  id: string;
+};
+export type GetAlertSettingsApiResponse =
+  /** status 200 The settings. */ AlertSettings;
+export type GetAlertSettingsApiArg = void;
+export type ReplaceAlertSettingsApiResponse =
+  /** status 200 The stored settings. */ AlertSettings;
+export type ReplaceAlertSettingsApiArg = {
+  alertSettings: AlertSettings;
+};
 export type RegisterOrgApiResponse =
   /** status 201 The administrator is signed in. */ AuthSession;
 export type RegisterOrgApiArg = {
@@ -1626,6 +1778,26 @@ export type ListWebhookDeliveriesApiArg = {
   /** The greatest number of items in the page; 100 when omitted. */
   limit?: number;
 };
+export type MailStatus = {
+  isConfigured: boolean;
+};
+export type Error = {
+  /** A stable identifier. Any operation may answer `malformed_request` (400), `unauthenticated` (401),
+    `forbidden` (403), `not_found` (404), `body_too_large` (413), `validation_failed` (422),
+    `rate_limited` (429), `internal_error` (500) or `unavailable` (503).
+     */
+  code: string;
+  message: string;
+  /** The reason for each rejected field, by field name. */
+  fields?: {
+    [key: string]: string;
+  };
+};
+export type MailLanguage = "en" | "es";
+export type PasswordResetRequest = {
+  email: string;
+  language: MailLanguage;
+};
 export type UserRole = "admin" | "employee";
 export type User = {
   id: string;
@@ -1641,19 +1813,73 @@ export type AuthSession = {
   refreshToken: string;
   user: User;
 };
-export type Error = {
-  /** A stable identifier. Any operation may answer `malformed_request` (400), `unauthenticated` (401),
-    `forbidden` (403), `not_found` (404), `body_too_large` (413), `validation_failed` (422),
-    `rate_limited` (429), `internal_error` (500) or `unavailable` (503).
-     */
-  code: string;
-  message: string;
-  /** The reason for each rejected field, by field name. */
-  fields?: {
-    [key: string]: string;
-  };
-};
 export type NewPassword = string;
+export type ResetPasswordRequest = {
+  email: string;
+  /** The 8 digits from the e-mail. */
+  code: string;
+  newPassword: NewPassword;
+};
+export type EmployeeAccount = {
+  /** Null when the employee has no account. */
+  email: string | null;
+};
+export type TemporaryPassword = {
+  email: string;
+  temporaryPassword: string;
+};
+export type InvitationRequest = {
+  language: MailLanguage;
+};
+export type AlertKind =
+  | "station_offline"
+  | "station_clock"
+  | "pin_lockout"
+  | "enrollment_waiting"
+  | "no_show"
+  | "digest";
+export type AlertSubject = {
+  /** The device or the employee. Null for the lockout of an unknown code. */
+  id: string | null;
+  /** Empty for the lockout of an unknown code. */
+  name: string;
+  /** The station of a lockout; otherwise the site. */
+  locationName: string;
+  /** The last heartbeat, the lockout, the enrollment or the start of the shift. */
+  at: string;
+};
+export type AlertDigest = {
+  reviewCount: number;
+  enrollmentCount: number;
+};
+export type Alert = {
+  id: string;
+  kind: AlertKind;
+  subjectCount: number;
+  /** The first 20 subjects. Empty for a digest. */
+  subjects: AlertSubject[];
+  digest: AlertDigest | null;
+  isUnread: boolean;
+  createdAt: string;
+};
+export type AlertList = {
+  items: Alert[];
+  nextCursor: string | null;
+};
+export type AlertSummary = {
+  /** Whether any kind is listed in the app. */
+  isEnabled: boolean;
+  unreadCount: number;
+};
+export type AlertSettings = {
+  /** The kinds that are listed in the app. */
+  appKinds: AlertKind[];
+  /** The kinds that are sent to every administrator by e-mail. */
+  emailKinds: AlertKind[];
+  /** In the organisation's time zone. */
+  digestHour: number;
+  language: MailLanguage;
+};
 export type TimeZone = string;
 export type RegisterOrgRequest = {
   email: string;
@@ -2516,6 +2742,22 @@ export type WebhookDeliveryList = {
   nextCursor: string | null;
 };
 export const {
+  useGetMailStatusQuery,
+  useLazyGetMailStatusQuery,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+  useGetEmployeeAccountQuery,
+  useLazyGetEmployeeAccountQuery,
+  useResetEmployeePasswordMutation,
+  useInviteEmployeeMutation,
+  useListAlertsQuery,
+  useLazyListAlertsQuery,
+  useGetAlertSummaryQuery,
+  useLazyGetAlertSummaryQuery,
+  useReadAlertsMutation,
+  useGetAlertSettingsQuery,
+  useLazyGetAlertSettingsQuery,
+  useReplaceAlertSettingsMutation,
   useRegisterOrgMutation,
   useJoinOrgMutation,
   useLoginMutation,
