@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const DRAWN_FACE_JPEG = readFileSync(
+export const DRAWN_FACE_JPEG = readFileSync(
   path.join(__dirname, '../assets/drawn-face.jpg'),
 );
 
