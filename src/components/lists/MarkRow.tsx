@@ -1,5 +1,3 @@
-import PenLine from 'lucide-react-native/icons/pen-line';
-import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -10,6 +8,7 @@ import { radii, sizes, spacing, useThemeColors } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
 import { Badge } from '../feedback/Badge';
 import { Icon } from '../images/Icon';
+import { getMarkPlaceholderIcon } from '../marks/markPlaceholderIcon';
 import { Typography } from '../text/Typography';
 
 interface MarkRowProps {
@@ -35,10 +34,7 @@ export function MarkRow({ mark, onPress }: MarkRowProps): ReactElement {
           mark.voided && styles.faded,
         ]}
       >
-        <Icon
-          icon={mark.source === 'admin' ? PenLine : User}
-          color="textSecondary"
-        />
+        <Icon icon={getMarkPlaceholderIcon(mark)} color="textSecondary" />
         {photo && <Image source={photo} style={StyleSheet.absoluteFill} />}
       </View>
       <View style={styles.body}>

@@ -1,3 +1,4 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMarkText } from '../../hooks/useMarkText';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
 import type { Mark } from '../../redux/api';
+import { isPhotoDeleted } from '../../services/marks/mark-photo';
 import { radii, useThemeColors } from '../../themes';
 import { Button } from '../buttons/Button';
 import { Banner } from '../feedback/Banner';
@@ -49,6 +51,9 @@ export function MarkSheet({
             />
           )}
         </View>
+      )}
+      {isPhotoDeleted(mark) && (
+        <Banner icon={ImageOff} message={t('photoDeleted')} />
       )}
       {children}
       {correction && <Banner message={correction} />}

@@ -1,7 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { requireNoContent } from '../../services/http';
+import { getUserOwnerKey } from '../../services/marks/queue-store';
 import {
   api,
   type AuthSession,
+  type DeleteAccountRequest,
   type JoinOrgRequest,
   type LoginRequest,
   type Me,
@@ -42,13 +45,19 @@ const sessionSlice = createSlice({
       api.endpoints.updateOrg.matchFulfilled,
       (state, { payload }) => {
         if (state.account?.org.id === payload.id) {
-          const { name, timeZone, employeeModeAllowed, overnightEnabled } =
-            payload;
+          const {
+            name,
+            timeZone,
+            employeeModeAllowed,
+            overnightEnabled,
+            photoRetentionDays,
+          } = payload;
           Object.assign(state.account.org, {
             name,
             timeZone,
             employeeModeAllowed,
             overnightEnabled,
+            photoRetentionDays,
           });
         }
       },
@@ -114,6 +123,24 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { session }) => {
     await session.endSession();
     dispatch(clearUserData({ hasExpired: false }));
+  };
+}
+
+/** Also erases the account's unsent marks, which no credential could send any more. */
+export function deleteAccount(
+  body: DeleteAccountRequest,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http, platform, queueStore }) => {
+    const account = selectAccount(getState());
+    if (account === null) {
+      throw new Error('deleteAccount requires a signed-in user');
+    }
+    const url = '/auth/delete-account';
+    requireNoContent(await http.send({ method: 'POST', url, body }), url);
+    await dispatch(signOut());
+    await queueStore
+      .deleteOwnerMarks(getUserOwnerKey(account.user.id))
+      .catch(platform.crashReporter.captureError);
   };
 }
 

@@ -8,7 +8,10 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../redux/api';
 import { markUploaded } from '../../redux/slices/ownAttendanceSlice';
 import { MarkQueue } from '../../services/marks/mark-queue';
-import type { QueuedMark } from '../../services/marks/queue-store';
+import {
+  getUserOwnerKey,
+  type QueuedMark,
+} from '../../services/marks/queue-store';
 
 const maxListedMarkCount = 1000;
 
@@ -23,7 +26,7 @@ export function useOwnQueue(): { queue: MarkQueue; unsentMarks: QueuedMark[] } {
   const queue = useMemo(
     () =>
       new MarkQueue({
-        ownerKey: `user:${userId}`,
+        ownerKey: getUserOwnerKey(userId),
         store: queueStore,
         platform,
         sendRequest: request =>

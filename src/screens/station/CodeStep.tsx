@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { SyncIndicator } from '../../components/marks/SyncIndicator';
+import { PrivacyNoticeLink } from '../../components/privacy/PrivacyNoticeLink';
+import type { OrgSettings } from '../../redux/api';
 import type { MarkQueue } from '../../services/marks/mark-queue';
 import type { StationProfile } from '../../services/station/station-binding';
 import { CodeEntry } from './CodeEntry';
@@ -13,7 +16,7 @@ const maxClockSkewSeconds = 120;
 
 interface CodeStepProps {
   profile: StationProfile;
-  timeZone: string;
+  org: OrgSettings;
   queue: MarkQueue;
   onSubmit(code: string): void;
   onActivity(): void;
@@ -22,7 +25,7 @@ interface CodeStepProps {
 /** The station at rest: the clock and the keypad. */
 export function CodeStep({
   profile,
-  timeZone,
+  org,
   queue,
   onSubmit,
   onActivity,
@@ -37,17 +40,24 @@ export function CodeStep({
   return (
     <Screen isFullWidth>
       <StationHeader siteName={profile.siteName} onLongPress={openExit}>
-        <SyncIndicator queue={queue} timeZone={timeZone} onOpen={onActivity} />
+        <SyncIndicator
+          queue={queue}
+          timeZone={org.timeZone}
+          onOpen={onActivity}
+        />
       </StationHeader>
       <CodeEntry
         display={
           <>
             <StationClock
-              timeZone={timeZone}
+              timeZone={org.timeZone}
               isWrong={Math.abs(profile.clockSkewSeconds) > maxClockSkewSeconds}
               onLongPress={openExit}
             />
-            <LanguageSwitch onSwitch={onActivity} />
+            <View style={styles.links}>
+              <LanguageSwitch onSwitch={onActivity} />
+              <PrivacyNoticeLink org={org} onActivity={onActivity} />
+            </View>
           </>
         }
         onSubmit={onSubmit}
@@ -62,3 +72,7 @@ export function CodeStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

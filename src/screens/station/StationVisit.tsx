@@ -90,7 +90,7 @@ export function StationVisit({
       return (
         <CodeStep
           profile={profile}
-          timeZone={org.timeZone}
+          org={org}
           queue={queue}
           onSubmit={code => setStep({ name: 'pin', code })}
           onActivity={onActivity}

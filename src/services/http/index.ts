@@ -11,3 +11,4 @@ export type {
 } from './transport';
 export { fetchAllPages } from './pagination';
 export type { Page } from './pagination';
+export { requireNoContent } from './no-content';

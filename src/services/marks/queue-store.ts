@@ -36,6 +36,10 @@ type QueuedMarkRow = Omit<QueuedMark, 'typeOverridden'> & {
   typeOverridden: number;
 };
 
+export function getUserOwnerKey(userId: string): string {
+  return `user:${userId}`;
+}
+
 /** The phone's unsent marks and their photos, for every owner. */
 export class QueueStore {
   private readonly files: FileStorage;
@@ -145,6 +149,12 @@ export class QueueStore {
   async deleteMark({ id, photoPath }: QueuedMark): Promise<void> {
     await this.runStatement('DELETE FROM queued_marks WHERE id = ?', [id]);
     await this.deletePhoto(photoPath);
+  }
+
+  async deleteOwnerMarks(ownerKey: string): Promise<void> {
+    for (const mark of await this.selectMarks('owner_key = ?', [ownerKey])) {
+      await this.deleteMark(mark);
+    }
   }
 
   /** Opens the database on first use, and again after a failure to open it. */

@@ -9,6 +9,7 @@ import type {
 } from '../../redux/api';
 import {
   ApiError,
+  requireNoContent,
   type HttpClient,
   type HttpRequest,
   type HttpResponse,
@@ -63,16 +64,11 @@ export class StationApi {
     return this.sendCommand('/devices/lockouts', body);
   }
 
-  /** Requires 204, so that a captive portal's empty 200 does not count as success. */
   private async sendCommand(url: string, body: unknown): Promise<void> {
-    const { status } = await this.sendAsStation({ url, method: 'POST', body });
-    if (status !== 204) {
-      throw new ApiError({
-        kind: 'no_connection',
-        code: 'no_connection',
-        message: `unexpected status from ${url}: expected 204, got ${status}`,
-      });
-    }
+    requireNoContent(
+      await this.sendAsStation({ url, method: 'POST', body }),
+      url,
+    );
   }
 
   private async sendAsStation<Data>(

@@ -14,6 +14,7 @@ import markRow from './markRow.json';
 import markRequests from './markRequests.json';
 import marking from './marking.json';
 import reports from './reports.json';
+import privacy from './privacy.json';
 import settings from './settings.json';
 import payPeriods from './payPeriods.json';
 import shifts from './shifts.json';
@@ -40,6 +41,7 @@ export const en = {
   markRequests,
   marking,
   reports,
+  privacy,
   settings,
   payPeriods,
   shifts,

@@ -16,6 +16,7 @@ import { PullToRefresh } from '../../../components/lists/PullToRefresh';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { RollCallButton } from '../rollCall/RollCallButton';
+import { OrgDeletionBanner } from '../privacy/OrgDeletionBanner';
 import { LiveList } from './LiveList';
 import { SetupChecklist } from './SetupChecklist';
 import { useLiveBoard } from './useLiveBoard';
@@ -76,6 +77,7 @@ export function LiveScreen(): ReactElement {
           </>
         }
       />
+      <OrgDeletionBanner />
       {renderContent()}
     </Screen>
   );

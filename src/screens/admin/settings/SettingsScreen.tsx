@@ -6,6 +6,10 @@ import { TitleBar } from '../../../components/layout/TitleBar';
 import type { ScreenProps } from '../../../navigation/types';
 import { AccountSection } from '../../account/AccountSection';
 import { PreferencesSection } from '../../account/PreferencesSection';
+import { PrivacySection } from '../../account/PrivacySection';
+import { DeleteOrgRow } from '../privacy/DeleteOrgRow';
+import { OrgDeletionBanner } from '../privacy/OrgDeletionBanner';
+import { PhotoRetentionRow } from '../privacy/PhotoRetentionRow';
 import { ClockingSection } from './ClockingSection';
 import { OrgSection } from './OrgSection';
 import { ShiftsAndPaySection } from './ShiftsAndPaySection';
@@ -17,11 +21,16 @@ export function SettingsScreen({
   return (
     <Screen>
       <TitleBar title={t('settings')} onBack={navigation.goBack} />
+      <OrgDeletionBanner />
       <ScrollContent>
         <OrgSection />
         <ClockingSection />
         <ShiftsAndPaySection />
         <PreferencesSection />
+        <PrivacySection>
+          <PhotoRetentionRow />
+          <DeleteOrgRow />
+        </PrivacySection>
         <AccountSection />
       </ScrollContent>
     </Screen>

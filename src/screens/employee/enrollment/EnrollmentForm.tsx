@@ -12,6 +12,7 @@ import { FormSiteField } from '../../../components/inputs/FormSiteField';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { PrivacyNoticeLink } from '../../../components/privacy/PrivacyNoticeLink';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -50,7 +51,7 @@ export function EnrollmentForm({
 }): ReactElement {
   const { t } = useTranslation(['enrollment', 'employee', 'employees']);
   const { files, crashReporter } = usePlatform();
-  const { sites } = useAccount();
+  const { org, sites } = useAccount();
   const [submitEnrollment] = useSubmitEnrollmentMutation();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const form = useValidatedForm<FormValues>({
@@ -142,6 +143,7 @@ export function EnrollmentForm({
               name="repeatedPin"
               label={t('employee:pin.repeat')}
             />
+            <PrivacyNoticeLink org={org} />
           </ScrollContent>
         </Screen>
       </View>

@@ -20,7 +20,9 @@ import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../themes';
 import { AccountSection } from '../../account/AccountSection';
 import { PreferencesSection } from '../../account/PreferencesSection';
+import { PrivacySection } from '../../account/PrivacySection';
 import { useAttendance } from '../AttendanceProvider';
+import { DeleteAccountRow } from './DeleteAccountRow';
 
 export function ProfileScreen({
   navigation,
@@ -67,6 +69,9 @@ export function ProfileScreen({
           />
         </Card>
         <PreferencesSection />
+        <PrivacySection>
+          <DeleteAccountRow unsentMarkCount={unsentMarks.length} />
+        </PrivacySection>
         <AccountSection
           signOutWarning={
             unsentMarks.length > 0

@@ -6,6 +6,8 @@ import { TitleBar } from '../../../components/layout/TitleBar';
 import type { ScreenProps } from '../../../navigation/types';
 import { AccountSection } from '../../account/AccountSection';
 import { PreferencesSection } from '../../account/PreferencesSection';
+import { PrivacySection } from '../../account/PrivacySection';
+import { DeleteAccountRow } from './DeleteAccountRow';
 
 /** The settings of an account whose enrollment has not been approved. */
 export function UnlinkedProfileScreen({
@@ -17,6 +19,9 @@ export function UnlinkedProfileScreen({
       <TitleBar title={t('settings')} onBack={navigation.goBack} />
       <ScrollContent>
         <PreferencesSection />
+        <PrivacySection>
+          <DeleteAccountRow />
+        </PrivacySection>
         <AccountSection />
       </ScrollContent>
     </Screen>

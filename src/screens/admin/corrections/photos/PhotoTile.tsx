@@ -1,11 +1,12 @@
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../../components/buttons/Touchable';
+import { getMarkPlaceholderIcon } from '../../../../components/marks/markPlaceholderIcon';
 import { Typography } from '../../../../components/text/Typography';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import type { Mark } from '../../../../redux/api';
+import { isPhotoDeleted } from '../../../../services/marks/mark-photo';
 import { spacing } from '../../../../themes';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { FacePhoto } from '../FacePhoto';
@@ -24,6 +25,7 @@ export function PhotoTile({ mark, onPress }: PhotoTileProps): ReactElement {
       aria-label={joinDetails(
         mark.employeeName,
         details,
+        isPhotoDeleted(mark) ? t('photoDeleted') : undefined,
         mark.voided ? t('voided') : undefined,
       )}
       onPress={() => onPress(mark)}
@@ -31,7 +33,7 @@ export function PhotoTile({ mark, onPress }: PhotoTileProps): ReactElement {
     >
       <FacePhoto
         photoRef={mark.photoRef}
-        placeholderIcon={mark.source === 'admin' ? PenLine : undefined}
+        placeholderIcon={getMarkPlaceholderIcon(mark)}
         style={[styles.photo, mark.voided && styles.faded]}
       />
       <Typography variant="small" numberOfLines={1}>

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../../components/buttons/Touchable';
 import { Badge } from '../../../../components/feedback/Badge';
-import { Icon } from '../../../../components/images/Icon';
+import { Icon, type IconComponent } from '../../../../components/images/Icon';
 import { Card } from '../../../../components/layout/Card';
+import { getMarkPlaceholderIcon } from '../../../../components/marks/markPlaceholderIcon';
 import { Typography } from '../../../../components/text/Typography';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import type { ReviewItem } from '../../../../redux/api';
@@ -62,11 +63,14 @@ export function ReviewCard({ item, selection }: ReviewCardProps): ReactElement {
           />
         </View>
         <View style={styles.evidence}>
-          {mark.photoRef && (
+          {mark.source !== 'admin' && (
             <View style={styles.photos}>
               <CaptionedPhoto
                 photoRef={mark.photoRef}
-                caption={t('review.markPhoto')}
+                placeholderIcon={getMarkPlaceholderIcon(mark)}
+                caption={t(
+                  mark.photoRef ? 'review.markPhoto' : 'markRow:photoDeleted',
+                )}
               />
               {enrolledPhotoRef && (
                 <CaptionedPhoto
@@ -88,17 +92,18 @@ export function ReviewCard({ item, selection }: ReviewCardProps): ReactElement {
 }
 
 interface CaptionedPhotoProps {
-  photoRef: string;
+  photoRef: string | null;
+  placeholderIcon?: IconComponent;
   caption: string;
 }
 
 function CaptionedPhoto({
-  photoRef,
   caption,
+  ...photoProps
 }: CaptionedPhotoProps): ReactElement {
   return (
     <View style={styles.photo}>
-      <FacePhoto photoRef={photoRef} />
+      <FacePhoto {...photoProps} />
       <Typography
         variant="small"
         color="textSecondary"
