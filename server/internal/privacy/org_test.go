@@ -16,8 +16,9 @@ import (
 	"daymark/server/internal/testutil"
 )
 
-// sharedTables belong to no organisation. They hold ids, hashes and times, and no personal data.
-var sharedTables = []string{"goose_db_version", "jobs", "job_schedules", "rate_limits"}
+// sharedTables belong to no organisation. Their rows hold no personal data, apart from the address
+// of a password reset, which expires within minutes.
+var sharedTables = []string{"goose_db_version", "jobs", "job_schedules", "password_resets", "rate_limits"}
 
 func scheduleDeletion(org *testutil.Org) gen.Org {
 	return testutil.Decode[gen.Org](org.Admin.Post("/org/deletion", object{"orgName": "Harbour Bakery"}), http.StatusOK)
