@@ -62,6 +62,21 @@ func TestCreate_CountsInReview(t *testing.T) {
 	assert.Equal(t, 2, testutil.Decode[gen.ReviewCount](r.Org.Admin.Get("/review/count"), http.StatusOK).Count)
 }
 
+func TestCreate_CountsInExportCheckOfItsDateAndSite(t *testing.T) {
+	r := newRequester(t)
+
+	r.requestOut("03 17:30")
+
+	for query, expectedCount := range map[string]int{
+		"from=2026-03-03&to=2026-03-03&siteId=" + r.Org.SiteID.String():                1,
+		"from=2026-03-03&to=2026-03-03&siteId=" + r.Org.CreateSite("Airport").String(): 0,
+		"from=2026-03-04&to=2026-03-04":                                                0,
+	} {
+		check := testutil.Decode[gen.ExportCheck](r.Org.Admin.Get("/reports/export-check?"+query), http.StatusOK)
+		assert.Equal(t, expectedCount, check.OpenReviewCount, query)
+	}
+}
+
 func TestCreate_AssignsOvernightOutToWorkDateOfItsShift(t *testing.T) {
 	r := newRequester(t)
 	r.Org.UpdateSettings(testutil.Object{"overnightEnabled": true})

@@ -15,7 +15,7 @@ import (
 type ExportCheck struct {
 	MissingOutCount int
 	StillInCount    int
-	// OpenReviewCount leaves out the missing OUTs, which MissingOutCount has.
+	// OpenReviewCount includes pending correction requests. It leaves out the missing OUTs, which MissingOutCount has.
 	OpenReviewCount int
 	// Stations report unsent marks, or went offline before the range ended.
 	Stations []model.Device
@@ -37,6 +37,10 @@ func (s *Service) CheckExport(ctx context.Context, caller access.Caller, request
 	if err != nil {
 		return ExportCheck{}, fmt.Errorf("count open reviews: %w", err)
 	}
+	requestCount, err := scope.countPendingRequests()
+	if err != nil {
+		return ExportCheck{}, err
+	}
 	// An employee may mark at any site's station, so the site filter does not apply.
 	var stations []model.Device
 	err = scope.db.Where("org_id = ? AND status IN ?", scope.orgID, []model.DeviceStatus{model.DeviceActive, model.DeviceDisabled}).
@@ -47,9 +51,26 @@ func (s *Service) CheckExport(ctx context.Context, caller access.Caller, request
 	return ExportCheck{
 		MissingOutCount: totals.MissingOutCount,
 		StillInCount:    totals.StillInCount,
-		OpenReviewCount: int(reviewCount),
+		OpenReviewCount: int(reviewCount + requestCount),
 		Stations:        slices.DeleteFunc(stations, scope.isSynced),
 	}, nil
+}
+
+// countPendingRequests filters by the employee's site, which an approved request's mark would get.
+func (s scope) countPendingRequests() (int64, error) {
+	query := s.db.Model(&model.MarkRequest{}).
+		Where("org_id = ? AND status = ? AND work_date BETWEEN ? AND ?", s.orgID, model.ApprovalPending, *s.filter.From, *s.filter.To)
+	if s.filter.EmployeeID != nil {
+		query = query.Where("employee_id = ?", *s.filter.EmployeeID)
+	}
+	if s.filter.SiteID != nil {
+		query = query.Where("EXISTS (SELECT FROM employees WHERE id = employee_id AND site_id = ?)", *s.filter.SiteID)
+	}
+	var requestCount int64
+	if err := query.Count(&requestCount).Error; err != nil {
+		return 0, fmt.Errorf("count pending mark requests: %w", err)
+	}
+	return requestCount, nil
 }
 
 func (s scope) isSynced(station model.Device) bool {
