@@ -164,3 +164,20 @@ func TestReject_GivesReasonToEmployee(t *testing.T) {
 	assert.Equal(t, []string{"mark-request:changed"}, socket.ListPendingEvents())
 	assert.Equal(t, "You left at noon", *listRequests(r.account, "")[0].RejectionReason)
 }
+
+func TestCreate_RefusesLockedDay(t *testing.T) {
+	r := newRequester(t)
+	r.Org.LockPeriod("2026-03-03", "2026-03-03")
+
+	r.sendRequest(testutil.ParseTime(t, "03 17:00")).AssertError(http.StatusConflict, "period_locked")
+}
+
+func TestApprove_LeavesRequestPendingWhenItsDayIsLocked(t *testing.T) {
+	r := newRequester(t)
+	request := r.requestOut("03 17:00")
+	r.Org.LockPeriod("2026-03-03", "2026-03-03")
+
+	r.sendDecision(request, "approve").AssertError(http.StatusConflict, "period_locked")
+
+	assert.Len(t, listRequests(r.account, "?status=pending"), 1)
+}

@@ -16,6 +16,8 @@ interface DayCardProps {
   workDate: string;
   /** Undefined for a day without marks. */
   day: ReportRow | undefined;
+  /** A line of text under the timeline. */
+  caption?: ReactNode;
   /** `Badge`s under the timeline. */
   badges?: ReactElement[];
   /** Shown while the card is expanded. */
@@ -33,6 +35,7 @@ export function hasMissingMark({ intervals, stillIn }: ReportRow): boolean {
 export function DayCard({
   workDate,
   day,
+  caption,
   badges = [],
   children,
 }: DayCardProps): ReactElement {
@@ -79,6 +82,7 @@ export function DayCard({
               intervals={day?.intervals ?? []}
               isStillIn={day?.stillIn}
             />
+            {caption}
             {badges.length > 0 && <View style={styles.badges}>{badges}</View>}
           </View>
         </Touchable>

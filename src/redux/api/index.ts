@@ -52,6 +52,8 @@ export const api = generatedApi.enhanceEndpoints({
       providesTags: ['enrollments', 'employees'],
     },
     listMarks: { extraOptions: { allPages: true } },
+    // A mark can change the minutes late.
+    listOwnShiftDays: { providesTags: ['shifts', 'marks'] },
     listShiftAssignments: { extraOptions: { allPages: true } },
     // A shift counts its active employees.
     listShifts: { providesTags: ['shifts', 'employees'] },

@@ -51,6 +51,8 @@ const sessionSlice = createSlice({
             employeeModeAllowed,
             overnightEnabled,
             photoRetentionDays,
+            weekStartDay,
+            overtimeThresholdHours,
           } = payload;
           Object.assign(state.account.org, {
             name,
@@ -58,6 +60,8 @@ const sessionSlice = createSlice({
             employeeModeAllowed,
             overnightEnabled,
             photoRetentionDays,
+            weekStartDay,
+            overtimeThresholdHours,
           });
         }
       },

@@ -68,8 +68,8 @@ export function AttendanceProvider({
   const { queue, unsentMarks } = useOwnQueue();
   const { recent, uploadedMarks } = useAppSelector(selectOwnAttendance);
   const { currentData, error, refetch } = useGetOwnAttendanceQuery({
-    from: getWeek(today, -1).from,
-    to: getWeek(today).to,
+    from: getWeek(today, org.weekStartDay, -1).from,
+    to: getWeek(today, org.weekStartDay).to,
   });
 
   useEffect(() => {

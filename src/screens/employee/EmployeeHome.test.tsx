@@ -4,6 +4,7 @@ import {
   createApiError,
   createFakeAdapters,
   createNetworkError,
+  createShiftDay,
 } from '../../testing';
 import {
   createEmployee,
@@ -301,5 +302,30 @@ describe('Profile', () => {
     await advanceTime();
 
     expect(selectOwnAttendance(store.getState()).recent).toBeNull();
+  });
+});
+
+describe('with shifts', () => {
+  it.each([
+    ['Day · 09:00 – 17:00 · 18 min late', { minutesLate: 18 }],
+    ['Day off', { isDayOff: true }],
+  ])('shows "%s" on a day card', async (expected, overrides) => {
+    const items = [createShiftDay({ date: '2027-01-12', ...overrides })];
+    await renderEmployeeApp({ routes: { 'GET /me/shift-days': { items } } });
+
+    await openHistory();
+
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  it('starts the week on the first day that the organisation set', async () => {
+    const account = createEmployeeAccount();
+    await renderEmployeeApp({
+      account: { ...account, org: { ...account.org, weekStartDay: 7 } },
+    });
+
+    await openHistory();
+
+    expect(screen.getByText('10 – 16 Jan')).toBeVisible();
   });
 });

@@ -1,17 +1,18 @@
-import type { DateRange } from '../../redux/api/employeeApi';
-import { isoDatePattern } from '../../utils/dateFormat';
-import { moment } from '../../utils/moment';
+import { addDays, getWeekRange, type DateRange } from '../../utils/dateRange';
 
 export interface Week extends DateRange {
-  /** Monday to Sunday. */
   dates: string[];
 }
 
-/** The week that is `weekOffset` weeks after the week of `date`. */
-export function getWeek(date: string, weekOffset = 0): Week {
-  const monday = moment.utc(date).startOf('isoWeek').add(weekOffset, 'weeks');
+/** The week that is `weekOffset` weeks after the week of `date`. `weekStartDay` is an ISO weekday. */
+export function getWeek(
+  date: string,
+  weekStartDay: number,
+  weekOffset = 0,
+): Week {
+  const range = getWeekRange(addDays(date, weekOffset * 7), weekStartDay);
   const dates = Array.from({ length: 7 }, (_, index) =>
-    monday.clone().add(index, 'days').format(isoDatePattern),
+    addDays(range.from, index),
   );
-  return { from: dates[0], to: dates[6], dates };
+  return { ...range, dates };
 }

@@ -7,22 +7,25 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { MarkRow } from '../../../components/lists/MarkRow';
 import { MarkSheet } from '../../../components/sheets/MarkSheet';
 import { useDateFormat } from '../../../hooks/useDateFormat';
-import type { Mark } from '../../../redux/api';
+import type { Mark, ShiftDay } from '../../../redux/api';
 import type { OwnAttendance } from '../../../redux/api/employeeApi';
 import { applyWorkday } from '../../../services/employees/workday';
 import { useAttendance } from '../AttendanceProvider';
+import { ShiftLine } from '../ShiftLine';
 import { MarkRequestRow, MarkRequestStatusBadge } from './MarkRequestRow';
 import { isMissingOut, MarkRequestSheet } from './MarkRequestSheet';
 
 interface HistoryDayProps {
   workDate: string;
   attendance: OwnAttendance;
+  shiftDay: ShiftDay | undefined;
 }
 
 /** A day's card with its marks and correction requests. */
 export function HistoryDay({
   workDate,
   attendance,
+  shiftDay,
 }: HistoryDayProps): ReactElement {
   const { t } = useTranslation(['markRequests', 'employee']);
   const { formatIsoDate } = useDateFormat();
@@ -54,7 +57,12 @@ export function HistoryDay({
 
   return (
     <>
-      <DayCard workDate={workDate} day={day} badges={badges}>
+      <DayCard
+        workDate={workDate}
+        day={day}
+        badges={badges}
+        caption={shiftDay && <ShiftLine shiftDay={shiftDay} />}
+      >
         {attendance.marks.filter(isOnDate).map(mark => (
           <MarkRow key={mark.id} mark={mark} onPress={setOpenMark} />
         ))}

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { PeriodSwitcher } from '../../../components/inputs/PeriodSwitcher';
+import { useAccount } from '../../../hooks/useAccount';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import {
   convertToMinutes,
   useDurationFormat,
 } from '../../../hooks/useDurationFormat';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useListOwnShiftDaysQuery } from '../../../redux/api';
 import { useGetOwnAttendanceQuery } from '../../../redux/api/employeeApi';
 import { applyWorkday } from '../../../services/employees/workday';
 import { sizes } from '../../../themes';
@@ -26,7 +28,10 @@ export function HistoryScreen(): ReactElement {
   const { formatLongDuration } = useDurationFormat();
   const { today, workday, recent, refreshError, refresh } = useAttendance();
   const [weekOffset, setWeekOffset] = useState(0);
-  const { from, to, dates } = getWeek(today, weekOffset);
+  const { weekStartDay } = useAccount().org;
+  const { from, to, dates } = getWeek(today, weekStartDay, weekOffset);
+  // The cards are complete without their shift line, so this query has no loading or error state.
+  const shiftDays = useListOwnShiftDaysQuery({ from, to }).currentData?.items;
 
   const isRecent = recent !== null && recent.from <= from && to <= recent.to;
   const query = useGetOwnAttendanceQuery(isRecent ? skipToken : { from, to });
@@ -47,7 +52,12 @@ export function HistoryScreen(): ReactElement {
       return dates
         .filter(date => date <= today)
         .map(date => (
-          <HistoryDay key={date} workDate={date} attendance={attendance} />
+          <HistoryDay
+            key={date}
+            workDate={date}
+            attendance={attendance}
+            shiftDay={shiftDays?.find(day => day.date === date)}
+          />
         ));
     }
     return error ? (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from '../../../components/charts/BarChart';
 import { Card } from '../../../components/layout/Card';
 import { Typography } from '../../../components/text/Typography';
+import { useAccount } from '../../../hooks/useAccount';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import {
   convertToMinutes,
@@ -20,7 +21,8 @@ export function WeekChart({ days }: { days: ReportRow[] }): ReactElement {
   const { formatWeekday } = useDateFormat();
   const { formatLongDuration } = useDurationFormat();
   const { workday } = useAttendance();
-  const bars = getWeek(workday.workDate).dates.map(date => ({
+  const { weekStartDay } = useAccount().org;
+  const bars = getWeek(workday.workDate, weekStartDay).dates.map(date => ({
     label: formatWeekday(date),
     value: convertToMinutes(
       date === workday.workDate

@@ -1,0 +1,74 @@
+import { captureText, LONG_NAME, openTab } from '../support/employeeMode';
+import { expect, test } from '../support/fixtures';
+import { addWorkedDays, startWeekToday } from '../support/shifts';
+import { pressButton } from '../support/station';
+
+test('a pay period', async ({ org, openPhone }) => {
+  await startWeekToday(org);
+  for (const [name, outTime] of [
+    ['Amara Okafor', '18:15'],
+    ['Jonas Berg', '16:30'],
+    [LONG_NAME, '17:45'],
+  ]) {
+    await addWorkedDays(
+      org,
+      await org.createEmployee({ name }),
+      ['09:00', outTime],
+      [7, 6, 5, 4, 3],
+    );
+  }
+  await org.addMark(
+    await org.createEmployee({ name: 'Lena Fischer' }),
+    'in',
+    org.getInstant('09:00', 2),
+  );
+  const phone = await openPhone({ signedInAs: org.admin });
+  const { page } = phone;
+  await openTab(phone, 'Reports');
+  await pressButton(phone, 'Pay period');
+  await captureText(phone, 'Not locked', 'without-overtime');
+  await pressButton(phone, 'Overtime off');
+  await page.getByRole('switch', { name: 'Count overtime' }).click();
+  await phone.captureScreen('overtime');
+  await pressButton(phone, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureText(phone, '6.25 overtime', 'open');
+
+  await pressButton(phone, 'Lock');
+  await captureText(phone, 'Lock anyway', 'lock');
+  await pressButton(phone, 'Lock anyway');
+  await captureText(phone, 'Unlock', 'locked');
+  await pressButton(phone, 'Unlock');
+  await page.getByText('A mark arrived late').click();
+  await phone.captureScreen('unlock');
+  await pressButton(phone, 'Unlock period');
+  await expect(page.getByText('Not locked')).toBeVisible();
+
+  await org.api.post('/period-locks', {
+    from: org.getDate(7),
+    to: org.getDate(4),
+  });
+  await captureText(phone, 'The other days', 'partly-locked');
+  await pressButton(phone, 'Lock history');
+  await captureText(phone, 'A mark arrived late', 'history');
+});
+
+test('a pay period without data', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await openTab(phone, 'Reports');
+  const releaseRows = await phone.holdRequests('GET /pay-periods');
+  await pressButton(phone, 'Pay period');
+  await phone.captureScreen('loading');
+  await releaseRows();
+  await captureText(phone, 'Try other dates.', 'empty');
+  await pressButton(phone, 'Lock history');
+  await captureText(phone, 'No period has been locked', 'history-empty');
+});
+
+test('a pay period that fails to load', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await phone.failRequests('GET /pay-periods');
+  await openTab(phone, 'Reports');
+  await pressButton(phone, 'Pay period');
+  await captureText(phone, 'Try again', 'error');
+});
