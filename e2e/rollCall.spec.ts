@@ -43,7 +43,7 @@ test('signing out erases the roll call', async ({ org, openPhone }) => {
 
   await pressButton(phone, 'Back');
   await pressButton(phone, 'Settings');
-  await pressButton(phone, 'Sign out');
+  await phone.page.getByRole('button', { name: 'Sign out' }).click();
   await phone.page
     .getByRole('dialog')
     .getByRole('button', { name: 'Sign out' })

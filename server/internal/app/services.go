@@ -83,7 +83,7 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	s.Reviews = review.NewService(db, s.Clock)
 	s.Reports = report.NewService(db, s.Clock)
 	s.PayPeriods = payperiod.NewService(db, s.Clock, s.Hub)
-	s.Outages = device.NewOutageDetector(db, s.Clock)
+	s.Outages = device.NewOutageDetector(db, s.Clock, device.RecordOutageEvent)
 	s.Alerts = alert.NewService(db, s.Clock, s.Hub, s.Mail)
 
 	return s, nil

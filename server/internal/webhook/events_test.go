@@ -3,6 +3,7 @@ package webhook_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -113,6 +114,34 @@ func TestStationStatusChanged_ReportsADisabledStation(t *testing.T) {
 	require.Len(t, stations, 1)
 	assert.Equal(t, f.Station.ID, stations[0].ID)
 	assert.Equal(t, gen.DeviceStatusDisabled, stations[0].Status)
+}
+
+// detectOutagesAfter runs the outage schedule and returns the types of all messages so far.
+func (f fixture) detectOutagesAfter(duration time.Duration) []string {
+	f.Clock.Advance(duration)
+	var types []string
+	for _, message := range f.waitForMessages() {
+		types = append(types, message.Type)
+	}
+	return types
+}
+
+func TestStationEvents_ReportAnOutageAndItsEnd(t *testing.T) {
+	f := newFixture(t, "station.offline", "station.online")
+	require.Equal(t, []string{"station.offline"}, f.detectOutagesAfter(16*time.Minute))
+
+	f.Station.Post("/devices/heartbeat", testutil.Object{"queuedMarkCount": 0}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"station.offline", "station.online"}, f.detectOutagesAfter(time.Minute))
+}
+
+func TestStationOnline_IsNotSentWhenAnOfflineStationIsDisabled(t *testing.T) {
+	f := newFixture(t, "station.offline", "station.online")
+	f.detectOutagesAfter(16 * time.Minute)
+
+	f.Station.SetStatus("disabled")
+
+	assert.Equal(t, []string{"station.offline"}, f.detectOutagesAfter(time.Minute))
 }
 
 func TestEvents_StayInTheirOrganisation(t *testing.T) {

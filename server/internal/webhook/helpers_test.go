@@ -44,6 +44,7 @@ func getPath(created gen.WebhookWithSecret) string {
 
 // waitForMessages attempts every due delivery and returns all requests so far.
 func (f fixture) waitForMessages() []testutil.WebhookMessage {
+	f.server.WaitForJobs() // A schedule may record an event after the last relay of this wait.
 	f.server.WaitForJobs()
 	return f.receiver.ListMessages()
 }
