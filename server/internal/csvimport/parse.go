@@ -25,7 +25,6 @@ const (
 
 var (
 	defaultDelimiters = []rune{',', ';', '\t', '|'}
-	lineEndings       = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 	// separatorLine matches the "sep=;" line that Excel reads and does not show as a row.
 	separatorLine = regexp.MustCompile(`^"?(?i:sep)=([,;\t|])[",;\t| ]*\n`)
 	// textCell matches ="0042" and '0042, which exports use to keep leading zeros in a spreadsheet.
@@ -58,7 +57,7 @@ func Parse(content []byte) ([]Row, error) {
 	if slices.Contains(decoded, 0) {
 		return nil, ErrNotUTF8.WithMessage(`The file has NUL bytes, so it is not CSV text. Save it as "CSV UTF-8" and try again`)
 	}
-	text := lineEndings.Replace(string(decoded))
+	text := strings.ReplaceAll(strings.ReplaceAll(string(decoded), "\r\n", "\n"), "\r", "\n")
 	for line := range strings.Lines(text) {
 		if len(line) > maxLineBytes {
 			return nil, ErrNotUTF8.WithMessage(`The file has a line over the limit of 256 KB. Save it as "CSV UTF-8" and try again`)

@@ -35,9 +35,9 @@ func runConcurrently(send func()) {
 
 // buildCSV returns a file of rowCount valid rows, each with paddingBytes in an unused column.
 func buildCSV(rowCount, paddingBytes int) []byte {
-	content := []byte("code,name,notes\n")
+	content := []byte("code,name,notes\r\n")
 	for index := range rowCount {
-		content = fmt.Appendf(content, "%d,Amara Okafor,%s\n", index, strings.Repeat("x", paddingBytes))
+		content = fmt.Appendf(content, "%d,Amara Okafor,%s\r\n", index, strings.Repeat("x", paddingBytes))
 	}
 	return content
 }

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"fmt"
+	"runtime"
 	"time"
 
 	"github.com/labstack/echo/v4"
@@ -37,6 +38,8 @@ func serializeLargeBodies(operations map[routeKey]operation) echo.MiddlewareFunc
 				return fmt.Errorf("wait for the large body slot: %w: %w", err, apperror.ErrUnavailable)
 			}
 			defer slot.Release(1)
+			// Without a collection, the next large body would be allocated on top of this one's garbage.
+			defer runtime.GC()
 			return next(c)
 		}
 	}
