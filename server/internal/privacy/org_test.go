@@ -5,10 +5,10 @@ import (
 	"net/http"
 	"path/filepath"
 	"slices"
+	"strings"
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -28,23 +28,6 @@ func eraseAfter(t *testing.T, server *testutil.Server, duration time.Duration) {
 	t.Helper()
 	server.Clock.Advance(duration)
 	require.NoError(t, server.Services.Privacy.EraseDueOrgs(t.Context()))
-}
-
-// createPopulatedOrg returns an organisation that has used each feature that stores rows.
-func createPopulatedOrg(server *testutil.Server) *testutil.Org {
-	org, now := server.CreateOrg(), server.Clock.Now()
-	marker := org.AddMarker(org.PairStation(), "1042", "Amara Okafor")
-	account := enrollAndApprove(org, testutil.GenerateEmail(), "1042")
-	marker.Mark(nil)
-	marker.AddMark("in", now.Add(-2*day))
-	account.Post("/mark-requests", object{"type": "out", "at": now.Add(-day), "reason": "Forgot"}).RequireStatus(http.StatusCreated)
-	marker.Station.Post("/devices/lockouts", object{"id": uuid.New(), "employeeId": marker.EmployeeID, "lockedAt": now}).RequireStatus(http.StatusNoContent)
-	marker.Station.SetStatus("disabled")
-	org.Admin.PostForm("/employees/import/commit", object{"file": []byte("code,name\n7,Ravi Menon\n")}).RequireStatus(http.StatusOK)
-	org.CreateAPIKey()
-	org.AssignShift(org.CreateShift().ID, now.Format(time.DateOnly), marker.EmployeeID)
-	org.LockPeriod("2026-01-01", "2026-01-31")
-	return org
 }
 
 func dumpOwnedTables(t *testing.T, server *testutil.Server) map[string][]string {
@@ -67,11 +50,15 @@ func TestSchema_GivesEveryTableAnOwner(t *testing.T) {
 }
 
 func TestEraseOrg_LeavesExactlyTheRowsOfAnotherOrg(t *testing.T) {
-	server := testutil.NewServer(t)
-	createPopulatedOrg(server)
-	expected := dumpOwnedTables(t, server)
-	erased := createPopulatedOrg(server)
+	server := testutil.NewServer(t, testutil.AllowLoopbackWebhooks)
+	createPopulatedOrg(t, server)
+	erased := createPopulatedOrg(t, server)
 	scheduleDeletion(erased)
+	expected := dumpOwnedTables(t, server)
+	for table, rows := range expected {
+		expected[table] = slices.DeleteFunc(rows, func(row string) bool { return strings.Contains(row, erased.ID.String()) })
+		require.Less(t, len(expected[table]), len(rows), "createPopulatedOrg must add a row to table %s", table)
+	}
 
 	eraseAfter(t, server, 30*day)
 
@@ -96,8 +83,8 @@ func TestEraseOrg_CoversNewTables(t *testing.T) {
 }
 
 func TestEraseOrg_RemovesOnlyItsPhotos(t *testing.T) {
-	server := testutil.NewServer(t)
-	kept, erased := createPopulatedOrg(server), createPopulatedOrg(server)
+	server := testutil.NewServer(t, testutil.AllowLoopbackWebhooks)
+	kept, erased := createPopulatedOrg(t, server), createPopulatedOrg(t, server)
 	scheduleDeletion(erased)
 
 	runJobs(t, server, 30*day)
@@ -127,7 +114,7 @@ func interruptErasure(t *testing.T, org *testutil.Org) string {
 }
 
 func TestEraseOrg_ResumesAfterFailure(t *testing.T) {
-	org := createPopulatedOrg(testutil.NewServer(t))
+	org := testutil.NewMarker(t).Org
 	require.NoError(t, org.Server.DB.Migrator().DropTable(interruptErasure(t, org)))
 
 	eraseAfter(t, org.Server, 0)
