@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import Trash from 'lucide-react-native/icons/trash-2';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
@@ -36,8 +37,8 @@ export function DeleteOrgRow(): ReactElement {
             ? t('deleteOrg.scheduled', { date: formatDate(dueAt) })
             : undefined
         }
-        icon={Trash}
-        color="danger"
+        icon={dueAt ? Undo : Trash}
+        color={dueAt ? 'success' : 'danger'}
         trailing={null}
         onPress={() => setOpenSheet(dueAt ? 'cancel' : 'delete')}
       />
@@ -76,8 +77,7 @@ function DeleteOrgSheet({ onClose }: { onClose(): void }): ReactElement {
       <FormTextField
         control={form.control}
         name="orgName"
-        label={t('deleteOrg.nameLabel')}
-        hint={t('deleteOrg.nameHint', { orgName: org.name })}
+        label={t('deleteOrg.nameLabel', { orgName: org.name })}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

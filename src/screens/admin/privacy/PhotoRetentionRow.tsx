@@ -11,7 +11,8 @@ import { useUpdateOrgMutation } from '../../../redux/api';
 
 /** The API's value for no time limit. */
 const unlimitedDays = 0;
-const optionDays = [unlimitedDays, 730, 365, 180, 90, 30];
+const daysPerYear = 365;
+const optionDays = [unlimitedDays, 2 * daysPerYear, daysPerYear, 180, 90, 30];
 
 function isShorter(days: number, currentDays: number): boolean {
   return (
@@ -30,8 +31,11 @@ export function PhotoRetentionRow(): ReactElement {
   const [shorterDays, setShorterDays] = useState<number>();
 
   function formatRetention(days: number): string {
-    return days === unlimitedDays
-      ? t('retention.unlimited')
+    if (days === unlimitedDays) {
+      return t('retention.unlimited');
+    }
+    return days % daysPerYear === 0
+      ? t('retention.years', { count: days / daysPerYear })
       : t('retention.days', { count: days });
   }
 

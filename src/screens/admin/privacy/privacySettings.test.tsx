@@ -39,7 +39,7 @@ async function chooseRetention(label) {
 async function submitDeletion(typedName) {
   await pressButton('Delete organisation');
   fireEvent.changeText(
-    await screen.findByLabelText('Organisation name'),
+    await screen.findByLabelText('Type “Harbour Foods” to confirm'),
     typedName,
   );
   await pressButton('Delete in 30 days');
@@ -83,7 +83,7 @@ describe('photo retention', () => {
   });
 
   it.each([
-    ['365 days', 365],
+    ['1 year', 365],
     ['Always', 0],
   ])('extends it to "%s" without asking', async (label, photoRetentionDays) => {
     const { api } = renderAsAdmin(SettingsScreen, { photoRetentionDays: 90 });
