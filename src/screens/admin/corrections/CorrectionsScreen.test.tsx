@@ -210,7 +210,7 @@ it('opens the void of a mark from the photo grid', async () => {
     'GET /marks': createPage([createMark()]),
   });
   fireEvent.press(screen.getByText('Photos'));
-  await pressButton('Amara Okafor · IN 09:00');
+  await pressButton('Amara Okafor · IN 09:00 · Photo deleted');
 
   await pressButton('Void');
 
