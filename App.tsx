@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 import { AppProviders } from './src/components/app/AppProviders';
@@ -7,23 +7,24 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import type { PlatformAdapters } from './src/platform/types';
 import { startApp } from './src/redux/startApp';
 import { createAppStore } from './src/redux/store';
-import { createServices } from './src/services';
+import { createServerConnection, createServices } from './src/services';
 
-interface AppProps {
-  adapters: PlatformAdapters;
-}
+/**
+ * Creates the services and the store, once for the process, and returns the root
+ * component. Android mounts the root again whenever it recreates the activity.
+ */
+export function createApp(
+  adapters: PlatformAdapters,
+  connection = createServerConnection(adapters),
+): ComponentType {
+  const services = createServices(adapters, connection);
+  const store = createAppStore(services);
+  const persistor = persistStore(store);
+  let startup: Promise<void> | undefined;
 
-export function App({ adapters }: AppProps): ReactElement {
-  const [services] = useState(() => createServices(adapters));
-  const [store] = useState(() => createAppStore(services));
-  const [persistor] = useState(() => persistStore(store));
-
-  async function restoreState(): Promise<void> {
-    try {
-      await store.dispatch(startApp());
-    } catch (error) {
-      adapters.crashReporter.captureError(error);
-    }
+  function restoreState(): Promise<void> {
+    startup ??= store.dispatch(startApp());
+    return startup;
   }
 
   function handleRenderError(error: unknown): void {
@@ -31,13 +32,15 @@ export function App({ adapters }: AppProps): ReactElement {
     adapters.system.hideSplashScreen();
   }
 
-  return (
-    <PersistGate persistor={persistor} onBeforeLift={restoreState}>
-      <AppProviders services={services} store={store}>
-        <ErrorBoundary onError={handleRenderError}>
-          <RootNavigator />
-        </ErrorBoundary>
-      </AppProviders>
-    </PersistGate>
-  );
+  return function App(): ReactElement {
+    return (
+      <PersistGate persistor={persistor} onBeforeLift={restoreState}>
+        <AppProviders services={services} store={store}>
+          <ErrorBoundary onError={handleRenderError}>
+            <RootNavigator />
+          </ErrorBoundary>
+        </AppProviders>
+      </PersistGate>
+    );
+  };
 }

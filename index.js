@@ -1,13 +1,8 @@
-import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
-import { App } from './App';
+import { createApp } from './App';
 import { name as appName } from './app.json';
 import { createNativeAdapters } from './src/platform/native';
 
-const adapters = createNativeAdapters();
+const App = createApp(createNativeAdapters());
 
-function Root() {
-  return createElement(App, { adapters });
-}
-
-AppRegistry.registerComponent(appName, () => Root);
+AppRegistry.registerComponent(appName, () => App);

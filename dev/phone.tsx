@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { App } from '../App';
+import { createApp } from '../App';
 import { createStandIns } from './stand-ins/createStandIns';
 
 async function startPhone(): Promise<void> {
@@ -8,9 +8,8 @@ async function startPhone(): Promise<void> {
   const { adapters, controls } = await createStandIns(phoneId);
   window.phoneControls = controls;
   window.parent.postMessage('phone-ready', location.origin);
-  createRoot(document.getElementById('root')!).render(
-    <App adapters={adapters} />,
-  );
+  const App = createApp(adapters);
+  createRoot(document.getElementById('root')!).render(<App />);
 }
 
 void startPhone();
