@@ -74,10 +74,22 @@ it.each([
   ['no connection', createNetworkError('no_connection')],
   ['a server fault', createApiError(503, 'unavailable')],
   ["a proxy's 401", createApiError(401, 'unexpected_response')],
+  ["a proxy's 401 with a code", createApiError(401, 'token_required')],
 ])('keeps the session when the refresh meets %s', async (_cause, error) => {
   const { fetchLive, getStoredAccessToken } = await createExpiredSession(error);
 
   await expect(fetchLive()).rejects.toBe(error);
+
+  expect(await getStoredAccessToken()).toBe(testTokens.accessToken);
+});
+
+it.each([
+  ['an empty body', ''],
+  ['other JSON', { success: true }],
+])('keeps the session when the refresh gets %s', async (_name, body) => {
+  const { fetchLive, getStoredAccessToken } = await createExpiredSession(body);
+
+  await expect(fetchLive()).rejects.toMatchObject({ kind: 'no_connection' });
 
   expect(await getStoredAccessToken()).toBe(testTokens.accessToken);
 });

@@ -73,13 +73,16 @@ export class SessionService implements AccessTokenSource {
 
   private async refreshTokens(oldTokens: SessionTokens): Promise<string> {
     try {
-      const { data } = await this.transport<SessionTokens>({
+      const { data } = await this.transport<SessionTokens | null>({
         method: 'POST',
         url: '/auth/refresh',
         body: { refreshToken: oldTokens.refreshToken },
       });
       if (this.tokens !== oldTokens) {
         throw createSessionEndedError();
+      }
+      if (!data?.refreshToken) {
+        throw createMissingTokensError();
       }
       await this.saveTokens(data);
       return data.accessToken;
@@ -100,11 +103,16 @@ export class SessionService implements AccessTokenSource {
 
 /** Network failures, server faults and a proxy's own 401 never end a session. */
 function isRefusedByApi(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    error.status === 401 &&
-    error.code !== 'unexpected_response'
-  );
+  return error instanceof ApiError && error.code === 'session_expired';
+}
+
+/** A captive portal can answer 200 with an empty body or with JSON of its own. */
+function createMissingTokensError(): ApiError {
+  return new ApiError({
+    kind: 'no_connection',
+    code: 'no_connection',
+    message: '/auth/refresh answered without a refreshToken',
+  });
 }
 
 function createSessionEndedError(): ApiError {
