@@ -57,6 +57,14 @@ function capturePhoto(photo: object) {
 
 beforeEach(() => jest.clearAllMocks());
 
+it('orients the outputs like the screen', () => {
+  render(createView());
+
+  expect(jest.mocked(Camera).mock.lastCall![0].orientationSource).toBe(
+    'interface',
+  );
+});
+
 it('attaches the photo and face outputs to the front camera', () => {
   render(createView());
 

@@ -80,6 +80,8 @@ export function CameraView({
       device="front"
       isActive={isActive}
       outputs={[photoOutput, faceCountOutput]}
+      // The default, the accelerometer, has no answer for a phone that lies flat.
+      orientationSource="interface"
       resizeMode="cover"
       // Android's default SurfaceView ignores the parent's rounded clipping.
       implementationMode="compatible"
