@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"daymark/server/internal/access"
 	"daymark/server/internal/device"
 	"daymark/server/internal/httpapi/gen"
 	"daymark/server/internal/model"
@@ -57,6 +58,22 @@ func TestUpdateDevice_RefusesEvenHeartbeatOfRevokedStation(t *testing.T) {
 
 	refusal := sendHeartbeat(station.Client).AssertError(http.StatusForbidden, "station_disabled")
 	assert.Equal(t, &map[string]string{"status": "revoked"}, refusal.Fields)
+}
+
+func TestAuthenticate_ReportsUnknownTokenAsRevoked(t *testing.T) {
+	client := testutil.NewServer(t).NewClient(access.GenerateToken(access.StationTokenPrefix))
+
+	refusal := sendHeartbeat(client).AssertError(http.StatusUnauthorized, "unauthenticated")
+
+	assert.Equal(t, &map[string]string{"status": "revoked"}, refusal.Fields)
+}
+
+func TestAuthenticate_ReportsNoStatusWithoutToken(t *testing.T) {
+	client := testutil.NewServer(t).NewClient("")
+
+	refusal := sendHeartbeat(client).AssertError(http.StatusUnauthorized, "unauthenticated")
+
+	assert.Nil(t, refusal.Fields)
 }
 
 func TestUpdateDevice_CannotUndoRevocation(t *testing.T) {

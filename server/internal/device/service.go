@@ -21,6 +21,10 @@ import (
 // ErrStationDisabled refuses a station that is not active.
 var ErrStationDisabled = apperror.New(apperror.Forbidden, "station_disabled", "Station disabled")
 
+// errUnknownToken tells a station to erase its secrets, as after its organisation's deletion.
+// A 401 without the field, such as for a missing Authorization header, does not.
+var errUnknownToken = apperror.ErrUnauthenticated.WithField("status", string(model.DeviceRevoked))
+
 // Service holds the operations on stations.
 type Service struct {
 	db        *gorm.DB
@@ -50,7 +54,7 @@ func (s *Service) authenticate(ctx context.Context, token string, isAllowed func
 	err := s.db.WithContext(ctx).Select("id", "org_id", "status").
 		Where("token_hash = ?", access.HashToken(token)).Take(&station).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return access.Caller{}, apperror.ErrUnauthenticated
+		return access.Caller{}, errUnknownToken
 	}
 	if err != nil {
 		return access.Caller{}, fmt.Errorf("find device by token: %w", err)

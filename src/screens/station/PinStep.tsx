@@ -7,6 +7,7 @@ import { TitleBar } from '../../components/layout/TitleBar';
 import { Sheet } from '../../components/sheets/Sheet';
 import { usePolledValue } from '../../hooks/usePolledValue';
 import { usePlatform } from '../../platform/PlatformContext';
+import { getStorageErrorCode } from '../../services/marks/storage-error';
 import type { StationSession } from '../../services/station/station-session';
 import type { VerifiedEmployee } from '../../services/station/station-clocking';
 import { Keypad } from './Keypad';
@@ -71,7 +72,7 @@ export function PinStep({
     } catch (error) {
       // Both steps use only the phone's storage.
       crashReporter.captureError(error);
-      onRefused('storage_full');
+      onRefused(getStorageErrorCode(error));
     }
     clearValue();
     setIsVerifying(false);

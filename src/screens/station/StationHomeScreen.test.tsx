@@ -267,7 +267,7 @@ describe('photo', () => {
     const { adapters } = await renderStation();
     jest
       .spyOn(adapters.files, 'moveToDocuments')
-      .mockRejectedValue(new Error());
+      .mockRejectedValue(new Error('ENOSPC'));
     await enterCodeAndPin();
 
     await showFaces(1);

@@ -138,6 +138,16 @@ describe('confirmation', () => {
     });
   });
 
+  it('queues a mark that meets a 401 while its person waits', async () => {
+    const { sendRequest, recordMark } = await startQueue();
+    sendRequest.mockRejectedValue(createApiError(401, 'unauthenticated'));
+
+    expect(await recordMark(1)).toMatchObject({
+      kind: 'confirmed',
+      isQueued: true,
+    });
+  });
+
   it('confirms nothing when the disk is full', async () => {
     const { adapters, sendRequest, recordMark } = await startQueue();
     jest

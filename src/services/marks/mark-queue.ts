@@ -14,6 +14,7 @@ import type {
   QueuedMark,
   QueueStore,
 } from './queue-store';
+import { getStorageErrorCode } from './storage-error';
 import { uploadMark, type SendRequest, type UploadResult } from './upload-mark';
 
 export const confirmationTimeoutMs = 2_000;
@@ -27,7 +28,7 @@ export interface QueueStatus extends QueueCounts {
 
 export type MarkOutcome =
   | { kind: 'confirmed'; type: MarkType; at: string; isQueued: boolean }
-  /** `code` is the server's error code, or `storage_full`. */
+  /** `code` is the server's error code, `storage_full` or `storage_failed`. */
   | { kind: 'refused'; code: string };
 
 export interface MarkQueueOptions {
@@ -158,7 +159,7 @@ export class MarkQueue {
     } catch (error) {
       this.unconfirmedMarks.delete(mark.id);
       platform.crashReporter.captureError(error);
-      return { kind: 'refused', code: 'storage_full' };
+      return { kind: 'refused', code: getStorageErrorCode(error) };
     } finally {
       await platform.files.deleteFile(photoUri).catch(() => undefined);
       await this.refreshStatus();

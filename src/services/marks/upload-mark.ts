@@ -16,12 +16,7 @@ export type UploadResult =
   | { kind: 'stored'; mark: Mark }
   | { kind: 'refused' | 'denied' | 'failed'; code: string };
 
-const senderErrorCodes = [
-  'unauthenticated',
-  'forbidden',
-  'station_disabled',
-  'rate_limited',
-];
+const senderErrorCodes = ['forbidden', 'station_disabled', 'rate_limited'];
 const refusalStatuses = [403, 404, 409, 413, 422];
 
 function classifyError({ code, status = 0 }: ApiError): UploadResult {

@@ -20,11 +20,11 @@ function getRefusedStatus(error: unknown): DeviceStatus | undefined {
   if (!(error instanceof ApiError)) {
     return undefined;
   }
-  if (error.code === 'station_disabled') {
-    return (error.fields?.status as DeviceStatus | undefined) ?? 'disabled';
-  }
-  // The server no longer knows the token, as after the organisation's deletion.
-  return error.code === 'unauthenticated' ? 'revoked' : undefined;
+  // A 401 names a status only when the server received the token and does not know it.
+  // Without one, it comes from a proxy or follows a dropped Authorization header.
+  return ['station_disabled', 'unauthenticated'].includes(error.code)
+    ? (error.fields?.status as DeviceStatus | undefined)
+    : undefined;
 }
 
 /** The calls that a station makes with its device token. */

@@ -56,17 +56,21 @@ export class StationBinding {
 
   constructor(private readonly platform: BindingAdapters) {}
 
+  /** Without its secrets the station is shown as revoked, also when this rejects. */
   async restore(): Promise<void> {
     const profileJson = this.platform.keyValueStorage.getString(profileKey);
     if (!profileJson) {
       return;
     }
     const profile: StationProfile = JSON.parse(profileJson);
-    const secretsJson = await this.platform.secureStorage.getItem(secretsKey);
-    this.secrets = secretsJson ? JSON.parse(secretsJson) : undefined;
-    this.profile.setValue(
-      this.secrets ? profile : { ...profile, status: 'revoked' },
-    );
+    try {
+      const secretsJson = await this.platform.secureStorage.getItem(secretsKey);
+      this.secrets = secretsJson ? JSON.parse(secretsJson) : undefined;
+    } finally {
+      this.profile.setValue(
+        this.secrets ? profile : { ...profile, status: 'revoked' },
+      );
+    }
   }
 
   getSecrets(): StationSecrets | undefined {
@@ -75,6 +79,9 @@ export class StationBinding {
 
   async savePairing({ deviceToken, pinKey, device }: Pairing): Promise<void> {
     await this.eraseSecrets();
+    // If the process ends between the two writes below, the new token must not
+    // run the earlier profile's queue, which can belong to another organisation.
+    this.updateProfile({ status: 'revoked' });
     const storageKey = bytesToHex(this.platform.random.getBytes(16));
     await this.saveSecrets({ deviceToken, pinKey, storageKey });
     this.saveProfile({
@@ -147,7 +154,7 @@ export class StationBinding {
 
   private saveProfile(profile: StationProfile): void {
     const json = JSON.stringify(profile);
-    if (json !== JSON.stringify(this.profile.getValue())) {
+    if (json !== this.platform.keyValueStorage.getString(profileKey)) {
       this.platform.keyValueStorage.setString(profileKey, json);
       this.profile.setValue(profile);
     }

@@ -68,6 +68,31 @@ it('waits one second at most for that refresh', async () => {
   expect(await result).toEqual({ kind: 'wrong', remainingAttemptCount: 4 });
 });
 
+it('counts a wrong PIN when the app ends during that refresh', async () => {
+  const { clocking, api, adapters } = await startStation();
+  api.routes['GET /devices/roster'] = () => new Promise(() => {});
+  void clocking.verifyPin('1042', '0000');
+
+  const { station } = await launchStation({ adapters });
+
+  expect(await station.getSession().clocking.verifyPin('1042', '0000')).toEqual(
+    { kind: 'wrong', remainingAttemptCount: 3 },
+  );
+});
+
+it('accepts an employee whom that refresh shows as active again', async () => {
+  const { clocking, api } = await startStation();
+  api.state.employees = [createRosterEmployee({ status: 'inactive' })];
+  api.emitEvent('employee:changed');
+  await jest.advanceTimersByTimeAsync(0);
+
+  api.state.employees = [createRosterEmployee()];
+
+  expect(await clocking.verifyPin('1042', testPin)).toMatchObject({
+    kind: 'accepted',
+  });
+});
+
 it.each(['pending', 'inactive', 'rejected'])(
   'does not allow a %s employee',
   async status => {

@@ -59,23 +59,18 @@ export class StationClocking {
 
   /** An unknown code gives the same results as a wrong PIN. */
   async verifyPin(code: string, pin: string): Promise<PinResult> {
-    const { roster, lockout, sync } = this.options;
-    if (this.matchPin(code, pin)?.employee.status !== 'active') {
-      await sync.refreshRosterBriefly();
+    const { roster, sync } = this.options;
+    // Checked before the refresh, so that ending the app during it still costs an attempt.
+    const result = this.checkPin(code, pin);
+    if (result.kind === 'accepted') {
+      return result;
     }
-    const remainingMs = this.getLockoutRemainingMs(code);
-    if (remainingMs > 0) {
-      return { kind: 'locked', remainingMs };
-    }
-    const match = this.matchPin(code, pin);
-    if (!match) {
-      return this.recordWrongPin(code, roster.findByCode(code));
-    }
-    lockout.clearFailures(code);
-    const { id, name, status } = match.employee;
-    return status === 'active'
-      ? { kind: 'accepted', employee: { id, name, pinProof: match.pinProof } }
-      : { kind: 'not_allowed' };
+    const checkedPinHash = roster.findByCode(code)?.pinHash;
+    await sync.refreshRosterBriefly();
+    const hasPinChanged = roster.findByCode(code)?.pinHash !== checkedPinHash;
+    return hasPinChanged || result.kind === 'not_allowed'
+      ? this.checkPin(code, pin)
+      : result;
   }
 
   async getNextMark(
@@ -120,6 +115,23 @@ export class StationClocking {
 
   private findLastMark(employeeId: string): RosterEmployee['lastMark'] {
     return this.options.roster.findById(employeeId)?.lastMark ?? null;
+  }
+
+  private checkPin(code: string, pin: string): PinResult {
+    const { roster, lockout } = this.options;
+    const remainingMs = this.getLockoutRemainingMs(code);
+    if (remainingMs > 0) {
+      return { kind: 'locked', remainingMs };
+    }
+    const match = this.matchPin(code, pin);
+    if (!match) {
+      return this.recordWrongPin(code, roster.findByCode(code));
+    }
+    lockout.clearFailures(code);
+    const { id, name, status } = match.employee;
+    return status === 'active'
+      ? { kind: 'accepted', employee: { id, name, pinProof: match.pinProof } }
+      : { kind: 'not_allowed' };
   }
 
   private matchPin(

@@ -5,6 +5,7 @@ import {
   pairAndLoadRoster,
   testPin,
 } from '../../testing/station';
+import { restoreRetryDelayMs } from './station-service';
 import { heartbeatIntervalMs, pollIntervalMs } from './station-sync';
 
 async function startStation() {
@@ -72,6 +73,85 @@ describe('pairing', () => {
     expect(
       await station.getSession().clocking.verifyPin('1042', testPin),
     ).toMatchObject({ kind: 'accepted' });
+  });
+
+  it('requests no roster until the PIN key has arrived', async () => {
+    const context = await launchStation();
+    const { station, api } = context;
+    api.state.device.status = 'pairing';
+    await pairAndLoadRoster(station);
+    api.routes['POST /devices/complete-pairing'] = createNetworkError();
+    api.state.device.status = 'active';
+    await jest.advanceTimersByTimeAsync(pollIntervalMs);
+
+    api.emitEvent('employee:changed');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(api.getRequests('GET /devices/roster')).toEqual([]);
+  });
+
+  it("sends no mark to another organisation when the app ends during that organisation's pairing", async () => {
+    const { station, api, adapters } = await startStationWithQueuedMark();
+    const { setItem } = adapters.secureStorage;
+    adapters.secureStorage.setItem = async (key, value) => {
+      await setItem(key, value);
+      throw new Error('process ended');
+    };
+    Object.assign(api.state.device, { id: 'device-2', orgId: 'org-2' });
+    await expect(station.pairDevice('123456')).rejects.toThrow();
+
+    await launchStation({ api, adapters });
+    await reconnectNetwork({ adapters });
+
+    expect(api.getRequests('POST /marks')).toEqual([]);
+  });
+});
+
+describe('an unreadable keychain', () => {
+  async function restartWithFailedRead() {
+    const { adapters } = await startStation();
+    jest
+      .spyOn(adapters.secureStorage, 'getItem')
+      .mockRejectedValueOnce(new Error('keystore'));
+    return launchStation({ adapters });
+  }
+
+  it('is read again unattended', async () => {
+    const { station } = await restartWithFailedRead();
+
+    await jest.advanceTimersByTimeAsync(restoreRetryDelayMs);
+
+    expect(station.profile.getValue().status).toBe('active');
+  });
+
+  it('does not make any password valid for leaving kiosk mode', async () => {
+    const { station } = await restartWithFailedRead();
+
+    await expect(station.exitKiosk('any')).rejects.toThrow();
+
+    expect(station.profile.getValue().isKioskActive).toBe(true);
+  });
+});
+
+describe('a 401', () => {
+  async function getStatusAfter(error) {
+    const { station, api } = await startStation();
+    api.routes['POST /devices/heartbeat'] = error;
+    await jest.advanceTimersByTimeAsync(heartbeatIntervalMs);
+    return station.profile.getValue().status;
+  }
+
+  it('revokes a station whose token the server does not know', async () => {
+    const error = createApiError(401, 'unauthenticated', { status: 'revoked' });
+
+    expect(await getStatusAfter(error)).toBe('revoked');
+  });
+
+  it.each([
+    ['a proxy', 'unexpected_response'],
+    ['a dropped Authorization header', 'unauthenticated'],
+  ])('leaves the station active when caused by %s', async (_cause, code) => {
+    expect(await getStatusAfter(createApiError(401, code))).toBe('active');
   });
 });
 

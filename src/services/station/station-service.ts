@@ -3,11 +3,14 @@ import type { ObservableValue } from '../../utils/observableValue';
 import { StationBinding, type StationProfile } from './station-binding';
 import { StationSession, type StationDependencies } from './station-session';
 
+export const restoreRetryDelayMs = 30_000;
+
 /** The life cycle of this phone as a station: pairing, kiosk mode and revocation. */
 export class StationService {
   readonly profile: ObservableValue<StationProfile | null>;
   private readonly binding: StationBinding;
   private session?: StationSession;
+  private restoreTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly dependencies: StationDependencies) {
     this.binding = new StationBinding(dependencies.platform);
@@ -15,9 +18,14 @@ export class StationService {
     this.profile.subscribe(() => this.updateSession());
   }
 
-  /** Needs no connection. */
-  restore(): Promise<void> {
-    return this.binding.restore();
+  /** Needs no connection. Never rejects: an unreadable keychain is read again later. */
+  async restore(): Promise<void> {
+    try {
+      await this.binding.restore();
+    } catch (error) {
+      this.dependencies.platform.crashReporter.captureError(error);
+      this.restoreTimer = setTimeout(() => this.restore(), restoreRetryDelayMs);
+    }
   }
 
   /** Undefined while the phone is not paired, and after a revocation. */
@@ -44,7 +52,10 @@ export class StationService {
 
   /** Rejects with `wrong_password` unless `password` is an administrator's. */
   async exitKiosk(password: string): Promise<void> {
-    await this.session?.api.verifyAdmin(password);
+    if (!this.session) {
+      throw new Error('cannot verify password: the station has no token');
+    }
+    await this.session.api.verifyAdmin(password);
     this.binding.updateProfile({ isKioskActive: false });
   }
 
@@ -87,6 +98,7 @@ export class StationService {
   }
 
   private stopSession(): void {
+    clearTimeout(this.restoreTimer);
     this.session?.stop();
     this.session = undefined;
   }

@@ -93,6 +93,7 @@ export class StationSync {
     const { api, roster, binding } = this.options;
     let hasMore = this.isConnected;
     while (hasMore) {
+      await this.loadPinKey();
       const page = await api.getRosterPage(roster.getCursor());
       // A revocation during the request has erased the roster, which must stay empty.
       if (!this.isStarted) {
@@ -109,6 +110,14 @@ export class StationSync {
     }
   });
 
+  /** The server hands out a withheld PIN key only until the first roster request. */
+  private async loadPinKey(): Promise<void> {
+    const { api, binding } = this.options;
+    if (!binding.getSecrets()?.pinKey) {
+      await binding.savePinKey((await api.completePairing()).pinKey);
+    }
+  }
+
   /** Resolves to false when the station is not active. */
   private async exchangeState(): Promise<boolean> {
     const { api, binding } = this.options;
@@ -116,9 +125,6 @@ export class StationSync {
     binding.applyDevice(device);
     if (device.status !== 'active' || !this.isStarted) {
       return false;
-    }
-    if (!binding.getSecrets()?.pinKey) {
-      await binding.savePinKey((await api.completePairing()).pinKey);
     }
     await this.refreshRoster();
     await this.sendLockoutReports();
