@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { ROOT_DIRECTORY } from './paths';
 
-interface MailInbox {
+export interface MailInbox {
   command: string;
   args: string[];
   /** The inbox's page, with its REST API under `/api`. */

@@ -1,6 +1,7 @@
 package testutil
 
 import (
+	"crypto/tls"
 	"io"
 	"mime"
 	"mime/quotedprintable"
@@ -45,7 +46,19 @@ func StartSMTPServer(t testing.TB) *SMTPServer {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	inbox := &SMTPServer{URL: "smtp://" + listener.Addr().String()}
+	return serveSMTP(t, "smtp", listener)
+}
+
+// StartSMTPSServer is StartSMTPServer with TLS from the start of each connection.
+func StartSMTPSServer(t testing.TB, certificate tls.Certificate) *SMTPServer {
+	t.Helper()
+	listener, err := tls.Listen("tcp", "127.0.0.1:0", &tls.Config{Certificates: []tls.Certificate{certificate}})
+	require.NoError(t, err)
+	return serveSMTP(t, "smtps", listener)
+}
+
+func serveSMTP(t testing.TB, scheme string, listener net.Listener) *SMTPServer {
+	inbox := &SMTPServer{URL: scheme + "://" + listener.Addr().String()}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{inbox: inbox}, nil }))
 	server.AllowInsecureAuth = true
 	go func() { _ = server.Serve(listener) }() // Serve returns when the listener closes.
