@@ -11,6 +11,7 @@ import {
   getDevDatabaseUrl,
   replaceDatabaseName,
 } from './database';
+import { describeMailInbox, type MailInbox } from './mailInbox';
 import { DEV_SECRETS, SERVER_BINARY_PATH, waitForUrl } from './server';
 
 interface RunningServer {
@@ -58,6 +59,13 @@ export class TemporaryServices {
     );
     this.addCleanup(() => rmSync(directory, { recursive: true }));
     return directory;
+  }
+
+  async startMailInbox(): Promise<MailInbox> {
+    const inbox = describeMailInbox(await findFreePort(), await findFreePort());
+    const child = await this.startProcess(inbox.command, inbox.args);
+    await waitForUrl(inbox.webUrl, () => child.exitCode !== null);
+    return inbox;
   }
 
   /** Starts the built server with a new database, photo directory and Redis, on free ports. */

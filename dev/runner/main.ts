@@ -4,6 +4,7 @@ import { ApiClient } from '../api/ApiClient';
 import { loadDemoOnce } from '../demo/loadDemoOnce';
 import { DEMO_ADMIN, DEMO_EMPLOYEE, DEMO_PIN } from '../demo/testLogins';
 import { getDevDatabaseUrl } from './database';
+import { describeMailInbox } from './mailInbox';
 import { ROOT_DIRECTORY } from './paths';
 import {
   assertGoInstalled,
@@ -22,6 +23,9 @@ const serverHost = process.env.SERVER_HOST ?? '127.0.0.1';
 const serverPort = Number(process.env.SERVER_PORT ?? 8080);
 const metroPort = Number(process.env.METRO_PORT ?? 8081);
 const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
+const smtpPort = Number(process.env.SMTP_PORT ?? 1025);
+const inboxPort = Number(process.env.INBOX_PORT ?? 1080);
+const inbox = describeMailInbox(smtpPort, inboxPort);
 const serverUrl = `http://${serverHost.replace(
   '0.0.0.0',
   '127.0.0.1',
@@ -35,6 +39,8 @@ async function checkPrerequisites(databaseUrl: string): Promise<void> {
   await assertPortFree(serverPort, 'SERVER_PORT');
   await assertPortFree(metroPort, 'METRO_PORT');
   await assertPortFree(previewPort, 'PREVIEW_PORT');
+  await assertPortFree(smtpPort, 'SMTP_PORT');
+  await assertPortFree(inboxPort, 'INBOX_PORT');
   await prepareDatabase(databaseUrl);
   const { host, hostname, port } = new URL(redisUrl);
   if (!(await isListening(hostname, Number(port || 6379)))) {
@@ -53,12 +59,14 @@ function startProcesses(databaseUrl: string): ReturnType<typeof concurrently> {
         env: {
           LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
           ...DEV_SECRETS,
+          ...inbox.serverEnv,
           DATABASE_URL: databaseUrl,
           HTTP_ADDRESS: `${serverHost}:${serverPort}`,
           PHOTO_DIRECTORY: path.join(ROOT_DIRECTORY, 'server/photos'),
           REDIS_URL: redisUrl,
         },
       },
+      { name: 'mail', command: `"${inbox.command}" ${inbox.args.join(' ')}` },
       {
         name: 'metro',
         command: `react-native start --port ${metroPort} --no-interactive`,
@@ -83,6 +91,7 @@ Daymark is running. Press Ctrl-C to stop.
 
   Preview        ${previewUrl}
   Server         ${serverUrl}
+  Mail inbox     ${inbox.webUrl}
   Metro          ${metroUrl} (npm run android, npm run ios)
 
   Administrator  ${DEMO_ADMIN.email} / ${DEMO_ADMIN.password}
@@ -106,6 +115,7 @@ async function runDev(): Promise<void> {
     await loadDemoOnce(new ApiClient(serverUrl), databaseUrl);
     await waitForUrl(`${metroUrl}/status`, hasExited);
     await waitForUrl(previewUrl, hasExited);
+    await waitForUrl(inbox.webUrl, hasExited);
   } catch (error) {
     commands.forEach(command => command.kill());
     throw error;

@@ -1,6 +1,6 @@
 /** Reads an address that `globalSetup` exported to the test workers. */
 export function getServiceUrl(
-  service: 'DATABASE' | 'SERVER' | 'PREVIEW',
+  service: 'DATABASE' | 'INBOX' | 'SERVER' | 'PREVIEW',
 ): string {
   const url = process.env[`E2E_${service}_URL`];
   if (url === undefined) {

@@ -1,5 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import {
+  alertsScreens,
+  type AlertsParamList,
+} from '../screens/admin/alerts/routes';
+import {
   apiKeysScreens,
   type ApiKeysParamList,
 } from '../screens/admin/apiKeys/routes';
@@ -52,7 +56,8 @@ export const adminTabs: AdminTab[] = [
 ];
 
 /** The screens that open above the tabs. */
-type AreaParamList = ApiKeysParamList &
+type AreaParamList = AlertsParamList &
+  ApiKeysParamList &
   RollCallParamList &
   WebhooksParamList &
   CorrectionsParamList &
@@ -63,6 +68,7 @@ type AreaParamList = ApiKeysParamList &
   SettingsParamList;
 
 export const adminScreens: ScreenMap<AreaParamList> = {
+  ...alertsScreens,
   ...apiKeysScreens,
   ...rollCallScreens,
   ...webhooksScreens,

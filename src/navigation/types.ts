@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../components/images/Icon';
 import type { CorrectionsView } from '../screens/admin/corrections/CorrectionsScreen';
+import type { EmployeesView } from '../screens/admin/employees/EmployeesScreen';
 import type { AdminParamList } from './adminRoutes';
 import type { AuthParamList } from './authRoutes';
 import type { EmployeeParamList } from './employeeRoutes';
@@ -21,8 +22,9 @@ export type ScreenMap<ParamList> = {
 
 export type AdminTabParamList = {
   Live: undefined;
-  Employees: undefined;
-  Devices: undefined;
+  Employees: { view: EmployeesView } | undefined;
+  /** `deviceId` opens that station's sheet. */
+  Devices: { deviceId: string | undefined } | undefined;
   Reports: undefined;
   Corrections: { view: CorrectionsView } | undefined;
 };

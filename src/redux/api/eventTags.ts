@@ -16,6 +16,7 @@ export const eventTags: Partial<Record<RealtimeEventName, CacheTag[]>> = {
   'org:updated': allCacheTags,
   'lock:changed': ['payPeriods'],
   'shift:changed': shiftChangeTags,
+  'alert:changed': ['alerts'],
   'employee:changed': ['employees'],
   'enrollment:changed': ['enrollments', 'auth'],
   'mark-request:changed': ['markRequests'],

@@ -40,6 +40,7 @@ export const api = generatedApi.enhanceEndpoints({
     updateShift: { invalidatesTags: shiftChangeTags },
     getRollCall: { providesTags: ['rollCall', 'employees'] },
     listAdmins: { extraOptions: { allPages: true } },
+    listAlerts: { extraOptions: { allPages: true } },
     listApiKeys: { extraOptions: { allPages: true } },
     listCorrections: { extraOptions: { allPages: true } },
     listDevices: {

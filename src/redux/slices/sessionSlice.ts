@@ -9,6 +9,7 @@ import {
   type LoginRequest,
   type Me,
   type RegisterOrgRequest,
+  type ResetPasswordRequest,
 } from '../api';
 import type { AppThunk } from '../thunks';
 
@@ -110,6 +111,12 @@ export function registerOrg(
   request: RegisterOrgRequest,
 ): AppThunk<Promise<void>> {
   return startSession('/auth/register-org', request);
+}
+
+export function resetPassword(
+  request: ResetPasswordRequest,
+): AppThunk<Promise<void>> {
+  return startSession('/auth/reset-password', request);
 }
 
 export function joinOrg(request: JoinOrgRequest): AppThunk<Promise<void>> {

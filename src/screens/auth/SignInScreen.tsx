@@ -23,7 +23,7 @@ const schema = Joi.object<LoginRequest>({
 export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
-  const { t } = useTranslation(['auth', 'enrollment']);
+  const { t } = useTranslation(['auth', 'accountMail', 'enrollment']);
   const dispatch = useAppDispatch();
   const form = useValidatedForm({
     schema,
@@ -54,6 +54,15 @@ export function SignInScreen({
         label={t('password')}
         returnKeyType="go"
         onSubmitEditing={form.submit}
+      />
+      <Button
+        label={t('accountMail:forgot.link')}
+        variant="link"
+        onPress={() =>
+          navigation.navigate('ForgotPassword', {
+            email: form.getValues('email'),
+          })
+        }
       />
       <Button
         label={t('enrollment:join.title')}

@@ -5,6 +5,7 @@ export interface RealtimeEvents {
   ready: undefined;
   pong: undefined;
   'org:updated': unknown;
+  'alert:changed': unknown;
   'employee:changed': unknown;
   'enrollment:changed': unknown;
   'mark-request:changed': unknown;

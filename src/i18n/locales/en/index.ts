@@ -1,4 +1,6 @@
 import account from './account.json';
+import accountMail from './accountMail.json';
+import alerts from './alerts.json';
 import apiKeys from './apiKeys.json';
 import app from './app.json';
 import auth from './auth.json';
@@ -26,6 +28,8 @@ import webhooks from './webhooks.json';
 
 export const en = {
   account,
+  accountMail,
+  alerts,
   apiKeys,
   app,
   auth,

@@ -1,3 +1,5 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -18,6 +20,7 @@ import { PullToRefresh } from '../../../components/lists/PullToRefresh';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useNow } from '../../../hooks/useNow';
 import { useRealtimeStatus } from '../../../hooks/useRealtimeEvent';
+import type { AdminTabParamList } from '../../../navigation/types';
 import { useListDevicesQuery, type Device } from '../../../redux/api';
 import { sizes, spacing } from '../../../themes';
 import { DeviceCard } from './DeviceCard';
@@ -28,6 +31,8 @@ import { PairStationSheet } from './PairStationSheet';
 const clockIntervalMs = 15_000;
 const skeletonCardHeights = [76, 76, 76];
 
+type TabProps = BottomTabScreenProps<AdminTabParamList, 'Devices'>;
+
 export function DevicesScreen(): ReactElement {
   const { t } = useTranslation(['devices', 'common']);
   const getErrorMessage = useErrorMessage();
@@ -37,7 +42,10 @@ export function DevicesScreen(): ReactElement {
   const { data, error, refetch } = useListDevicesQuery({});
   const devices = useMemo(() => data && sortDevices(data.items), [data]);
   const [isPairing, setIsPairing] = useState(false);
-  const [openDeviceId, setOpenDeviceId] = useState<string>();
+  const navigation = useNavigation<TabProps['navigation']>();
+  const openDeviceId = useRoute<TabProps['route']>().params?.deviceId;
+  const setOpenDeviceId = (deviceId: string | undefined): void =>
+    navigation.setParams({ deviceId });
 
   const openDevice = devices?.find(({ id }) => id === openDeviceId);
   const pairedCount = devices?.filter(

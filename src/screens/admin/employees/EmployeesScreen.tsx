@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
@@ -15,6 +16,7 @@ import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { TitleBar } from '../../../components/layout/TitleBar';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import type { AdminTabParamList } from '../../../navigation/types';
 import {
   useListEmployeesQuery,
   useListEnrollmentsQuery,
@@ -22,7 +24,9 @@ import {
 import { EmployeeDirectory } from './EmployeeDirectory';
 import { EnrollmentList } from './enrollments/EnrollmentList';
 
-type TabName = 'directory' | 'pending';
+export type EmployeesView = 'directory' | 'pending';
+
+type TabProps = BottomTabScreenProps<AdminTabParamList, 'Employees'>;
 
 export function EmployeesScreen(): ReactElement {
   const { t } = useTranslation(['employees', 'enrollment']);
@@ -30,7 +34,8 @@ export function EmployeesScreen(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = useListEmployeesQuery({});
   const pendingCount = useListEnrollmentsQuery({}).data?.items.length;
-  const [tab, setTab] = useState<TabName>('directory');
+  const tabNavigation = useNavigation<TabProps['navigation']>();
+  const tab = useRoute<TabProps['route']>().params?.view ?? 'directory';
   const employees = data?.items ?? [];
   const activeCount = employees.filter(
     ({ status }) => status === 'active',
@@ -104,7 +109,7 @@ export function EmployeesScreen(): ReactElement {
           </>
         }
       />
-      <TopTabs<TabName>
+      <TopTabs<EmployeesView>
         tabs={[
           { value: 'directory', label: t('enrollment:approval.directoryTab') },
           {
@@ -114,7 +119,7 @@ export function EmployeesScreen(): ReactElement {
           },
         ]}
         selectedValue={tab}
-        onSelect={setTab}
+        onSelect={view => tabNavigation.setParams({ view })}
       />
       {tab === 'pending' ? <EnrollmentList /> : renderBody()}
     </Screen>

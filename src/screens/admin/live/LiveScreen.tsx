@@ -15,6 +15,7 @@ import { TitleBar } from '../../../components/layout/TitleBar';
 import { PullToRefresh } from '../../../components/lists/PullToRefresh';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { AlertsButton } from '../alerts/AlertsButton';
 import { RollCallButton } from '../rollCall/RollCallButton';
 import { OrgDeletionBanner } from '../privacy/OrgDeletionBanner';
 import { LiveList } from './LiveList';
@@ -73,6 +74,7 @@ export function LiveScreen(): ReactElement {
         actions={
           <>
             <RollCallButton />
+            <AlertsButton />
             <SettingsButton />
           </>
         }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,7 +16,13 @@ import { NameSheet } from '../../../components/sheets/NameSheet';
 import { TimeZoneRow } from './TimeZoneRow';
 
 export function OrgSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'apiKeys', 'webhooks', 'auth']);
+  const { t } = useTranslation([
+    'settings',
+    'alerts',
+    'apiKeys',
+    'webhooks',
+    'auth',
+  ]);
   const navigation = useNavigation();
   const { org, sites } = useAccount();
   const [updateOrg] = useUpdateOrgMutation();
@@ -41,6 +48,11 @@ export function OrgSection(): ReactElement {
           title={t('admins.title')}
           icon={ShieldCheck}
           onPress={() => navigation.navigate('Admins')}
+        />
+        <ListRow
+          title={t('alerts:title')}
+          icon={Bell}
+          onPress={() => navigation.navigate('AlertSettings')}
         />
         <ListRow
           title={t('apiKeys:title')}

@@ -10,6 +10,7 @@ import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import type { ScreenProps } from '../../../../navigation/types';
 import { useGetEmployeeQuery } from '../../../../redux/api';
 import { EmployeeShiftRow } from '../../shifts/EmployeeShiftRow';
+import { AccountAction } from './AccountAction';
 import { EmployeeActions } from './EmployeeActions';
 import { EmployeeSummary } from './EmployeeSummary';
 import { MarkHistory } from './MarkHistory';
@@ -54,6 +55,7 @@ export function EmployeeDetailScreen({
         <EmployeeSummary employee={employee} />
         <EmployeeActions employee={employee} />
         <EmployeeShiftRow employeeId={employee.id} />
+        <AccountAction employee={employee} />
       </MarkHistory>
     </Screen>
   );
