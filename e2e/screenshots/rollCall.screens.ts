@@ -23,11 +23,13 @@ test('a roll call', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   const toggleCheck = (name: string) =>
     phone.page.getByRole('checkbox', { name }).click();
-  const selectSite = (name: string) =>
-    phone.page
-      .getByText(name, { exact: true })
-      .filter({ visible: true })
-      .click();
+  let selectedSite = 'All sites';
+  async function selectSite(name: string) {
+    await pressButton(phone, selectedSite);
+    await phone.page.getByRole('dialog').getByRole('radio', { name }).click();
+    await expect(phone.page.getByRole('dialog')).toBeHidden();
+    selectedSite = name;
+  }
   await expectText(phone, 'Amara Okafor');
   await phone.captureScreen('live');
 

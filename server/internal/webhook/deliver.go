@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
 
+	"daymark/server/internal/apperror"
 	"daymark/server/internal/jobs"
 	"daymark/server/internal/model"
 	"daymark/server/internal/ratelimit"
@@ -110,7 +111,12 @@ func (s *Service) sendBatch(ctx context.Context, webhookID uuid.UUID) (attempted
 }
 
 func (s *Service) sendDelivery(ctx context.Context, target model.Webhook, delivery *model.WebhookDelivery) error {
-	if err := s.attemptDelivery(ctx, target, delivery, maxAttemptCount); err != nil {
+	err := s.attemptDelivery(ctx, target, delivery, maxAttemptCount)
+	// The delivery of an erased record can never be sent, and would hold up the later ones.
+	if errors.Is(err, apperror.ErrNotFound) {
+		return s.db.WithContext(ctx).Delete(delivery).Error
+	}
+	if err != nil {
 		return err
 	}
 	return s.db.WithContext(ctx).

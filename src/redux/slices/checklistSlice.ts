@@ -10,14 +10,13 @@ export type CheckTimes = Record<string, number>;
 export interface ChecklistState {
   checkTimes: CheckTimes;
   changedAtMs: number;
-  /** The site last chosen; null for all sites. */
-  siteId: string | null;
+  /** The site last chosen; undefined for all sites. */
+  siteId?: string;
 }
 
 const initialState: ChecklistState = {
   checkTimes: {},
   changedAtMs: 0,
-  siteId: null,
 };
 
 function getCurrentCheckTimes(
@@ -48,7 +47,7 @@ const checklistSlice = createSlice({
       return { ...state, checkTimes, changedAtMs: nowMs };
     },
     checksCleared: state => ({ ...initialState, siteId: state.siteId }),
-    siteSelected: (state, action: PayloadAction<string | null>) => {
+    siteSelected: (state, action: PayloadAction<string | undefined>) => {
       state.siteId = action.payload;
     },
   },

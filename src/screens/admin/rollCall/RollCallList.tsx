@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../../components/buttons/Chip';
+import { ChipRow } from '../../../components/buttons/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PullToRefresh } from '../../../components/lists/PullToRefresh';
 import { SearchResultList } from '../../../components/lists/SearchResultList';
@@ -11,6 +11,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { siteSelected } from '../../../redux/slices/checklistSlice';
 import { sizes, spacing } from '../../../themes';
+import { SiteChip } from '../reports/SiteChip';
 import { RollCallRow } from './RollCallRow';
 import { RollCallSummary, type CheckState } from './RollCallSummary';
 import type { Checklist } from './useChecklist';
@@ -26,7 +27,7 @@ export function RollCallList({
   notice,
   onRefresh,
 }: RollCallListProps): ReactElement {
-  const { t } = useTranslation(['rollCall', 'common']);
+  const { t } = useTranslation('rollCall');
   const dispatch = useAppDispatch();
   const { sites } = useAccount();
   const [checkState, setCheckState] = useState<CheckState>();
@@ -53,14 +54,10 @@ export function RollCallList({
     <>
       {sites.length > 1 && (
         <ChipRow>
-          {[{ id: null, name: t('common:allSites') }, ...sites].map(site => (
-            <Chip
-              key={site.id ?? 'all'}
-              label={site.name}
-              isSelected={site.id === siteId}
-              onPress={() => dispatch(siteSelected(site.id))}
-            />
-          ))}
+          <SiteChip
+            siteId={siteId}
+            onChange={id => dispatch(siteSelected(id))}
+          />
         </ChipRow>
       )}
       <SearchResultList

@@ -73,6 +73,7 @@ it('lists only the people at the chosen site', async () => {
   renderRollCall();
   await screen.findByText('Amara');
 
+  fireEvent.press(screen.getByText('All sites'));
   fireEvent.press(screen.getByText('North Depot'));
 
   expect(screen.getByText('Ravi')).toBeVisible();

@@ -15,7 +15,7 @@ import { joinDetails } from '../../../utils/joinDetails';
 export interface Checklist {
   /** Undefined until a list has been loaded on this phone. */
   loadedAtMs: number | undefined;
-  siteId: string | null;
+  siteId: string | undefined;
   /** Those clocked in at the site, by name. */
   entries: RollCallEntry[];
   missing: RollCallEntry[];
@@ -28,7 +28,7 @@ export interface Checklist {
 }
 
 export function useChecklist(nowMs: number): Checklist {
-  const { t, i18n } = useTranslation(['rollCall', 'common']);
+  const { t, i18n } = useTranslation('rollCall');
   const { formatDateTime } = useDateFormat();
   const { org, sites } = useAccount();
   const snapshot = useAppSelector(selectRollCallSnapshot);
@@ -44,7 +44,7 @@ export function useChecklist(nowMs: number): Checklist {
   const missing = entries.filter(entry => !(entry.employeeId in checkTimes));
   const safe = entries.filter(entry => entry.employeeId in checkTimes);
 
-  const findSiteName = (id: string | null): string | undefined =>
+  const findSiteName = (id: string | undefined): string | undefined =>
     sites.find(site => site.id === id)?.name;
 
   function getSiteName(entry: RollCallEntry): string | undefined {

@@ -5,6 +5,7 @@ import { Badge } from '../../../components/feedback/Badge';
 import { IconCircle } from '../../../components/images/IconCircle';
 import { ListRow } from '../../../components/lists/ListRow';
 import type { Webhook } from '../../../redux/api';
+import { joinDetails } from '../../../utils/joinDetails';
 
 const stateTones = {
   active: 'success',
@@ -30,10 +31,14 @@ export function WebhookRow({
 }: WebhookRowProps): ReactElement {
   const { t } = useTranslation('webhooks');
   const state = getState(webhook);
+  const [, host, path] = webhook.url.match(/\/\/([^/?#]*)([^?#]*)/) ?? [];
   return (
     <ListRow
-      title={webhook.url.replace(/^https?:\/\//i, '')}
-      subtitle={t('eventCount', { count: webhook.events.length })}
+      title={host}
+      subtitle={joinDetails(
+        path,
+        t('eventCount', { count: webhook.events.length }),
+      )}
       leading={
         <IconCircle icon={WebhookIcon} size={40} tone={stateTones[state]} />
       }

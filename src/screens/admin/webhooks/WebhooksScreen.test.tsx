@@ -74,7 +74,7 @@ describe('the list', () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByText('127.0.0.1/payroll')).toBeVisible();
+    expect(await screen.findByText('/payroll · 1 event')).toBeVisible();
   });
 });
 
