@@ -34,9 +34,11 @@ type Caller struct {
 	UserID    uuid.UUID
 	SessionID uuid.UUID
 	// EmployeeID is nil unless the caller is an employee whose enrollment is approved.
-	EmployeeID *uuid.UUID
-	DeviceID   uuid.UUID
-	APIKeyID   uuid.UUID
+	EmployeeID   *uuid.UUID
+	DeviceID     uuid.UUID
+	DeviceSiteID uuid.UUID
+	DeviceName   string
+	APIKeyID     uuid.UUID
 }
 
 // Authenticator resolves a bearer token to its caller, checking the caller's current status.

@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -35,7 +36,7 @@ func Open(url string, poolSize int, clk clock.Clock) (*gorm.DB, error) {
 	}
 	config.RuntimeParams["timezone"] = "UTC"
 
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimesInUTC))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(prepareConnection))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(maxConnectionIdle)
@@ -52,13 +53,17 @@ func Open(url string, poolSize int, clk clock.Clock) (*gorm.DB, error) {
 	return db, nil
 }
 
-func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+func prepareConnection(ctx context.Context, connection *pgx.Conn) error {
+	// Without this, pgx encodes each UUID parameter by way of its text.
+	pgxuuid.Register(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+	// Compiling a report's query takes longer than running it.
+	_, err := connection.Exec(ctx, "SET jit = off")
+	return err
 }
 
 // Close closes the connection pool of db.

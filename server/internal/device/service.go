@@ -51,7 +51,7 @@ func (s *Service) AuthenticateUnlessRevoked(ctx context.Context, token string) (
 
 func (s *Service) authenticate(ctx context.Context, token string, isAllowed func(model.DeviceStatus) bool) (access.Caller, error) {
 	var station model.Device
-	err := s.db.WithContext(ctx).Select("id", "org_id", "status").
+	err := s.db.WithContext(ctx).Select("id, org_id, site_id, name, status").
 		Where("token_hash = ?", access.HashToken(token)).Take(&station).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return access.Caller{}, errUnknownToken
@@ -62,7 +62,7 @@ func (s *Service) authenticate(ctx context.Context, token string, isAllowed func
 	if !isAllowed(station.Status) {
 		return access.Caller{}, ErrStationDisabled.WithField("status", string(station.Status))
 	}
-	return access.Caller{Kind: access.Station, OrgID: station.OrgID, DeviceID: station.ID}, nil
+	return access.Caller{Kind: access.Station, OrgID: station.OrgID, DeviceID: station.ID, DeviceSiteID: station.SiteID, DeviceName: station.Name}, nil
 }
 
 // Find reads one station of the organisation, with the name of its site.

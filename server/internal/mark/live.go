@@ -52,12 +52,9 @@ func (s *Service) GetLive(ctx context.Context, caller access.Caller, siteID *uui
 	if err != nil {
 		return Live{}, err
 	}
-	var employees []*model.Employee
-	err = filter.applyIDs(db, "employees").
-		Select("id, code, name, site_id, photo_ref, last_mark_id, last_mark_at, last_mark_type, last_work_date, last_shift_started_at").
-		Where("org_id = ? AND status = ?", caller.OrgID, model.EmployeeActive).Order("name, id").Find(&employees).Error
+	employees, err := loadActiveEmployees(filter.applyIDs(db, "employees"), caller.OrgID)
 	if err != nil {
-		return Live{}, fmt.Errorf("list active employees: %w", err)
+		return Live{}, err
 	}
 	shiftByEmployee, err := shift.FindCurrentDays(db, caller.OrgID, rules, now)
 	if err != nil {
@@ -73,6 +70,30 @@ func (s *Service) GetLive(ctx context.Context, caller access.Caller, siteID *uui
 		live.CountByStatus[presence.Status]++
 	}
 	return live, nil
+}
+
+// loadActiveEmployees scans by hand, because GORM's reflection would be most of the cost of Live.
+func loadActiveEmployees(query *gorm.DB, orgID uuid.UUID) ([]*model.Employee, error) {
+	rows, err := query.Table("employees").
+		Select("id, code, name, site_id, photo_ref, last_mark_id, last_mark_at, last_mark_type, last_work_date, last_shift_started_at").
+		Where("org_id = ? AND status = ?", orgID, model.EmployeeActive).Order("name, id").Rows()
+	if err != nil {
+		return nil, fmt.Errorf("list active employees: %w", err)
+	}
+	defer rows.Close()
+
+	var employees []*model.Employee
+	for rows.Next() {
+		e := &model.Employee{}
+		last := &e.LastMark
+		err := rows.Scan(&e.ID, &e.Code, &e.Name, &e.SiteID, &e.PhotoRef,
+			&last.LastMarkID, &last.LastMarkAt, &last.LastMarkType, &last.LastWorkDate, &last.LastShiftStartedAt)
+		if err != nil {
+			return nil, fmt.Errorf("scan active employee: %w", err)
+		}
+		employees = append(employees, e)
+	}
+	return employees, rows.Err()
 }
 
 // GetOwnPresence returns the state of the calling employee.

@@ -1,6 +1,7 @@
 package mark
 
 import (
+	"encoding/json"
 	"fmt"
 	"time"
 
@@ -11,11 +12,14 @@ import (
 	"daymark/server/internal/timesheet"
 )
 
-// mutableColumns are the columns of a stored mark that Save may change.
-var mutableColumns = []string{
-	"type", "work_date", "shift_started_at", "type_changed", "voided", "needs_review",
-	"reason", "corrected_by", "corrected_at",
-}
+// updateMarksSQL writes the columns of stored marks that Save may change, from the JSON of model.Mark.
+const updateMarksSQL = `
+UPDATE marks SET type = "Type", work_date = "WorkDate", shift_started_at = "ShiftStartedAt", type_changed = "TypeChanged",
+	voided = "Voided", needs_review = "NeedsReview", reason = "Reason", corrected_by = "CorrectedBy", corrected_at = "CorrectedAt"
+FROM json_to_recordset(?::json) AS changed (
+	"ID" uuid, "Type" text, "WorkDate" date, "ShiftStartedAt" timestamptz, "TypeChanged" boolean,
+	"Voided" boolean, "NeedsReview" boolean, "Reason" text, "CorrectedBy" uuid, "CorrectedAt" timestamptz)
+WHERE id = "ID" AND employee_id = ?`
 
 // replaceDay overwrites a stored day. An accepted fault stays accepted while the intervals are the same.
 var replaceDay = clause.OnConflict{
@@ -80,6 +84,7 @@ func (e *Editor) Save(now time.Time) ([]Event, error) {
 
 func (e *Editor) saveMarks() ([]Event, error) {
 	var events []Event
+	var changed []*model.Mark
 	for _, mark := range e.Marks {
 		stored, isStored := e.storedByID[mark.ID]
 		switch {
@@ -90,15 +95,27 @@ func (e *Editor) saveMarks() ([]Event, error) {
 			events = append(events, Event{Mark: mark})
 		case isChanged(stored, mark):
 			mark.TypeChanged = stored.TypeChanged || stored.Type != mark.Type
-			if err := e.tx.Model(mark).Select(mutableColumns).Updates(mark).Error; err != nil {
-				return nil, fmt.Errorf("update mark %s: %w", mark.ID, err)
-			}
+			changed = append(changed, mark)
 			if stored.Voided != mark.Voided || stored.IsPendingReview() != mark.IsPendingReview() {
 				events = append(events, Event{Mark: mark, IsVoid: mark.Voided})
 			}
 		}
 	}
-	return events, nil
+	return events, e.updateMarks(changed)
+}
+
+func (e *Editor) updateMarks(changed []*model.Mark) error {
+	if len(changed) == 0 {
+		return nil
+	}
+	changedJSON, err := json.Marshal(changed)
+	if err == nil {
+		err = e.tx.Exec(updateMarksSQL, string(changedJSON), e.Employee.ID).Error
+	}
+	if err != nil {
+		return fmt.Errorf("update %d marks of employee %s: %w", len(changed), e.Employee.ID, err)
+	}
+	return nil
 }
 
 func (e *Editor) saveDays(dates []time.Time) error {

@@ -21,50 +21,107 @@ const (
 	maxZoneShiftDays = 2
 )
 
+// employeeVersion identifies one state of an employee's marks: every Save updates the employee's row.
+type employeeVersion struct {
+	ID        uuid.UUID
+	ChangeXID string `gorm:"column:change_xid"`
+}
+
+// recentResolver resolves the recent marks of an organisation's employees under its settings.
+type recentResolver struct {
+	tx           *gorm.DB
+	organisation model.Organisation
+	rules        timesheet.Rules
+	locks        model.PeriodLocks
+	firstDate    time.Time
+}
+
 // ResolveRecentMarks resolves the last 31 days again under the settings of organisation, locked
 // periods excepted. Call it in the transaction that changes the time zone or the overnight switch.
+//
+// It finds the unaffected employees before it locks any, so that marks wait only for the writes.
 func ResolveRecentMarks(tx *gorm.DB, organisation model.Organisation, now time.Time) error {
 	rules, err := org.BuildRules(organisation)
 	if err != nil {
 		return err
 	}
-	var employees []model.Employee
-	err = tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("org_id = ?", organisation.ID).Order("id").Find(&employees).Error
-	if err != nil {
-		return fmt.Errorf("lock employees of organisation %s: %w", organisation.ID, err)
+	resolver := recentResolver{
+		tx: tx, organisation: organisation, rules: rules, firstDate: rules.GetLocalDate(now).AddDate(0, 0, -recentDayCount),
 	}
-	firstDate := rules.GetLocalDate(now).AddDate(0, 0, -recentDayCount)
-	firstLoadedDate := firstDate.AddDate(0, 0, -timesheet.MaxShiftDays-maxZoneShiftDays)
-	locks, err := FindLocks(tx, organisation, firstLoadedDate)
+	if resolver.locks, err = FindLocks(tx, organisation, resolver.getFirstLoadedDate()); err != nil {
+		return err
+	}
+	isUnaffected, err := resolver.findUnaffected()
 	if err != nil {
 		return err
 	}
-	for batch := range slices.Chunk(employees, employeeBatchSize) {
-		marksByEmployee, err := loadMarksByEmployee(tx, batch, firstLoadedDate)
+	locked, err := listVersions(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), organisation.ID)
+	if err != nil {
+		return err
+	}
+	affected := slices.DeleteFunc(locked, func(version employeeVersion) bool { return isUnaffected[version] })
+	err = resolver.resolveEach(affected, func(_ employeeVersion, editor *Editor) error {
+		_, err := editor.Save(now)
+		return err
+	})
+	if err != nil || organisation.OvernightEnabled {
+		return err
+	}
+	return tx.Exec("UPDATE work_days SET ambiguous_pairs = false WHERE org_id = ? AND work_date >= ? AND ambiguous_pairs",
+		organisation.ID, resolver.firstDate).Error
+}
+
+func listVersions(query *gorm.DB, orgID uuid.UUID) ([]employeeVersion, error) {
+	var versions []employeeVersion
+	err := query.Table("employees").Select("id, change_xid::text").Where("org_id = ?", orgID).Order("id").Find(&versions).Error
+	if err != nil {
+		return nil, fmt.Errorf("list employees of organisation %s: %w", orgID, err)
+	}
+	return versions, nil
+}
+
+// findUnaffected reads each version before its marks, so a concurrent change outdates the version.
+func (r recentResolver) findUnaffected() (map[employeeVersion]bool, error) {
+	versions, err := listVersions(r.tx, r.organisation.ID)
+	if err != nil {
+		return nil, err
+	}
+	isUnaffected := make(map[employeeVersion]bool, len(versions))
+	err = r.resolveEach(versions, func(version employeeVersion, editor *Editor) error {
+		isUnaffected[version] = len(editor.ListChangedDates()) == 0
+		return nil
+	})
+	return isUnaffected, err
+}
+
+// resolveEach resolves each employee's marks in memory and passes the unsaved editor to visit.
+func (r recentResolver) resolveEach(versions []employeeVersion, visit func(employeeVersion, *Editor) error) error {
+	for batch := range slices.Chunk(versions, employeeBatchSize) {
+		marksByEmployee, err := r.loadMarksByEmployee(batch)
 		if err != nil {
 			return err
 		}
-		for _, locked := range batch {
-			editor := newEditor(tx, organisation, rules, locked, marksByEmployee[locked.ID])
-			editor.resolveFrom(firstDate, locks)
-			if _, err := editor.Save(now); err != nil {
+		for _, version := range batch {
+			editor := newEditor(r.tx, r.organisation, r.rules, model.Employee{ID: version.ID}, marksByEmployee[version.ID])
+			editor.resolveFrom(r.firstDate, r.locks)
+			if err := visit(version, editor); err != nil {
 				return err
 			}
 		}
 	}
-	if organisation.OvernightEnabled {
-		return nil
-	}
-	return tx.Exec("UPDATE work_days SET ambiguous_pairs = false WHERE org_id = ? AND work_date >= ? AND ambiguous_pairs",
-		organisation.ID, firstDate).Error
+	return nil
 }
 
-func loadMarksByEmployee(tx *gorm.DB, employees []model.Employee, firstDate time.Time) (map[uuid.UUID][]*model.Mark, error) {
-	employeeIDs := make([]uuid.UUID, len(employees))
-	for index := range employees {
-		employeeIDs[index] = employees[index].ID
+func (r recentResolver) getFirstLoadedDate() time.Time {
+	return r.firstDate.AddDate(0, 0, -timesheet.MaxShiftDays-maxZoneShiftDays)
+}
+
+func (r recentResolver) loadMarksByEmployee(versions []employeeVersion) (map[uuid.UUID][]*model.Mark, error) {
+	employeeIDs := make([]uuid.UUID, len(versions))
+	for index, version := range versions {
+		employeeIDs[index] = version.ID
 	}
-	marks, err := loadMarks(tx.Where("employee_id IN ?", employeeIDs), firstDate)
+	marks, err := loadMarks(r.tx.Where("employee_id IN ?", employeeIDs), r.getFirstLoadedDate())
 	marksByEmployee := map[uuid.UUID][]*model.Mark{}
 	for _, mark := range marks {
 		marksByEmployee[mark.EmployeeID] = append(marksByEmployee[mark.EmployeeID], mark)

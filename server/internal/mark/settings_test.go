@@ -2,12 +2,19 @@ package mark_test
 
 import (
 	"fmt"
+	"net/http"
+	"sync"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
+	"daymark/server/internal/employee"
+	"daymark/server/internal/mark"
+	"daymark/server/internal/model"
 	"daymark/server/internal/testutil"
 )
 
@@ -66,4 +73,33 @@ func TestUpdateOrg_LeavesMarksOlderThan31DaysUnchanged(t *testing.T) {
 	marker.Org.UpdateSettings(testutil.Object{"overnightEnabled": true})
 
 	assert.Equal(t, []string{"03 0.00 [missing_out]", "02 0.00 [missing_out]"}, summarizeDays(marker))
+}
+
+func TestUpdateOrg_ResolvesAMarkThatCommitsDuringTheChange(t *testing.T) {
+	marker := testutil.NewMarker(t)
+	marker.MarkAt("02 08:00", "02 12:00")
+	marker.SetClock("03 07:00")
+	db, orgID := marker.Org.Server.DB, marker.Org.ID
+	var update sync.WaitGroup
+
+	err := db.Transaction(func(tx *gorm.DB) error {
+		locked, err := employee.Lock(tx, orgID, marker.EmployeeID)
+		require.NoError(t, err)
+		update.Go(func() {
+			assert.Equal(t, http.StatusOK, marker.Org.Admin.Patch("/org", testutil.Object{"timeZone": "America/New_York"}).Status)
+		})
+		marker.Org.Server.WaitForBlockedQueries(1)
+		at := testutil.ParseTime(t, "03 02:00")
+		editor, err := mark.OpenEditor(tx, orgID, locked.ID, at)
+		require.NoError(t, err)
+		editor.Insert(&model.Mark{
+			ID: uuid.New(), OrgID: orgID, EmployeeID: locked.ID, SiteID: locked.SiteID, ReportedType: model.MarkIn, At: at, Source: model.SourceAdmin,
+		})
+		_, err = editor.Save(marker.Clock.Now())
+		return err
+	})
+	update.Wait()
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"02 4.00 [missing_out]"}, summarizeDays(marker))
 }

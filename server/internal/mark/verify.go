@@ -68,8 +68,14 @@ func findStation(tx *gorm.DB, caller access.Caller, upload Upload) (*model.Devic
 	if caller.Kind != access.Station {
 		return nil, nil
 	}
+	if *upload.DeviceID == caller.DeviceID {
+		// Authentication has read this station, and admits only an active one.
+		return &model.Device{
+			ID: caller.DeviceID, OrgID: caller.OrgID, SiteID: caller.DeviceSiteID, Name: caller.DeviceName, Status: model.DeviceActive,
+		}, nil
+	}
 	station, err := device.Find(tx, caller.OrgID, *upload.DeviceID)
-	if err != nil || station.ID == caller.DeviceID || station.Status == model.DeviceRevoked {
+	if err != nil || station.Status == model.DeviceRevoked {
 		return &station, err
 	}
 	sender, err := device.Find(tx, caller.OrgID, caller.DeviceID)

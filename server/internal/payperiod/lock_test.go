@@ -3,7 +3,6 @@ package payperiod_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -179,13 +178,6 @@ func TestLockPeriod_HoldsMarkThatWaitedBehindIt(t *testing.T) {
 	markTenHourDays(marker, 2)
 	marker.SetClock("03 07:00")
 	db := marker.Org.Server.DB
-	waitForBlockedQueries := func(expectedCount int64) {
-		require.Eventually(t, func() bool {
-			var blockedCount int64
-			db.Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&blockedCount)
-			return blockedCount == expectedCount
-		}, 30*time.Second, 10*time.Millisecond)
-	}
 	// This transaction stands for a mark in progress.
 	tx := db.Begin()
 	defer tx.Rollback()
@@ -194,10 +186,10 @@ func TestLockPeriod_HoldsMarkThatWaitedBehindIt(t *testing.T) {
 
 	lockResponse, markResponse := make(chan *testutil.Response, 1), make(chan *testutil.Response, 1)
 	go func() { lockResponse <- sendLock(marker, "2026-03-02", "2026-03-02") }()
-	waitForBlockedQueries(1)
+	marker.Org.Server.WaitForBlockedQueries(1)
 	form := marker.BuildForm(testutil.Object{"offline": true, "at": testutil.ParseTime(t, "02 12:00")})
 	go func() { markResponse <- marker.Station.PostForm("/marks", form) }()
-	waitForBlockedQueries(2)
+	marker.Org.Server.WaitForBlockedQueries(2)
 	require.NoError(t, tx.Commit().Error)
 
 	(<-lockResponse).RequireStatus(http.StatusCreated)

@@ -16,6 +16,8 @@ const (
 	maxPayloadBytes = 7999
 	maxNotifyBatch  = 256
 	notifyTimeout   = 5 * time.Second
+	// batchInterval lets deliveries collect, so that a rush does not cost a transaction for each.
+	batchInterval = 10 * time.Millisecond
 	// statusInterval is the longest time between two notifications of a running instance.
 	statusInterval = 2 * time.Second
 )
@@ -61,6 +63,9 @@ func (h *Hub) sendOutbound(ctx context.Context, db *gorm.DB) {
 		case <-statusTicker.C:
 			h.sendBatch(db, h.takeOutbound(nil, maxNotifyBatch), false)
 		case first := <-h.outbound:
+			if len(h.outbound) < maxNotifyBatch {
+				time.Sleep(batchInterval)
+			}
 			h.sendBatch(db, h.takeOutbound([]delivery{first}, maxNotifyBatch), false)
 		}
 	}

@@ -1,6 +1,7 @@
 package report
 
 import (
+	"bufio"
 	"context"
 	"encoding/csv"
 	"fmt"
@@ -20,6 +21,8 @@ import (
 
 // byteOrderMark makes Excel read the file as UTF-8.
 const byteOrderMark = "\uFEFF"
+
+const csvBufferBytes = 64 << 10
 
 var exportHeader = []string{"date", "code", "name", "site", "first_in", "last_out", "worked_hours", "flags"}
 
@@ -97,7 +100,7 @@ func (e Export) formatTime(instant *time.Time) string {
 // NewCSVWriter returns a buffered writer of a file that Excel opens cleanly, with header written.
 // Its Error method reports any failure after Flush.
 func NewCSVWriter(output io.Writer, header []string) *csv.Writer {
-	writer := csv.NewWriter(output)
+	writer := csv.NewWriter(bufio.NewWriterSize(output, csvBufferBytes))
 	writer.UseCRLF = true
 	_ = writer.Write(append([]string{byteOrderMark + header[0]}, header[1:]...)) // Error reports it.
 	return writer

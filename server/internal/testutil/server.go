@@ -7,6 +7,7 @@ import (
 	"net/http/httptest"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
@@ -89,4 +90,14 @@ func (s *Server) CountRows(table string) int {
 	var rowCount int64
 	require.NoError(s.t, s.DB.Table(table).Count(&rowCount).Error)
 	return int(rowCount)
+}
+
+// WaitForBlockedQueries returns once expectedCount queries are waiting for a lock.
+func (s *Server) WaitForBlockedQueries(expectedCount int64) {
+	s.t.Helper()
+	require.Eventually(s.t, func() bool {
+		var blockedCount int64
+		s.DB.Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&blockedCount)
+		return blockedCount == expectedCount
+	}, WaitTimeout, 10*time.Millisecond)
 }
