@@ -26,8 +26,9 @@ const (
 )
 
 var (
-	readyMessage = []byte(`{"event":"ready"}`)
-	pongMessage  = []byte(`{"event":"pong"}`)
+	readyMessage        = []byte(`{"event":"ready"}`)
+	pongMessage         = []byte(`{"event":"pong"}`)
+	tokenExpiredMessage = []byte(`{"event":"token:expired"}`)
 )
 
 var upgrader = websocket.Upgrader{
@@ -39,10 +40,19 @@ var upgrader = websocket.Upgrader{
 
 type socket struct {
 	connection *websocket.Conn
+	token      string
 	rooms      []Room
-	queue      chan *delivery
+	// renewedTokens passes the answer to tokenExpiredMessage from the reader to the writer.
+	renewedTokens chan string
+	queue         chan *delivery
 	// abort ends the socket without sending the rest of its queue.
 	abort context.CancelFunc
+}
+
+// clientMessage is a credential or an event.
+type clientMessage struct {
+	Token string `json:"token"`
+	Event string `json:"event"`
 }
 
 // ServeSocket upgrades the request, authenticates its first message and sends events until the
@@ -57,15 +67,14 @@ func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, aut
 
 	ctx, abort := context.WithCancel(request.Context())
 	defer abort()
-	s := &socket{connection: connection, queue: make(chan *delivery, socketQueueSize), abort: abort}
+	s := &socket{connection: connection, queue: make(chan *delivery, socketQueueSize), renewedTokens: make(chan string, 1), abort: abort}
 
-	token, err := s.readToken()
-	if err != nil {
+	if s.token, err = s.readToken(); err != nil {
 		s.writeClose(CloseUnauthenticated)
 		return
 	}
 	authorize := func() ([]Room, error) {
-		caller, err := authenticate(ctx, token)
+		caller, err := authenticate(ctx, s.token)
 		if err != nil {
 			return nil, err
 		}
@@ -84,7 +93,7 @@ func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, aut
 	}
 	defer h.unregister(s)
 
-	go s.answerPings()
+	go s.readMessages()
 	s.writeClose(s.writeEvents(ctx, authorize))
 }
 
@@ -92,26 +101,27 @@ func (s *socket) readToken() (string, error) {
 	if err := s.connection.SetReadDeadline(time.Now().Add(credentialTimeout)); err != nil {
 		return "", err
 	}
-	var credential struct {
-		Token string `json:"token"`
-	}
+	var credential clientMessage
 	err := s.connection.ReadJSON(&credential)
 	return credential.Token, err
 }
 
-// answerPings reads until the peer closes or goes silent. React Native does not expose control
+// readMessages reads until the peer closes or goes silent. React Native does not expose control
 // frames, so the client checks its connection with a ping event.
-func (s *socket) answerPings() {
+func (s *socket) readMessages() {
 	defer s.abort()
 	extendDeadline := func(string) error { return s.connection.SetReadDeadline(time.Now().Add(readTimeout)) }
 	s.connection.SetPongHandler(extendDeadline)
 	for extendDeadline("") == nil {
-		var event Event
-		if err := s.connection.ReadJSON(&event); err != nil {
+		var message clientMessage
+		if err := s.connection.ReadJSON(&message); err != nil {
 			return
 		}
-		if event.Name == "ping" {
+		switch {
+		case message.Event == "ping":
 			s.enqueue(delivery{Message: pongMessage})
+		case message.Token != "" && len(s.renewedTokens) == 0:
+			s.renewedTokens <- message.Token
 		}
 	}
 }
@@ -141,6 +151,9 @@ func (s *socket) writeEvents(ctx context.Context, authorize func() ([]Room, erro
 			err = s.connection.WriteControl(websocket.PingMessage, nil, time.Now().Add(writeTimeout))
 		case <-accessCheck.C:
 			err = s.checkAccess(authorize)
+			if errors.Is(err, apperror.ErrUnauthenticated) && s.renewToken(ctx) {
+				err = s.checkAccess(authorize)
+			}
 		}
 	}
 	return selectCloseCode(err)
@@ -152,6 +165,22 @@ func (s *socket) checkAccess(authorize func() ([]Room, error)) error {
 		return errors.New("the caller's rooms have changed")
 	}
 	return err
+}
+
+// renewToken asks for a new token and reports whether one came. Events stay queued meanwhile, so
+// the client misses none and has nothing to refetch.
+func (s *socket) renewToken(ctx context.Context) bool {
+	if s.writeMessage(tokenExpiredMessage) != nil {
+		return false
+	}
+	ctx, cancel := context.WithTimeout(ctx, credentialTimeout)
+	defer cancel()
+	select {
+	case s.token = <-s.renewedTokens:
+		return true
+	case <-ctx.Done():
+		return false
+	}
 }
 
 // enqueue never blocks: a client that falls socketQueueSize messages behind is disconnected.

@@ -12,6 +12,7 @@ import (
 	"testing/synctest"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -87,19 +88,54 @@ func TestSocket_ClosesWhenClientStopsAnsweringPings(t *testing.T) {
 	})
 }
 
-func TestSocket_ClosesWithinFiveMinutesOfLosingAccess(t *testing.T) {
-	synctest.Test(t, func(t *testing.T) {
-		var isRevoked atomic.Bool
-		_, connection := openPipeSocket(t, func(ctx context.Context, token string) (access.Caller, error) {
-			if isRevoked.Load() {
-				return access.Caller{}, apperror.ErrUnauthenticated
-			}
-			return authenticateAdmin(ctx, token)
-		})
+// openExpiredSocket returns a socket whose server has just asked for a new token. Only "renewed" is valid.
+func openExpiredSocket(t *testing.T) (*realtime.Hub, *websocket.Conn) {
+	var isExpired atomic.Bool
+	hub, connection := openPipeSocket(t, func(ctx context.Context, token string) (access.Caller, error) {
+		if isExpired.Load() && token != "renewed" {
+			return access.Caller{}, apperror.ErrUnauthenticated
+		}
+		return authenticateAdmin(ctx, token)
+	})
+	isExpired.Store(true)
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(5*time.Minute+time.Second)))
+	var event realtime.Event
+	require.NoError(t, connection.ReadJSON(&event))
+	require.Equal(t, "token:expired", event.Name)
+	return hub, connection
+}
 
-		isRevoked.Store(true)
-		err := readFor(t, connection, 5*time.Minute+time.Second)
+func TestSocket_ClosesWithoutFurtherEventsWhenTokenIsNotRenewed(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		hub, connection := openExpiredSocket(t)
+
+		hub.Publish(realtime.Event{Name: "org:updated"}, realtime.AdminRoom(uuid.Nil))
+		err := readFor(t, connection, 11*time.Second)
 
 		assert.True(t, websocket.IsCloseError(err, realtime.CloseUnauthenticated), "error: %v", err)
+	})
+}
+
+func TestSocket_ClosesWhenRenewedTokenIsInvalid(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		_, connection := openExpiredSocket(t)
+
+		require.NoError(t, connection.WriteJSON(testutil.Object{"token": "unknown"}))
+		err := readFor(t, connection, time.Second)
+
+		assert.True(t, websocket.IsCloseError(err, realtime.CloseUnauthenticated), "error: %v", err)
+	})
+}
+
+func TestSocket_SendsEventsHeldDuringTokenRenewal(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		hub, connection := openExpiredSocket(t)
+		hub.Publish(realtime.Event{Name: "org:updated"}, realtime.AdminRoom(uuid.Nil))
+
+		require.NoError(t, connection.WriteJSON(testutil.Object{"token": "renewed"}))
+
+		var event realtime.Event
+		require.NoError(t, connection.ReadJSON(&event))
+		assert.Equal(t, "org:updated", event.Name)
 	})
 }

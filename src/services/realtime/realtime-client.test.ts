@@ -39,6 +39,16 @@ it('sends the token as the first message', async () => {
   expect(sockets[0].sentMessages).toEqual([{ token: 'token' }]);
 });
 
+it('sends a new token on the same socket when the old one expires', async () => {
+  const { sockets } = connectClient(async () => 'renewed');
+
+  sockets[0].emitEvent('token:expired');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sockets).toHaveLength(1);
+  expect(sockets[0].sentMessages).toEqual([{ token: 'renewed' }]);
+});
+
 it('delivers events to subscribers', () => {
   const { client, sockets } = connectClient();
   const listener = jest.fn();

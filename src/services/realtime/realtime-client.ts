@@ -8,7 +8,7 @@ export const maxReconnectDelayMs = 30_000;
 
 /**
  * `reconnecting` follows a failed attempt. A dropped socket is `connecting` at
- * first, because the server closes it whenever the access token expires.
+ * first, because the next attempt usually succeeds.
  */
 export type RealtimeStatus = 'closed' | 'connecting' | 'ready' | 'reconnecting';
 export type RealtimeListener = (message: RealtimeMessage) => void;
@@ -71,7 +71,14 @@ export class RealtimeClient {
     const socket = this.createSocket();
     this.socket = socket;
     socket.onopen = () => this.authenticateSocket(socket, getToken);
-    socket.onmessage = ({ data }) => this.receiveMessage(JSON.parse(data));
+    socket.onmessage = ({ data }) => {
+      const message: RealtimeMessage = JSON.parse(data);
+      if (message.event === 'token:expired') {
+        void this.authenticateSocket(socket, getToken);
+      } else {
+        this.receiveMessage(message);
+      }
+    };
     socket.onclose = () => this.scheduleReconnect();
     this.setTimer(() => this.scheduleReconnect(), responseTimeoutMs);
   }
