@@ -1990,10 +1990,11 @@ paths:
         |---|---|---|
         | `ready` | all | none |
         | `pong` | the client that sent the event `ping` | none |
+        | `token:expired` | a client whose token is no longer valid | none; send a new `SocketCredential` within 10 seconds, and no event is missed |
         | `org:updated` | all | none; the settings or the sites changed |
         | `mark:created`, `mark:voided` | administrators, stations, the employee concerned | `MarkEvent` |
         | `review:changed` | administrators | none; a correction or a review decision was saved |
-        | `employee:changed` | administrators, stations, the employee | none; an employee was added or changed, or a file was imported |
+        | `employee:changed` | administrators, stations, the employee | `EmployeeEvent` |
         | `enrollment:changed` | administrators, the account concerned | none; an enrollment was submitted or decided |
         | `mark-request:changed` | administrators, the employee concerned | none; a correction request was made or decided |
         | `shift:changed` | all | none; a shift or an assignment changed |
@@ -2013,6 +2014,7 @@ paths:
                 oneOf:
                   - $ref: '#/components/schemas/MarkEvent'
                   - $ref: '#/components/schemas/Device'
+                  - $ref: '#/components/schemas/EmployeeEvent'
         default:
           $ref: '#/components/responses/Error'
   /webhooks:
@@ -3531,6 +3533,10 @@ components:
       required: [status]
       properties:
         status: {type: string}
+    EmployeeEvent:
+      type: object
+      properties:
+        employeeId: {type: string, format: uuid, description: 'The employee who was added or changed. Absent when there may be several, as after an import.'}
     SocketCredential:
       type: object
       required: [token]

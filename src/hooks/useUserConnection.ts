@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { api, useGetMeQuery } from '../redux/api';
 import { eventTags } from '../redux/api/eventTags';
+import { refreshEmployee } from '../redux/api/refreshEmployee';
 import { useOnForeground } from './useOnForeground';
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
@@ -12,7 +13,10 @@ export function useUserConnection(): void {
   useGetMeQuery(undefined, { selectFromResult: () => ({}) });
 
   useEffect(() => {
-    const unsubscribeFromEvents = realtime.subscribe(({ event }) => {
+    const unsubscribeFromEvents = realtime.subscribe(({ event, data }) => {
+      if (event === 'employee:changed') {
+        void dispatch(refreshEmployee(data));
+      }
       const tags = eventTags[event];
       if (tags) {
         dispatch(api.util.invalidateTags(tags));

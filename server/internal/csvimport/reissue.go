@@ -52,7 +52,7 @@ func (s *Service) ReissuePINs(ctx context.Context, orgID, batchID uuid.UUID) ([]
 	if err != nil {
 		return nil, fmt.Errorf("reissue PINs of import batch %s: %w", batchID, err)
 	}
-	employee.PublishChange(s.hub, orgID)
+	employee.PublishDirectoryChange(s.hub, orgID)
 	return rows, nil
 }
 

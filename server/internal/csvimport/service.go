@@ -68,7 +68,7 @@ func (s *Service) Commit(ctx context.Context, orgID, batchID uuid.UUID, content 
 	if err != nil {
 		return nil, fmt.Errorf("commit import batch %s: %w", batchID, err)
 	}
-	employee.PublishChange(s.hub, orgID)
+	employee.PublishDirectoryChange(s.hub, orgID)
 	return checkedRows, nil
 }
 

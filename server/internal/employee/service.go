@@ -122,12 +122,19 @@ func (s *Service) ResetPIN(ctx context.Context, orgID, employeeID uuid.UUID) (st
 	return temporaryPIN, nil
 }
 
-// PublishChange tells administrators, stations and the changed employees' own phones to read the
-// directory again. Call it after the transaction has committed.
-func PublishChange(hub *realtime.Hub, orgID uuid.UUID, employeeIDs ...uuid.UUID) {
-	rooms := []realtime.Room{realtime.AdminRoom(orgID), realtime.StationRoom(orgID)}
-	for _, employeeID := range employeeIDs {
-		rooms = append(rooms, realtime.EmployeeRoom(employeeID))
-	}
-	hub.Publish(realtime.Event{Name: "employee:changed", Data: struct{}{}}, rooms...)
+// changeEvent is the API's EmployeeEvent.
+type changeEvent struct {
+	EmployeeID uuid.UUID `json:"employeeId,omitzero"`
+}
+
+// PublishChange tells administrators, stations and the employee's own phones to read that employee
+// again. Call it after the transaction has committed.
+func PublishChange(hub *realtime.Hub, orgID, employeeID uuid.UUID) {
+	hub.Publish(realtime.Event{Name: "employee:changed", Data: changeEvent{EmployeeID: employeeID}},
+		realtime.AdminRoom(orgID), realtime.StationRoom(orgID), realtime.EmployeeRoom(employeeID))
+}
+
+// PublishDirectoryChange tells administrators and stations that any employee may have changed.
+func PublishDirectoryChange(hub *realtime.Hub, orgID uuid.UUID) {
+	hub.Publish(realtime.Event{Name: "employee:changed", Data: changeEvent{}}, realtime.AdminRoom(orgID), realtime.StationRoom(orgID))
 }

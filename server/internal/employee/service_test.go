@@ -143,7 +143,7 @@ func TestUpdate_NotifiesAdministratorsAndTheEmployee(t *testing.T) {
 
 	org.UpdateEmployee(created.ID, testutil.Object{"status": "inactive"})
 
-	assert.Contains(t, adminSocket.ListPendingEvents(), "employee:changed")
+	assert.JSONEq(t, `{"employeeId": "`+created.ID.String()+`"}`, string(adminSocket.WaitForEvent("employee:changed")))
 	assert.Contains(t, employeeSocket.ListPendingEvents(), "employee:changed")
 }
 

@@ -58,7 +58,7 @@ func (s *Service) FindLatest(ctx context.Context, orgID, userID uuid.UUID) (*mod
 
 func (s *Service) publishChange(changed model.Enrollment) {
 	s.hub.Publish(realtime.Event{Name: "enrollment:changed"}, realtime.AdminRoom(changed.OrgID), realtime.UserRoom(changed.UserID))
-	employee.PublishChange(s.hub, changed.OrgID)
+	employee.PublishChange(s.hub, changed.OrgID, changed.EmployeeID)
 }
 
 // findOptional returns the first row of query, or nil when it has none.

@@ -31,7 +31,7 @@ func (s *Service) DeleteAccount(ctx context.Context, caller access.Caller, curre
 	}
 	s.hub.Disconnect(caller.UserID)
 	s.hub.Publish(realtime.Event{Name: "enrollment:changed"}, realtime.AdminRoom(caller.OrgID))
-	employee.PublishChange(s.hub, caller.OrgID)
+	employee.PublishDirectoryChange(s.hub, caller.OrgID)
 	return nil
 }
 

@@ -2677,6 +2677,10 @@ export type MarkEvent = {
   lastMarkAt: string | null;
   lastMark?: LastMark;
 };
+export type EmployeeEvent = {
+  /** The employee who was added or changed. Absent when there may be several, as after an import. */
+  employeeId?: string;
+};
 export type WebhookEvent =
   | "mark.created"
   | "mark.updated"

@@ -25,7 +25,7 @@ export const { useGetImportPreviewQuery, useCommitImportFileMutation } =
           form: { fields: { batchId }, files: { file } },
           timeoutMs: uploadTimeoutMs,
         }),
-        invalidatesTags: ['employees', 'imports'],
+        invalidatesTags: ['employees', 'employeeDirectory', 'imports'],
       }),
     }),
   });

@@ -1,10 +1,18 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Services } from '../../services';
 import { addTagTypes, generatedApi } from './endpoints.gen';
 import { followDeviceEvents } from './followDeviceEvents';
 
 export * from './endpoints.gen';
 
-export type CacheTag = (typeof addTagTypes)[number];
-export const allCacheTags: CacheTag[] = [...addTagTypes];
+/** The lists of all employees. They are too large to refetch for one change: see `refreshEmployee`. */
+const directoryTag = 'employeeDirectory';
+const taggedApi = generatedApi.enhanceEndpoints({
+  addTagTypes: [directoryTag],
+});
+
+export type CacheTag = (typeof addTagTypes)[number] | typeof directoryTag;
+export const allCacheTags: CacheTag[] = [...addTagTypes, directoryTag];
 
 /** The queries that a correction or a review decision makes stale. */
 export const markChangeTags: CacheTag[] = [
@@ -18,19 +26,44 @@ export const markChangeTags: CacheTag[] = [
 /** The queries that a change to a shift or an assignment makes stale. */
 export const shiftChangeTags: CacheTag[] = ['live', 'reports', 'shifts'];
 
+interface MutationLifecycle {
+  extra: unknown;
+  queryFulfilled: Promise<unknown>;
+  dispatch(action: UnknownAction): unknown;
+}
+
+/** Without the socket, no `employee:changed` event follows this phone's own change. */
+async function refetchDirectoryWithoutSocket(
+  _arguments: unknown,
+  { extra, queryFulfilled, dispatch }: MutationLifecycle,
+): Promise<void> {
+  await Promise.allSettled([queryFulfilled]);
+  if ((extra as Services).realtime.getStatus() !== 'ready') {
+    dispatch(taggedApi.util.invalidateTags([directoryTag]));
+  }
+}
+
 /**
  * A generated query provides its OpenAPI tag, and a mutation invalidates its
  * own. A query that also shows another tag's data lists both here.
  */
-export const api = generatedApi.enhanceEndpoints({
+export const api = taggedApi.enhanceEndpoints({
   endpoints: {
     getMe: { providesTags: ['auth', 'org'] },
     // The time zone and the overnight switch change work dates and hours.
     updateOrg: { invalidatesTags: allCacheTags },
     createCorrection: { invalidatesTags: markChangeTags },
     decideReviewItems: { invalidatesTags: markChangeTags },
-    approveEnrollment: { invalidatesTags: ['enrollments', 'employees'] },
-    rejectEnrollment: { invalidatesTags: ['enrollments', 'employees'] },
+    createEmployee: { onQueryStarted: refetchDirectoryWithoutSocket },
+    updateEmployee: { onQueryStarted: refetchDirectoryWithoutSocket },
+    approveEnrollment: {
+      invalidatesTags: ['enrollments', 'employees'],
+      onQueryStarted: refetchDirectoryWithoutSocket,
+    },
+    rejectEnrollment: {
+      invalidatesTags: ['enrollments', 'employees'],
+      onQueryStarted: refetchDirectoryWithoutSocket,
+    },
     approveMarkRequest: {
       invalidatesTags: ['markRequests', ...markChangeTags],
     },
@@ -47,7 +80,10 @@ export const api = generatedApi.enhanceEndpoints({
       extraOptions: { allPages: true },
       onCacheEntryAdded: followDeviceEvents,
     },
-    listEmployees: { extraOptions: { allPages: true } },
+    listEmployees: {
+      extraOptions: { allPages: true },
+      providesTags: [directoryTag],
+    },
     listEnrollments: {
       extraOptions: { allPages: true },
       providesTags: ['enrollments', 'employees'],

@@ -1,7 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../thunks';
-import { api, type Live, type LiveEntry, type MarkEvent } from '.';
+import {
+  api,
+  type Employee,
+  type Live,
+  type LiveEntry,
+  type MarkEvent,
+} from '.';
 
 /** `GET /live`, arranged so that an event replaces one entry and nothing else. */
 export interface LiveBoard {
@@ -20,12 +26,12 @@ function createLiveBoard({ date, items }: Live): LiveBoard {
   };
 }
 
-const liveApi = api.injectEndpoints({
+export const liveApi = api.injectEndpoints({
   endpoints: build => ({
     getLiveBoard: build.query<LiveBoard, void>({
       query: () => ({ url: '/live' }),
       transformResponse: createLiveBoard,
-      providesTags: ['live', 'employees'],
+      providesTags: ['live', 'employeeDirectory'],
     }),
   }),
 });
@@ -71,5 +77,32 @@ export function applyMarkEvent({
         }
       }),
     );
+  };
+}
+
+/** Patches a listed employee. One who joins, leaves or changes site alters the list, which is refetched. */
+export function applyEmployeeToLive({
+  id,
+  status,
+  code,
+  name,
+  siteId,
+  photoRef,
+}: Employee): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(
+      liveApi.util.getRunningQueryThunk('getLiveBoard', undefined),
+    );
+    const listedSiteId = selectLiveEntry(getState(), id)?.siteId;
+    if (listedSiteId !== (status === 'active' ? siteId : undefined)) {
+      dispatch(api.util.invalidateTags(['live']));
+    } else if (listedSiteId) {
+      dispatch(
+        liveApi.util.updateQueryData('getLiveBoard', undefined, board => {
+          const entry = board.entries[board.indexByEmployeeId[id]];
+          Object.assign(entry, { code, name, photoRef });
+        }),
+      );
+    }
   };
 }

@@ -1,12 +1,13 @@
-import type { Device, MarkEvent } from '../../redux/api';
+import type { Device, EmployeeEvent, MarkEvent } from '../../redux/api';
 
 /** The `data` of each WebSocket event, by event name. */
 export interface RealtimeEvents {
   ready: undefined;
   pong: undefined;
+  'token:expired': undefined;
   'org:updated': unknown;
   'alert:changed': unknown;
-  'employee:changed': unknown;
+  'employee:changed': EmployeeEvent;
   'enrollment:changed': unknown;
   'mark-request:changed': unknown;
   'review:changed': unknown;
