@@ -104,6 +104,11 @@ test('shifts on Live, reports and the employee detail', async ({
   await captureText(phone, 'Every day', 'employee');
   await phone.page.getByText('Every day').click();
   await captureText(phone, 'Change shift', 'employee-change');
+  await pressButton(phone, 'Cancel');
+  await pressButton(phone, 'Back');
+  await phone.page.getByText('1 day off').click();
+  await phone.page.getByRole('button', { name: 'Sara Haddad' }).click();
+  await captureText(phone, 'Weekly', 'employee-day-off');
 });
 
 test('shifts on the employee’s day cards', async ({ org, openPhone }) => {

@@ -21,7 +21,7 @@ import {
   type Employee,
   type ShiftAssignment,
 } from '../../../redux/api';
-import { sizes } from '../../../themes';
+import { sizes, spacing } from '../../../themes';
 import { joinDetails } from '../../../utils/joinDetails';
 import { SiteChip } from '../reports/SiteChip';
 import { useScheduleText } from './useScheduleText';
@@ -151,5 +151,5 @@ export function EmployeeChecklist({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: sizes.gutter },
+  search: { paddingHorizontal: sizes.gutter, paddingTop: spacing.sm },
 });

@@ -18,7 +18,7 @@ export function EmployeeSummary({
 }: {
   employee: Employee;
 }): ReactElement {
-  const { t } = useTranslation('employees');
+  const { t } = useTranslation(['employees', 'shifts']);
   const colors = useThemeColors();
   const { formatTime } = useDateFormat();
   const photo = usePhotoSource(employee.photoRef, 'full');
@@ -33,6 +33,9 @@ export function EmployeeSummary({
   function renderStatus(): ReactElement {
     if (employee.status !== 'active' || !presence) {
       return <EmployeeStatusBadge status={employee.status} />;
+    }
+    if (presence.status === 'absent' && presence.shift?.isDayOff) {
+      return <Badge label={t('shifts:dayOff')} />;
     }
     if (presence.status === 'absent' || !presence.lastMarkAt) {
       return <Badge label={t('presence.absent')} tone="danger" />;
