@@ -1,6 +1,6 @@
 import { captureText, LONG_NAME, openTab } from '../support/employeeMode';
 import { expect, test } from '../support/fixtures';
-import { addWorkedDays, startWeekToday } from '../support/shifts';
+import { addWorkedDays, startWeekToday, waitForSheet } from '../support/shifts';
 import { pressButton } from '../support/station';
 
 test('a pay period', async ({ org, openPhone }) => {
@@ -28,6 +28,7 @@ test('a pay period', async ({ org, openPhone }) => {
   await pressButton(phone, 'Pay period');
   await captureText(phone, 'Not locked', 'without-overtime');
   await pressButton(phone, 'Overtime off');
+  await waitForSheet(phone);
   await page.getByRole('switch', { name: 'Count overtime' }).click();
   await phone.captureScreen('overtime');
   await pressButton(phone, 'Save');
@@ -39,6 +40,7 @@ test('a pay period', async ({ org, openPhone }) => {
   await pressButton(phone, 'Lock anyway');
   await captureText(phone, 'Unlock', 'locked');
   await pressButton(phone, 'Unlock');
+  await waitForSheet(phone);
   await page.getByText('A mark arrived late').click();
   await phone.captureScreen('unlock');
   await pressButton(phone, 'Unlock period');

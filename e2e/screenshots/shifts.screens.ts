@@ -8,7 +8,7 @@ import {
   openTab,
 } from '../support/employeeMode';
 import { test } from '../support/fixtures';
-import { addWorkedDays, startWeekToday } from '../support/shifts';
+import { addWorkedDays, startWeekToday, waitForSheet } from '../support/shifts';
 import { pressButton } from '../support/station';
 
 test('setting up shifts', async ({ org, openPhone }) => {
@@ -42,6 +42,7 @@ test('setting up shifts', async ({ org, openPhone }) => {
   await page.getByRole('checkbox', { name: LONG_NAME }).click();
   await phone.captureScreen('assign');
   await pressButton(phone, 'Assign 2 employees');
+  await waitForSheet(phone);
   await fillField(phone, 'From', org.getDate(-7));
   await phone.captureScreen('assign-confirm');
   await pressButton(phone, 'Save');
