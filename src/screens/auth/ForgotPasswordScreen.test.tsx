@@ -7,7 +7,7 @@ const email = 'admin@example.com';
 function renderForgotPassword(isConfigured: boolean) {
   const api = mockApi({
     'GET /mail-status': { isConfigured },
-    'POST /auth/request-password-reset': undefined,
+    'POST /auth/request-password-reset': '',
   });
   return renderScreen(ForgotPasswordScreen, {
     api,

@@ -14,7 +14,7 @@ const email = 'admin@example.com';
 function renderResetPassword(resetAnswer: unknown = testTokens) {
   const api = mockApi({
     'POST /auth/reset-password': resetAnswer,
-    'POST /auth/request-password-reset': undefined,
+    'POST /auth/request-password-reset': '',
     'GET /me': createAccount(),
   });
   const view = renderScreen(ResetPasswordScreen, {

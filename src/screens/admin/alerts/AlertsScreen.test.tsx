@@ -68,6 +68,7 @@ describe('the list', () => {
       'POST /alerts/alert-1/read': () => {
         const subjects = [createSubject('Ana Reloaded')];
         api.routes['GET /alerts'] = createPage([{ ...alert, subjects }]);
+        return '';
       },
     });
 

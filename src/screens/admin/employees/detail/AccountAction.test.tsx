@@ -42,7 +42,7 @@ it('shows the temporary password after a confirmation', async () => {
 });
 
 it('invites an employee without an account', async () => {
-  const api = renderAction({ [`POST ${employeePath}/invite`]: undefined });
+  const api = renderAction({ [`POST ${employeePath}/invite`]: '' });
 
   await sendInvitation();
 
