@@ -97,7 +97,7 @@ test('alert settings', async ({ org, openPhone }) => {
   await phone.captureScreen('settings-digest-time');
   await phone.page.getByText('07:00').click();
   await phone.page.getByText(/^Not saved/).waitFor();
-  await phone.page.getByText('Digest time').scrollIntoViewIfNeeded();
+  await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
   await phone.captureScreen('settings-not-saved');
 });
 

@@ -55,7 +55,7 @@ An enrollment is waiting
 Approve or reject in Employees.
 
 An employee has not arrived
-- Amara Okafor, Main site: expected 2 Mar 09:00
+- Amara Okafor, Main site: due 2 Mar 09:00
 Live shows who has arrived since.
 
 A PIN lockout

@@ -30,7 +30,7 @@ export function AlertsScreen({
   const getErrorMessage = useErrorMessage();
   const isReconnecting = useRealtimeStatus() === 'reconnecting';
   const openAlert = useOpenAlert();
-  const { data, error, refetch } = useListAlertsQuery({});
+  const { data, error, isFetching, refetch } = useListAlertsQuery({});
   const newIds = useNewAlertIds(data?.items);
   const [expandedAlert, setExpandedAlert] = useState<Alert>();
 
@@ -45,7 +45,7 @@ export function AlertsScreen({
 
   function renderContent(): ReactElement {
     if (!data) {
-      return error ? (
+      return error && !isFetching ? (
         <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
       ) : (
         <Skeleton />
