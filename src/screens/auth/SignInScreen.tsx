@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import {
   currentPasswordInputProps,
@@ -12,6 +13,7 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import type { LoginRequest } from '../../redux/api';
 import { signIn } from '../../redux/slices/sessionSlice';
+import { spacing } from '../../themes';
 import { emailSchema, requiredTextSchema } from '../../utils/fieldSchemas';
 import { AuthFormLayout } from './AuthFormLayout';
 
@@ -58,6 +60,7 @@ export function SignInScreen({
       <Button
         label={t('accountMail:forgot.link')}
         variant="link"
+        style={styles.forgotLink}
         onPress={() =>
           navigation.navigate('ForgotPassword', {
             email: form.getValues('email'),
@@ -72,3 +75,11 @@ export function SignInScreen({
     </AuthFormLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotLink: {
+    alignSelf: 'flex-end',
+    marginTop: -spacing.md,
+    paddingHorizontal: 0,
+  },
+});
