@@ -105,7 +105,6 @@ func (s *instance) readPeakMemoryMiB() int {
 	require.NoError(s.t, err)
 	sizeKiB, err := strconv.Atoi(string(regexp.MustCompile(`VmHWM:\s*(\d+) kB`).FindSubmatch(status)[1]))
 	require.NoError(s.t, err)
-	s.t.Logf("peak memory: %d MiB", sizeKiB>>10)
 	return sizeKiB >> 10
 }
 

@@ -31,7 +31,7 @@ func CreateThumbnail(ctx context.Context, content []byte) ([]byte, error) {
 
 	original, err := jpeg.Decode(bytes.NewReader(content))
 	if err != nil || original.Bounds().Dx() <= thumbnailWidthPixels {
-		return content, nil //nolint:nilerr // A phone shows what it can of a damaged JPEG.
+		return content, nil // A phone shows what it can of a damaged JPEG.
 	}
 	height := max(1, original.Bounds().Dy()*thumbnailWidthPixels/original.Bounds().Dx())
 	thumbnail := image.NewRGBA(image.Rect(0, 0, thumbnailWidthPixels, height))

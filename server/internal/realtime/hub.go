@@ -109,7 +109,7 @@ func (h *Hub) deliverLocally(item delivery) {
 	defer h.mutex.RUnlock()
 	for _, room := range item.Rooms {
 		for socket := range h.socketsByRoom[room] {
-			socket.enqueue(item)
+			socket.enqueue(&item)
 		}
 	}
 }
@@ -150,7 +150,7 @@ func (h *Hub) reconnectLocalSockets() {
 	defer h.mutex.RUnlock()
 	for _, sockets := range h.socketsByRoom {
 		for socket := range sockets {
-			socket.enqueue(delivery{CloseCode: CloseReconnect})
+			socket.enqueue(&delivery{CloseCode: CloseReconnect})
 		}
 	}
 }

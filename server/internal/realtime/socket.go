@@ -55,25 +55,25 @@ type clientMessage struct {
 	Event string `json:"event"`
 }
 
-// ServeSocket upgrades the request, authenticates its first message and sends events until the
-// socket closes.
+// ServeSocket upgrades the request and authenticates its first message. It then returns, which frees
+// the request's buffers and stack, and events are sent in the background until the socket closes.
 func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, authenticate access.Authenticator) {
 	connection, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
 		return // Upgrade has written the error response.
 	}
-	defer connection.Close()
 	connection.SetReadLimit(maxReadBytes)
 
-	ctx, abort := context.WithCancel(request.Context())
-	defer abort()
+	ctx, abort := context.WithCancel(context.Background())
 	s := &socket{connection: connection, queue: make(chan *delivery, socketQueueSize), renewedTokens: make(chan string, 1), abort: abort}
 
 	if s.token, err = s.readToken(); err != nil {
-		s.writeClose(CloseUnauthenticated)
+		s.close(CloseUnauthenticated)
 		return
 	}
 	authorize := func() ([]Room, error) {
+		ctx, cancel := context.WithTimeout(ctx, credentialTimeout)
+		defer cancel()
 		caller, err := authenticate(ctx, s.token)
 		if err != nil {
 			return nil, err
@@ -84,17 +84,25 @@ func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, aut
 		return nil, apperror.ErrForbidden
 	}
 	if s.rooms, err = authorize(); err != nil {
-		s.writeClose(selectCloseCode(err))
+		s.close(selectCloseCode(err))
 		return
 	}
 	if !h.register(s) {
-		s.writeClose(CloseReconnect)
+		s.close(CloseReconnect)
 		return
 	}
-	defer h.unregister(s)
+	// Access may have been lost between authentication and registration.
+	if err := s.checkAccess(authorize); err != nil {
+		s.close(selectCloseCode(err))
+		h.unregister(s)
+		return
+	}
 
 	go s.readMessages()
-	s.writeClose(s.writeEvents(ctx, authorize))
+	go func() {
+		defer h.unregister(s)
+		s.close(s.writeEvents(ctx, authorize))
+	}()
 }
 
 func (s *socket) readToken() (string, error) {
@@ -119,7 +127,7 @@ func (s *socket) readMessages() {
 		}
 		switch {
 		case message.Event == "ping":
-			s.enqueue(delivery{Message: pongMessage})
+			s.enqueue(&delivery{Message: pongMessage})
 		case message.Token != "" && len(s.renewedTokens) == 0:
 			s.renewedTokens <- message.Token
 		}
@@ -133,11 +141,7 @@ func (s *socket) writeEvents(ctx context.Context, authorize func() ([]Room, erro
 	accessCheck := time.NewTicker(accessCheckInterval)
 	defer accessCheck.Stop()
 
-	// Access may have been lost between authentication and registration.
-	err := s.checkAccess(authorize)
-	if err == nil {
-		err = s.writeMessage(readyMessage)
-	}
+	err := s.writeMessage(readyMessage)
 	for err == nil {
 		select {
 		case <-ctx.Done():
@@ -184,9 +188,9 @@ func (s *socket) renewToken(ctx context.Context) bool {
 }
 
 // enqueue never blocks: a client that falls socketQueueSize messages behind is disconnected.
-func (s *socket) enqueue(item delivery) {
+func (s *socket) enqueue(item *delivery) {
 	select {
-	case s.queue <- &item:
+	case s.queue <- item:
 	default:
 		s.abort()
 	}
@@ -199,9 +203,11 @@ func (s *socket) writeMessage(message []byte) error {
 	return s.connection.WriteMessage(websocket.TextMessage, message)
 }
 
-func (s *socket) writeClose(code int) {
+func (s *socket) close(code int) {
+	defer s.abort()
 	// The connection is closed next, whether or not the peer receives the frame.
 	_ = s.connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(code, ""), time.Now().Add(time.Second))
+	_ = s.connection.Close()
 }
 
 func selectCloseCode(err error) int {
