@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"daymark/server/internal/mark"
+	"daymark/server/internal/markrequest"
 	"daymark/server/internal/model"
 	"daymark/server/internal/org"
 	"daymark/server/internal/review"
@@ -27,14 +28,18 @@ func (s scan) buildDigest() (*model.Alert, error) {
 		return nil, err
 	}
 
-	var itemCount, requestCount, enrollmentCount int64
-	err = errors.Join(
-		review.QueryItems(s.tx, orgID, mark.Filter{}, rules, s.now).Count(&itemCount).Error,
-		s.tx.Model(&model.MarkRequest{}).Where("org_id = ? AND status = ?", orgID, model.ApprovalPending).Count(&requestCount).Error,
-		s.tx.Model(&model.Enrollment{}).Where("org_id = ? AND status = ?", orgID, model.ApprovalPending).Count(&enrollmentCount).Error,
-	)
-	if err != nil || itemCount+requestCount+enrollmentCount == 0 {
+	requestCount, err := markrequest.CountPending(s.tx, orgID, mark.Filter{})
+	if err != nil {
 		return nil, err
 	}
-	return &model.Alert{Digest: &model.DigestCounts{ReviewCount: int(itemCount + requestCount), EnrollmentCount: int(enrollmentCount)}}, nil
+	var itemCount, enrollmentCount int64
+	err = errors.Join(
+		review.QueryItems(s.tx, orgID, mark.Filter{}, rules, s.now).Count(&itemCount).Error,
+		s.tx.Model(&model.Enrollment{}).Where("org_id = ? AND status = ?", orgID, model.ApprovalPending).Count(&enrollmentCount).Error,
+	)
+	counts := model.DigestCounts{ReviewCount: int(itemCount) + requestCount, EnrollmentCount: int(enrollmentCount)}
+	if err != nil || counts == (model.DigestCounts{}) {
+		return nil, err
+	}
+	return &model.Alert{Digest: &counts}, nil
 }

@@ -7,6 +7,7 @@ import (
 
 	"daymark/server/internal/database"
 	"daymark/server/internal/httpapi/gen"
+	"daymark/server/internal/mark"
 	"daymark/server/internal/markrequest"
 	"daymark/server/internal/model"
 	"daymark/server/internal/realtime"
@@ -24,8 +25,9 @@ func (s *Server) CreateMarkRequest(ctx context.Context, request gen.CreateMarkRe
 
 func (s *Server) ListMarkRequests(ctx context.Context, request gen.ListMarkRequestsRequestObject) (gen.ListMarkRequestsResponseObject, error) {
 	params := request.Params
-	filter := markrequest.Filter{Status: (*model.ApprovalStatus)(params.Status), From: fromOptionalDate(params.From), To: fromOptionalDate(params.To)}
-	page, err := s.MarkRequests.List(ctx, getCaller(ctx), filter, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
+	filter := mark.Filter{From: fromOptionalDate(params.From), To: fromOptionalDate(params.To)}
+	page, err := s.MarkRequests.List(ctx, getCaller(ctx), filter, (*model.ApprovalStatus)(params.Status),
+		database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err
 	}

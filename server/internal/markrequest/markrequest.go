@@ -52,12 +52,6 @@ type Detail struct {
 // TableName implements gorm's Tabler.
 func (Detail) TableName() string { return "mark_requests" }
 
-// Filter narrows a list. A nil field matches every request.
-type Filter struct {
-	Status   *model.ApprovalStatus
-	From, To *time.Time
-}
-
 // Create stores an active employee's request, unless the same correction would be refused now.
 func (s *Service) Create(ctx context.Context, caller access.Caller, markType model.MarkType, at time.Time, reason string) (Detail, error) {
 	if caller.EmployeeID == nil {
@@ -89,39 +83,6 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, markType mod
 		return Detail{}, errAlreadyRequested
 	}
 	return Detail{MarkRequest: created, Employee: requester}, err
-}
-
-// List returns one page of requests by the time of the mark, newest first. An employee gets only their own.
-func (s *Service) List(ctx context.Context, caller access.Caller, filter Filter, page database.PageRequest) (database.Page[Detail], error) {
-	query := s.db.WithContext(ctx).Preload("Employee").Where("org_id = ?", caller.OrgID)
-	if caller.Kind == access.Employee {
-		if caller.EmployeeID == nil {
-			return database.Page[Detail]{}, apperror.ErrForbidden
-		}
-		query = query.Where("employee_id = ?", *caller.EmployeeID)
-	}
-	if filter.Status != nil {
-		query = query.Where("status = ?", *filter.Status)
-	}
-	if filter.From != nil {
-		query = query.Where("work_date >= ?", filter.From.Format(time.DateOnly))
-	}
-	if filter.To != nil {
-		query = query.Where("work_date <= ?", filter.To.Format(time.DateOnly))
-	}
-	return database.FindPage(query, page, database.Keyset[Detail]{
-		Columns:    []string{"at", "id"},
-		Descending: true,
-		GetValues:  func(row Detail) []string { return []string{row.At.Format(time.RFC3339Nano), row.ID.String()} },
-	})
-}
-
-// CountPending returns the number of the organisation's requests that await a decision.
-func (s *Service) CountPending(ctx context.Context, orgID uuid.UUID) (int, error) {
-	var requestCount int64
-	err := s.db.WithContext(ctx).Model(&model.MarkRequest{}).
-		Where("org_id = ? AND status = ?", orgID, model.ApprovalPending).Count(&requestCount).Error
-	return int(requestCount), err
 }
 
 // Approve makes the requested correction and returns the events to publish.

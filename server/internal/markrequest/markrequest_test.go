@@ -125,6 +125,12 @@ func TestList_FiltersByStatusAndWorkDate(t *testing.T) {
 	assert.Equal(t, "Amara Okafor", requests[0].EmployeeName)
 }
 
+func TestList_RefusesReversedRange(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+
+	org.Admin.Get("/mark-requests?from=2026-03-02&to=2026-03-01").AssertError(http.StatusUnprocessableEntity, "range_reversed")
+}
+
 func TestApprove_MakesCorrectionWithEmployeesReason(t *testing.T) {
 	r := newRequester(t)
 

@@ -7,6 +7,7 @@ import (
 
 	"daymark/server/internal/access"
 	"daymark/server/internal/device"
+	"daymark/server/internal/markrequest"
 	"daymark/server/internal/model"
 	"daymark/server/internal/review"
 )
@@ -37,7 +38,7 @@ func (s *Service) CheckExport(ctx context.Context, caller access.Caller, request
 	if err != nil {
 		return ExportCheck{}, fmt.Errorf("count open reviews: %w", err)
 	}
-	requestCount, err := scope.countPendingRequests()
+	requestCount, err := markrequest.CountPending(scope.db, scope.orgID, scope.filter)
 	if err != nil {
 		return ExportCheck{}, err
 	}
@@ -51,26 +52,9 @@ func (s *Service) CheckExport(ctx context.Context, caller access.Caller, request
 	return ExportCheck{
 		MissingOutCount: totals.MissingOutCount,
 		StillInCount:    totals.StillInCount,
-		OpenReviewCount: int(reviewCount + requestCount),
+		OpenReviewCount: int(reviewCount) + requestCount,
 		Stations:        slices.DeleteFunc(stations, scope.isSynced),
 	}, nil
-}
-
-// countPendingRequests filters by the employee's site, which an approved request's mark would get.
-func (s scope) countPendingRequests() (int64, error) {
-	query := s.db.Model(&model.MarkRequest{}).
-		Where("org_id = ? AND status = ? AND work_date BETWEEN ? AND ?", s.orgID, model.ApprovalPending, *s.filter.From, *s.filter.To)
-	if s.filter.EmployeeID != nil {
-		query = query.Where("employee_id = ?", *s.filter.EmployeeID)
-	}
-	if s.filter.SiteID != nil {
-		query = query.Where("EXISTS (SELECT FROM employees WHERE id = employee_id AND site_id = ?)", *s.filter.SiteID)
-	}
-	var requestCount int64
-	if err := query.Count(&requestCount).Error; err != nil {
-		return 0, fmt.Errorf("count pending mark requests: %w", err)
-	}
-	return requestCount, nil
 }
 
 func (s scope) isSynced(station model.Device) bool {
