@@ -70,8 +70,7 @@ paths:
       summary: Download the rows as CSV, oldest date first
       description: >
         UTF-8 with a byte-order mark. Columns: date, code, name, site, first_in, last_out,
-        worked_hours, flags (separated by spaces), and minutes_late once the organisation has
-        created a shift. Times are local.
+        worked_hours, flags (separated by spaces). Times are local.
       security:
         - admin: []
       parameters:

@@ -6,16 +6,12 @@ import (
 	"encoding/csv"
 	"fmt"
 	"io"
-	"slices"
 	"strconv"
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
-
 	"daymark/server/internal/access"
 	"daymark/server/internal/model"
-	"daymark/server/internal/shift"
 	"daymark/server/internal/timesheet"
 )
 
@@ -29,29 +25,19 @@ var exportHeader = []string{"date", "code", "name", "site", "first_in", "last_ou
 // Export is a checked request for a CSV file.
 type Export struct {
 	scope scope
-	// minutesLate is nil for an organisation without shifts, whose file has no such column.
-	minutesLate map[shift.WorkDayKey]int
 }
 
 // PrepareExport checks the request, so that a refusal comes before any of the file is sent.
 func (s *Service) PrepareExport(ctx context.Context, caller access.Caller, request Request) (Export, error) {
 	scope, err := s.openScope(ctx, caller, request)
-	if err != nil {
-		return Export{}, err
-	}
-	var employeeIDs []uuid.UUID
-	if scope.filter.EmployeeID != nil {
-		employeeIDs = append(employeeIDs, *scope.filter.EmployeeID)
-	}
-	minutesLate, err := shift.FindMinutesLate(scope.db, scope.orgID, scope.rules, employeeIDs, request.From, request.To)
-	return Export{scope: scope, minutesLate: minutesLate}, err
+	return Export{scope: scope}, err
 }
 
 // WriteCSV streams the rows to output, oldest date first and then by name.
 func (e Export) WriteCSV(output io.Writer) error {
 	rows, err := e.scope.queryDaysWithEmployees().
 		Joins("JOIN sites ON sites.id = days.site_id").
-		Select(`days.employee_id, days.work_date, employees.code, employees.name, sites.name, first_in, last_out, worked_hundredths,
+		Select(`days.work_date, employees.code, employees.name, sites.name, first_in, last_out, worked_hundredths,
 			missing_out_count, missing_in, long_interval, ambiguous_pairs`).
 		Order("days.work_date, employees.name, employees.id").Rows()
 	if err != nil {
@@ -59,15 +45,11 @@ func (e Export) WriteCSV(output io.Writer) error {
 	}
 	defer rows.Close()
 
-	header := exportHeader
-	if e.minutesLate != nil {
-		header = slices.Concat(header, []string{"minutes_late"})
-	}
-	writer := NewCSVWriter(output, header)
+	writer := NewCSVWriter(output, exportHeader)
 	var day model.WorkDay
 	var code, name, site string
 	for rows.Next() {
-		err := rows.Scan(&day.EmployeeID, &day.WorkDate, &code, &name, &site, &day.FirstIn, &day.LastOut, &day.WorkedHundredths,
+		err := rows.Scan(&day.WorkDate, &code, &name, &site, &day.FirstIn, &day.LastOut, &day.WorkedHundredths,
 			&day.MissingOutCount, &day.MissingIn, &day.LongInterval, &day.AmbiguousPairs)
 		if err != nil {
 			return fmt.Errorf("scan export row: %w", err)
@@ -75,9 +57,6 @@ func (e Export) WriteCSV(output io.Writer) error {
 		record := []string{
 			day.WorkDate.Format(time.DateOnly), EscapeFormula(code), EscapeFormula(name), EscapeFormula(site),
 			e.formatTime(day.FirstIn), e.formatTime(day.LastOut), FormatHours(day.WorkedHundredths), joinFlags(day.Flags()),
-		}
-		if e.minutesLate != nil {
-			record = append(record, strconv.Itoa(e.minutesLate[shift.WorkDayKey{EmployeeID: day.EmployeeID, WorkDate: day.WorkDate}]))
 		}
 		if err := writer.Write(record); err != nil {
 			return fmt.Errorf("write export row: %w", err)

@@ -103,15 +103,14 @@ func ListNoShows(db *gorm.DB, orgID uuid.UUID, now time.Time) ([]NoShow, error) 
 	return noShows, nil
 }
 
-// FindMinutesLate returns the minutes late of each work date in the inclusive range that holds a late
-// arrival. A nil employeeIDs selects everybody. The result is nil for an organisation that has never
-// had a shift.
+// FindMinutesLate returns the minutes late of each of the employees' work dates in the inclusive range
+// that holds a late arrival.
 func FindMinutesLate(
 	db *gorm.DB, orgID uuid.UUID, rules timesheet.Rules, employeeIDs []uuid.UUID, from, to time.Time,
 ) (map[WorkDayKey]int, error) {
 	// An arrival after midnight has the work date that follows the shift's date.
 	occurrences, err := findOccurrences(db, orgID, rules, from.AddDate(0, 0, -1), to)
-	if err != nil || len(occurrences) == 0 {
+	if err != nil {
 		return nil, err
 	}
 	days, err := findDays(db, orgID, occurrences, dayFilter{employeeIDs: employeeIDs, isLateOnly: true})

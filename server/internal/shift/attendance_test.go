@@ -108,14 +108,14 @@ func TestListReportRows_FindsNightArrivalWhileOvernightIsOff(t *testing.T) {
 	assert.Equal(t, new(20), marker.ListDays()[0].MinutesLate)
 }
 
-func TestExportReport_AddsMinutesLateColumn(t *testing.T) {
+func TestExportReport_KeepsItsColumnsWithShifts(t *testing.T) {
 	marker, _ := createAssignedMarker(t)
 	marker.MarkAt("02 09:30", "02 17:00")
 
 	response := marker.Org.Admin.Get("/reports/export?from=2026-03-02&to=2026-03-02").RequireStatus(http.StatusOK)
 
-	assert.Equal(t, "\uFEFFdate,code,name,site,first_in,last_out,worked_hours,flags,minutes_late\r\n"+
-		"2026-03-02,1042,Amara Okafor,Main site,09:30:00,17:00:00,7.50,,30\r\n", string(response.Body))
+	assert.Equal(t, "\uFEFFdate,code,name,site,first_in,last_out,worked_hours,flags\r\n"+
+		"2026-03-02,1042,Amara Okafor,Main site,09:30:00,17:00:00,7.50,\r\n", string(response.Body))
 }
 
 func TestListNoShows_ListsFromTheEndOfGraceUntilTheShiftEnds(t *testing.T) {
