@@ -61,8 +61,14 @@ func GetWeekStart(date time.Time, weekStartDay int) time.Time {
 	return date.AddDate(0, 0, -((getISOWeekday(date) - weekStartDay + daysPerWeek) % daysPerWeek))
 }
 
+// getInstant moves a local time that daylight saving skips forward by the length of the gap. West of
+// UTC, time.Date moves it back, which would start a shift early.
 func (r Rules) getInstant(date time.Time, minuteOfDay int) time.Time {
-	return time.Date(date.Year(), date.Month(), date.Day(), 0, minuteOfDay, 0, 0, r.Location).UTC()
+	instant := time.Date(date.Year(), date.Month(), date.Day(), 0, minuteOfDay, 0, 0, r.Location)
+	_, offsetSeconds := instant.Zone()
+	requestedWallTime := date.Add(time.Duration(minuteOfDay) * time.Minute)
+	actualWallTime := instant.Add(time.Duration(offsetSeconds) * time.Second)
+	return instant.Add(max(0, requestedWallTime.Sub(actualWallTime))).UTC()
 }
 
 func getISOWeekday(date time.Time) int {
