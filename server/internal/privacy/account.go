@@ -45,7 +45,7 @@ func (s *Service) eraseAccount(tx *gorm.DB, orgID, userID uuid.UUID) error {
 		return database.TranslateNotFound(err, "user")
 	}
 	var enrollments []model.Enrollment
-	if err := tx.Find(&enrollments, "user_id = ?", userID).Error; err != nil {
+	if err := tx.Order("employee_id").Find(&enrollments, "user_id = ?", userID).Error; err != nil {
 		return fmt.Errorf("list enrollments: %w", err)
 	}
 
@@ -53,6 +53,9 @@ func (s *Service) eraseAccount(tx *gorm.DB, orgID, userID uuid.UUID) error {
 	for _, enrollment := range enrollments {
 		if err := s.withdrawEnrollment(tx, enrollment, user.Email); err != nil {
 			return fmt.Errorf("withdraw enrollment %s: %w", enrollment.ID, err)
+		}
+		if err := anonymizeAlerts(tx, enrollment); err != nil {
+			return fmt.Errorf("anonymize alerts of enrollment %s: %w", enrollment.ID, err)
 		}
 		photoRefs = append(photoRefs, enrollment.PhotoRef)
 	}
@@ -96,4 +99,20 @@ func (s *Service) withdrawEnrollment(tx *gorm.DB, source model.Enrollment, email
 		}
 	}
 	return tx.Select("name", "email", "photo_ref").Updates(&target).Error
+}
+
+const anonymizeAlertsSQL = `
+UPDATE alerts SET subjects = (
+	SELECT jsonb_agg(CASE WHEN subject @> enrolled THEN subject || anonymous ELSE subject END ORDER BY position)
+	FROM jsonb_array_elements(subjects) WITH ORDINALITY AS listed (subject, position))
+FROM jsonb_build_object('id', CAST(@employeeID AS text), 'name', CAST(@name AS text)) AS enrolled,
+	jsonb_build_object('name', CAST(@replacement AS text)) AS anonymous
+WHERE org_id = @orgID AND kind = @kind AND subjects @> jsonb_build_array(enrolled)`
+
+// anonymizeAlerts replaces the enrollment's name in the alerts that reported it.
+func anonymizeAlerts(tx *gorm.DB, source model.Enrollment) error {
+	return tx.Exec(anonymizeAlertsSQL, map[string]any{
+		"orgID": source.OrgID, "kind": model.AlertEnrollmentWaiting, "employeeID": source.EmployeeID.String(),
+		"name": source.Name, "replacement": withdrawnEmployeeName,
+	}).Error
 }

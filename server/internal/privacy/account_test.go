@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"daymark/server/internal/httpapi/gen"
 	"daymark/server/internal/testutil"
@@ -106,7 +107,7 @@ func TestDeleteAccount_AllowsEnrollingAgain(t *testing.T) {
 	assert.Equal(t, marker.EmployeeID, me.Employee.ID)
 }
 
-func TestDeleteAccount_AnonymisesUnapprovedEmployee(t *testing.T) {
+func TestDeleteAccount_AnonymizesUnapprovedEmployee(t *testing.T) {
 	org := testutil.NewServer(t).CreateOrg()
 	account := org.Join(accountEmail)
 	org.Enroll(account, object{"name": "Ravi Menon"})
@@ -115,6 +116,22 @@ func TestDeleteAccount_AnonymisesUnapprovedEmployee(t *testing.T) {
 
 	assert.NotContains(t, fmt.Sprint(dumpTables(t, org.Server)), "Ravi Menon")
 	assert.EqualValues(t, "rejected", org.ListEmployees()[0].Status)
+}
+
+func TestDeleteAccount_RemovesOnlyOwnNameFromAlerts(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+	settings := object{"appKinds": []string{"enrollment_waiting"}, "emailKinds": []string{}, "digestHour": 8, "language": "en"}
+	org.Admin.SendJSON(http.MethodPut, "/alert-settings", settings).RequireStatus(http.StatusOK)
+	account := org.Join(accountEmail)
+	org.Enroll(account, object{"code": "1", "name": "Ravi Menon"})
+	org.Enroll(org.Join(testutil.GenerateEmail()), object{"code": "2", "name": "Amara Okafor"})
+	require.NoError(t, org.Server.Services.Alerts.ScanAll(t.Context()))
+
+	deleteAccount(account)
+
+	subjects := testutil.Decode[gen.AlertList](org.Admin.Get("/alerts"), http.StatusOK).Items[0].Subjects
+	require.Len(t, subjects, 2)
+	assert.Equal(t, []string{"Deleted account", "Amara Okafor"}, []string{subjects[0].Name, subjects[1].Name})
 }
 
 func TestDeleteAccount_LeavesEmployeeOfUnapprovedMatch(t *testing.T) {
