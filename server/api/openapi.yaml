@@ -1043,6 +1043,7 @@ paths:
       summary: List employees of every status, by name
       security: [{apiKey: []}]
       parameters:
+        - $ref: '#/components/parameters/EmployeeIdFilter'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -1718,7 +1719,7 @@ paths:
       tags: [reports]
       summary: Download the rows as CSV, oldest date first
       description: >
-        UTF-8 with a byte-order mark. Columns: date, code, name, site, first_in, last_out, worked_hours, flags (separated by spaces), and minutes_late once the organisation has created a shift. Times are local.
+        UTF-8 with a byte-order mark. Columns: date, code, name, site, first_in, last_out, worked_hours, flags (separated by spaces). Times are local.
 
       security:
         - admin: []

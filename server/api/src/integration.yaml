@@ -74,6 +74,7 @@ paths:
       summary: List employees of every status, by name
       security: [{apiKey: []}]
       parameters:
+        - $ref: '#/components/parameters/EmployeeIdFilter'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:

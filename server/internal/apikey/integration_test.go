@@ -61,6 +61,16 @@ func TestAttendance_FiltersByWorkDate(t *testing.T) {
 	assert.Equal(t, expected.ID, marks[0].ID)
 }
 
+func TestEmployees_FiltersByEmployeeID(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+	org.CreateEmployee()
+	expected := org.CreateEmployee()
+
+	response := org.CreateAPIKey().Get("/api/v1/employees?employeeId=" + expected.ID.String())
+
+	assert.Equal(t, gen.EmployeeList{Items: []gen.Employee{expected}}, testutil.Decode[gen.EmployeeList](response, http.StatusOK))
+}
+
 func TestTimesheets_NamesCauseOfBadRange(t *testing.T) {
 	key := testutil.NewServer(t).CreateOrg().CreateAPIKey()
 

@@ -19,7 +19,12 @@ func (s *Server) ListIntegrationMarks(ctx context.Context, request gen.ListInteg
 }
 
 func (s *Server) ListIntegrationEmployees(ctx context.Context, request gen.ListIntegrationEmployeesRequestObject) (gen.ListIntegrationEmployeesResponseObject, error) {
-	page, err := s.Employees.List(ctx, getCaller(ctx).OrgID, database.PageRequest(request.Params))
+	orgID, params := getCaller(ctx).OrgID, request.Params
+	if params.EmployeeID != nil {
+		found, err := s.Employees.Get(ctx, orgID, *params.EmployeeID)
+		return gen.ListIntegrationEmployees200JSONResponse{Items: []gen.Employee{toEmployeeResponse(found)}}, err
+	}
+	page, err := s.Employees.List(ctx, orgID, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err
 	}

@@ -563,6 +563,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/api/v1/employees`,
           params: {
+            employeeId: queryArg.employeeId,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -1428,6 +1429,7 @@ export type ListIntegrationMarksApiArg = {
 export type ListIntegrationEmployeesApiResponse =
   /** status 200 A page of employees. */ EmployeeList;
 export type ListIntegrationEmployeesApiArg = {
+  employeeId?: string;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
   /** The greatest number of items in the page; 100 when omitted. */
