@@ -23,6 +23,18 @@ type RollCallEntry struct {
 	ClockedInAt time.Time
 }
 
+// rollCallSQL counts a mark from its arrival when a wrong phone clock has dated it later. Such a mark
+// would otherwise stay the employee's latest.
+const rollCallSQL = `
+SELECT e.id AS employee_id, e.code, e.name, latest.site_id, latest.made_at AS clocked_in_at
+FROM employees e, LATERAL (
+	SELECT type, site_id, work_date, least(at, received_at) AS made_at FROM marks
+	WHERE employee_id = e.id AND at >= @scanStart AND NOT voided
+	ORDER BY made_at DESC, at DESC LIMIT 1) latest
+WHERE e.org_id = @orgID AND e.last_mark_at >= @scanStart
+	AND latest.type = 'in' AND (latest.work_date = @today OR latest.made_at >= @windowStart)
+ORDER BY e.name, e.id`
+
 // ListRollCall returns, by name, the employees of any status who may be on the premises.
 func (s *Service) ListRollCall(ctx context.Context, orgID uuid.UUID) ([]RollCallEntry, error) {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
@@ -31,12 +43,9 @@ func (s *Service) ListRollCall(ctx context.Context, orgID uuid.UUID) ([]RollCall
 		return nil, err
 	}
 	var entries []RollCallEntry
-	err = db.Raw(`
-		SELECT e.id AS employee_id, e.code, e.name, m.site_id, m.at AS clocked_in_at
-		FROM employees e JOIN marks m ON m.id = e.last_mark_id
-		WHERE e.org_id = ? AND e.last_mark_type = 'in' AND (e.last_work_date = ? OR e.last_mark_at >= ?)
-		ORDER BY e.name, e.id`,
-		orgID, rules.GetLocalDate(now), now.Add(-rollCallWindow)).Scan(&entries).Error
+	err = db.Raw(rollCallSQL, map[string]any{
+		"orgID": orgID, "today": rules.GetLocalDate(now), "windowStart": now.Add(-rollCallWindow), "scanStart": now.AddDate(0, 0, -2),
+	}).Scan(&entries).Error
 	if err != nil {
 		return nil, fmt.Errorf("list clocked-in employees: %w", err)
 	}

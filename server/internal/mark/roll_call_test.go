@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"daymark/server/internal/httpapi/gen"
 	"daymark/server/internal/testutil"
@@ -50,4 +51,29 @@ func TestRollCall_KeepsAnEmployeeDeactivatedWhileClockedIn(t *testing.T) {
 	marker.UpdateEmployee(testutil.Object{"status": "inactive"})
 
 	assert.Len(t, listRollCall(marker.Org), 1)
+}
+
+// markWithFastClock marks at a station whose clock is a year ahead.
+func markWithFastClock(marker *testutil.Marker) {
+	stationTime := marker.Clock.Now().AddDate(1, 0, 0)
+	marker.Mark(testutil.Object{"at": stationTime, "sentAt": stationTime})
+}
+
+func TestRollCall_ListsAFutureDatedInFromItsArrival(t *testing.T) {
+	marker := testutil.NewMarker(t)
+
+	markWithFastClock(marker)
+
+	entries := listRollCall(marker.Org)
+	require.Len(t, entries, 1)
+	assert.Equal(t, testutil.StartTime, entries[0].ClockedInAt)
+}
+
+func TestRollCall_FollowsTheMarksMadeAfterAFutureDatedOne(t *testing.T) {
+	marker := testutil.NewMarker(t)
+	markWithFastClock(marker)
+
+	marker.MarkAt("03 09:00", "03 17:00")
+
+	assert.Empty(t, listRollCall(marker.Org))
 }
