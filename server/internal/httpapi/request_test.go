@@ -38,6 +38,16 @@ func TestValidation_NamesFieldAndReason(t *testing.T) {
 	}
 }
 
+func TestValidation_ConvertsNestedInstantToUTC(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+	station := org.PairStation()
+	setAside := testutil.Object{"employeeName": "Amara Okafor", "errorCode": "validation_failed", "at": "2026-03-02T09:00:00+24:00"}
+
+	station.Post("/devices/heartbeat", testutil.Object{"queuedMarkCount": 0, "setAsideMarks": []any{setAside}}).RequireStatus(http.StatusOK)
+
+	assert.Contains(t, string(org.Admin.Get("/devices/"+station.ID.String()).Body), `"at":"2026-03-01T09:00:00Z"`)
+}
+
 func TestValidation_ReportsEveryInvalidField(t *testing.T) {
 	response := testutil.NewServer(t).NewClient("").Post("/auth/register-org", testutil.Object{
 		"email": "ana@", "password": "short", "orgName": "Harbour Bakery", "timeZone": "Europe/Atlantis",

@@ -7,6 +7,7 @@ import (
 	"regexp"
 	"strings"
 	"sync"
+	"time"
 	"unicode/utf8"
 
 	"github.com/go-playground/validator/v10"
@@ -18,7 +19,7 @@ import (
 	"daymark/server/internal/httpapi/gen"
 )
 
-// The years allowed in a request. JSON cannot encode an instant that a zone offset moves past 9999.
+// The years allowed in a request. JSON cannot encode a year past 9999.
 const (
 	minYear = 1900
 	maxYear = 2999
@@ -89,8 +90,8 @@ func validateStruct(pointer any) error {
 	return invalid
 }
 
-// sanitizeValue trims every string at or below value, and refuses text and times that could not
-// be stored and sent back.
+// sanitizeValue trims every string at or below value, converts every instant to UTC, and refuses text
+// and times that could not be stored and sent back.
 func sanitizeValue(value reflect.Value, field reflect.StructField) error {
 	switch value.Kind() {
 	case reflect.String:
@@ -104,6 +105,10 @@ func sanitizeValue(value reflect.Value, field reflect.StructField) error {
 	case reflect.Pointer:
 		return sanitizeValue(value.Elem(), field)
 	case reflect.Struct:
+		// Go parses the offset +24:00, but cannot encode it.
+		if instant, ok := value.Interface().(time.Time); ok {
+			value.Set(reflect.ValueOf(instant.UTC()))
+		}
 		// Both time.Time and the generated date type have this method.
 		if date, ok := value.Interface().(interface{ Year() int }); ok && (date.Year() < minYear || date.Year() > maxYear) {
 			return apperror.NewInvalidField(getFieldName(field), fmt.Sprintf("must be in the years %d to %d", minYear, maxYear))

@@ -148,6 +148,7 @@ func TestCreateMark_NamesTheInvalidField(t *testing.T) {
 		"truncated photo":          {"photo", validPhoto[:len(validPhoto)-10]},
 		"photo over 2000 pixels":   {"photo", testutil.EncodeJPEG(t, 2001, 8)},
 		"photo over 1 MB":          {"photo", append(validPhoto, make([]byte, 1<<20)...)},
+		"nil UUID":                 {"id", uuid.Nil},
 		"no face":                  {"faceCount", 0},
 		"two faces":                {"faceCount", 2},
 		"unknown type":             {"type", "lunch"},

@@ -4,6 +4,7 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"daymark/server/internal/access"
@@ -46,6 +47,8 @@ func validateUpload(caller access.Caller, upload Upload) (Upload, error) {
 		return upload, err
 	}
 	switch {
+	case upload.ID == uuid.Nil:
+		return upload, apperror.NewInvalidField("id", "must not be the nil UUID")
 	case upload.FaceCount != 1:
 		return upload, apperror.NewInvalidField("faceCount", "must be 1")
 	case caller.Kind == access.Employee && caller.EmployeeID == nil:
