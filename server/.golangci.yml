@@ -25,7 +25,7 @@ linters:
         - pattern: ^gorm\.DB\.(Save|Or|AutoMigrate)$
           msg: Save upserts, Or escapes the organisation filter, and the schema comes from SQL migrations
     # Imports run one way. A package imports its own layer and earlier ones:
-    #   1. pure: model, apperror, access, clock, config, timesheet, pin
+    #   1. pure: model, apperror, access, clock, config, timesheet, pin, usertext
     #   2. infrastructure: database, changefeed, ratelimit, photo, realtime, jobs, mail, metrics
     #   3. accounts: org, auth, apikey, webhook
     #   4. directory: employee, csvimport, enrollment, device, shift, privacy
@@ -37,7 +37,7 @@ linters:
         infrastructure:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,usertext}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/database, desc: it is in a later layer}
@@ -51,7 +51,7 @@ linters:
         accounts:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,usertext,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/org, desc: it is in a later layer}
@@ -61,7 +61,7 @@ linters:
         directory:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics,org,auth,apikey,webhook}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,usertext,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics,org,auth,apikey,webhook}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/employee, desc: it is in a later layer}
@@ -73,7 +73,7 @@ linters:
         attendance:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,usertext,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/mark, desc: it is in a later layer}
@@ -86,7 +86,7 @@ linters:
         transport:
           list-mode: lax
           files:
-            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy,mark,correction,markrequest,review,report,payperiod,alert}/*.go'
+            - '**/internal/{model,apperror,access,clock,config,timesheet,pin,usertext,database,changefeed,ratelimit,photo,realtime,jobs,mail,metrics,org,auth,apikey,webhook,employee,csvimport,enrollment,device,shift,privacy,mark,correction,markrequest,review,report,payperiod,alert}/*.go'
             - '!$test'
           deny:
             - {pkg: daymark/server/internal/httpapi, desc: it is in a later layer}

@@ -71,7 +71,7 @@ func (s *Service) ScanOrg(ctx context.Context, orgID uuid.UUID, _ jobs.Attempt) 
 
 func (s scan) raiseAlerts() ([]model.Alert, error) {
 	var alerts []model.Alert
-	for _, kind := range normaliseKinds(slices.Concat(s.settings.AppKinds, s.settings.EmailKinds)) {
+	for _, kind := range normalizeKinds(slices.Concat(s.settings.AppKinds, s.settings.EmailKinds)) {
 		alert, err := s.detect(kind)
 		if err != nil {
 			return nil, fmt.Errorf("detect %s: %w", kind, err)

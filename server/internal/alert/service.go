@@ -57,7 +57,7 @@ func (s *Service) GetSettings(ctx context.Context, orgID uuid.UUID) (model.Alert
 
 // ReplaceSettings stores settings and enqueues a scan, so that a kind reports as soon as it is on.
 func (s *Service) ReplaceSettings(ctx context.Context, settings model.AlertSettings) (model.AlertSettings, error) {
-	settings.AppKinds, settings.EmailKinds = normaliseKinds(settings.AppKinds), normaliseKinds(settings.EmailKinds)
+	settings.AppKinds, settings.EmailKinds = normalizeKinds(settings.AppKinds), normalizeKinds(settings.EmailKinds)
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		err := tx.Clauses(clause.OnConflict{
 			Columns:   []clause.Column{{Name: "org_id"}},
@@ -125,8 +125,8 @@ func (s *Service) publishChange(room realtime.Room) {
 	s.hub.Publish(realtime.Event{Name: "alert:changed"}, room)
 }
 
-// normaliseKinds returns kinds sorted and without repeats. The result is never nil.
-func normaliseKinds(kinds []model.AlertKind) []model.AlertKind {
+// normalizeKinds returns kinds sorted and without repeats. The result is never nil.
+func normalizeKinds(kinds []model.AlertKind) []model.AlertKind {
 	sorted := append([]model.AlertKind{}, kinds...)
 	slices.Sort(sorted)
 	return slices.Compact(sorted)

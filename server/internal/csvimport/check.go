@@ -48,7 +48,7 @@ type CheckedRow struct {
 func CheckRows(rows []Row, sites []model.Site, existingCodes []string) []CheckedRow {
 	sitesByName := make(map[string]model.Site, len(sites)+1)
 	for _, site := range sites {
-		sitesByName[strings.ToLower(cleanCell(site.Name))] = site
+		sitesByName[strings.ToLower(site.Name)] = site
 	}
 	if len(sites) == 1 {
 		sitesByName[""] = sites[0]

@@ -6,6 +6,8 @@ import (
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
+
+	"daymark/server/internal/usertext"
 )
 
 type column int
@@ -19,7 +21,7 @@ const (
 	siteColumn
 )
 
-// headerAliases lists the normalised headers of each column. When a file has several, the earliest
+// headerAliases lists the normalized headers of each column. When a file has several, the earliest
 // alias is used.
 var headerAliases = map[column][]string{
 	codeColumn: {
@@ -55,7 +57,7 @@ type header struct {
 func parseHeader(cells []string) header {
 	titles := make([]string, len(cells))
 	for index, cell := range cells {
-		titles[index] = normaliseTitle(cell)
+		titles[index] = normalizeTitle(cell)
 	}
 	parsed := header{indexes: map[column]int{}, cellCount: len(cells)}
 	for column, aliases := range headerAliases {
@@ -66,7 +68,7 @@ func parseHeader(cells []string) header {
 			}
 			parsed.indexes[column] = index
 			if slices.Contains(titles[index+1:], alias) {
-				parsed.duplicateTitle = cleanCell(cells[index])
+				parsed.duplicateTitle = usertext.Normalize(cells[index])
 			}
 			break
 		}
@@ -74,9 +76,9 @@ func parseHeader(cells []string) header {
 	return parsed
 }
 
-// normaliseTitle keeps only unaccented lower-case letters and digits: "Employee #" becomes
+// normalizeTitle keeps only unaccented lower-case letters and digits: "Employee #" becomes
 // "employeenumber", and "E-mail" becomes "email".
-func normaliseTitle(title string) string {
+func normalizeTitle(title string) string {
 	decomposed := norm.NFD.String(strings.ReplaceAll(title, "#", "number"))
 	return strings.Map(func(character rune) rune {
 		if isAlphanumeric(character) {
@@ -100,7 +102,7 @@ func (h header) getCell(cells []string, column column) string {
 	if !found || index >= len(cells) {
 		return ""
 	}
-	return cleanCell(cells[index])
+	return usertext.Normalize(cells[index])
 }
 
 // getName joins a first and a last name. Beside a surname column, "Name" can hold either the first
@@ -110,14 +112,23 @@ func (h header) getName(cells []string) string {
 	if name == "" {
 		return strings.TrimSpace(h.getCell(cells, firstNameColumn) + " " + lastName)
 	}
-	if h.hasColumn(firstNameColumn) || name != lastName && strings.Contains(name, lastName) {
+	if h.hasColumn(firstNameColumn) || lastName == "" || name != lastName && containsWords(name, lastName) {
 		return name
 	}
 	return name + " " + lastName
 }
 
+// containsWords reports whether text has words in any letter case, and not as a part of longer words.
+func containsWords(text, words string) bool {
+	padWords := func(source string) string {
+		isSeparator := func(character rune) bool { return !isAlphanumeric(character) }
+		return " " + strings.Join(strings.FieldsFunc(strings.ToLower(source), isSeparator), " ") + " "
+	}
+	return strings.Contains(padWords(text), padWords(words))
+}
+
 // isRepeatedIn reports whether cells are the header again, as in two exports joined into one file.
 func (h header) isRepeatedIn(cells []string) bool {
-	return slices.Contains(headerAliases[codeColumn], normaliseTitle(h.getCell(cells, codeColumn))) &&
+	return slices.Contains(headerAliases[codeColumn], normalizeTitle(h.getCell(cells, codeColumn))) &&
 		parseHeader(cells).hasName()
 }

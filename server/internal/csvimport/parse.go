@@ -12,8 +12,6 @@ import (
 	"golang.org/x/text/encoding"
 	textunicode "golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
-
-	"daymark/server/internal/employee"
 )
 
 const (
@@ -164,11 +162,4 @@ func buildRow(source record, fileHeader header) Row {
 // isTotalRow matches a report's last row, which has at most a number where the name would be.
 func isTotalRow(row Row) bool {
 	return totalLabel.MatchString(row.Code) && !strings.ContainsFunc(row.Name, unicode.IsLetter)
-}
-
-// cleanCell also trims the zero-width characters that come with text pasted from a web page.
-func cleanCell(cell string) string {
-	return employee.NormaliseText(strings.TrimFunc(cell, func(character rune) bool {
-		return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character)
-	}))
 }

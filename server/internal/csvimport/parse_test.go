@@ -108,11 +108,18 @@ func TestParse_BuildsTheFullName(t *testing.T) {
 		"code,Last name,First name\n1,Marlowe,Zoë",
 		"code,Name,Surname\n1,Zoë,Marlowe",
 		"code,Name,Surname\n1,Zoë Marlowe,Marlowe",
+		"code,Name,Surname\n1,Zoë Marlowe,MARLOWE",
 		"code,First name,Last name,Full name\n1,Z.,Marlowe,Zoë Marlowe",
 		"code,name\n1,\"Zoë\nMarlowe\"",
 	} {
 		assert.Equal(t, "Zoë Marlowe", parseText(t, text)[0].Name, text)
 	}
+}
+
+func TestParse_KeepsASurnameThatIsPartOfTheFirstName(t *testing.T) {
+	rows := parseText(t, "code,Name,Surname\n1,Martina,Martin")
+
+	assert.Equal(t, "Martina Martin", rows[0].Name)
 }
 
 func TestParse_KeepsQuotesInsideAName(t *testing.T) {

@@ -1,8 +1,10 @@
 package csvimport
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -65,6 +67,7 @@ func lockPINHolders(tx *gorm.DB, orgID, batchID uuid.UUID) ([]pinHolder, error) 
 	if err != nil {
 		return nil, database.TranslateNotFound(err, "import batch")
 	}
+	// Employees are locked by id, as a period lock and a change of time zone lock them.
 	var holders []pinHolder
 	err = tx.Raw(`
 		SELECT e.id AS employee_id, i.row_number AS number, e.code, e.name,
@@ -73,7 +76,8 @@ func lockPINHolders(tx *gorm.DB, orgID, batchID uuid.UUID) ([]pinHolder, error) 
 		JOIN employees e ON e.id = i.employee_id
 		JOIN sites s ON s.id = e.site_id
 		WHERE i.batch_id = ? AND e.status = ? AND e.pin_hash = i.pin_hash
-		ORDER BY i.row_number
+		ORDER BY e.id
 		FOR NO KEY UPDATE OF e`, batchID, model.EmployeeActive).Find(&holders).Error
+	slices.SortFunc(holders, func(a, b pinHolder) int { return cmp.Compare(a.Number, b.Number) })
 	return holders, err
 }

@@ -167,6 +167,23 @@ func TestReissuePINs_SkipsResetAndInactiveEmployees(t *testing.T) {
 	assert.True(t, org.HasPIN(ids["0042"], currentPIN))
 }
 
+func TestReissuePINs_DoesNotDeadlockWithATransactionThatLocksEmployeesByID(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+	batchID := uploadFile(org.Admin, commitPath, buildFile(200)).BatchID
+	tx := org.Server.DB.Begin()
+	defer tx.Rollback()
+	require.NoError(t, tx.Exec("SELECT FROM employees ORDER BY id LIMIT 1 FOR NO KEY UPDATE").Error)
+	var reissue sync.WaitGroup
+	reissue.Go(func() { reissuePINs(org, batchID) })
+	org.Server.WaitForBlockedQueries(1)
+
+	err := tx.Exec("SELECT FROM employees ORDER BY id FOR NO KEY UPDATE NOWAIT").Error
+
+	tx.Rollback()
+	reissue.Wait()
+	assert.NoError(t, err)
+}
+
 func TestReissuePINs_HidesBatchOfAnotherOrganisation(t *testing.T) {
 	server := testutil.NewServer(t)
 	result := uploadFile(server.CreateOrg().Admin, commitPath, cleanText)

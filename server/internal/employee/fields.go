@@ -3,12 +3,11 @@ package employee
 
 import (
 	"regexp"
-	"strings"
-	"unicode"
 	"unicode/utf8"
 
 	"github.com/go-playground/validator/v10"
-	"golang.org/x/text/unicode/norm"
+
+	"daymark/server/internal/usertext"
 )
 
 const maxNameLength = 100
@@ -21,12 +20,6 @@ var (
 	fieldValidator = validator.New()
 )
 
-// NormaliseText composes accents and reduces each run of white space to one space, so that text
-// which looks the same compares equal.
-func NormaliseText(text string) string {
-	return norm.NFC.String(strings.Join(strings.Fields(text), " "))
-}
-
 // IsValidCode reports whether code is 1–20 ASCII letters and digits.
 func IsValidCode(code string) bool {
 	return codePattern.MatchString(code)
@@ -34,16 +27,10 @@ func IsValidCode(code string) bool {
 
 // IsValidName reports whether name has 1–100 characters and none is unreadable.
 func IsValidName(name string) bool {
-	return name != "" && utf8.RuneCountInString(name) <= maxNameLength && !strings.ContainsFunc(name, isUnreadable)
+	return name != "" && utf8.RuneCountInString(name) <= maxNameLength && usertext.IsReadable(name)
 }
 
 // IsValidEmail reports whether email is empty or one e-mail address.
 func IsValidEmail(email string) bool {
-	return fieldValidator.Var(email, "omitempty,max=254,email") == nil && !strings.ContainsFunc(email, isUnreadable)
-}
-
-// isUnreadable matches control characters, and the replacement character that a program leaves
-// where it has lost a letter.
-func isUnreadable(character rune) bool {
-	return unicode.IsControl(character) || character == unicode.ReplacementChar
+	return fieldValidator.Var(email, "omitempty,max=254,email") == nil && usertext.IsReadable(email)
 }

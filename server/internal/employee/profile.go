@@ -11,6 +11,7 @@ import (
 	"daymark/server/internal/database"
 	"daymark/server/internal/model"
 	"daymark/server/internal/pin"
+	"daymark/server/internal/usertext"
 )
 
 // ErrCodeTaken refuses a code that another employee has, in any letter case.
@@ -33,8 +34,8 @@ func NewActive(orgID uuid.UUID, profile Profile, key pin.Key, initialPIN string)
 		OrgID:   orgID,
 		SiteID:  profile.SiteID,
 		Code:    profile.Code,
-		Name:    NormaliseText(profile.Name),
-		Email:   normaliseEmail(profile.Email),
+		Name:    usertext.Normalize(profile.Name),
+		Email:   normalizeEmail(profile.Email),
 		PINHash: key.ComputeHash(employeeID, initialPIN),
 		Status:  model.EmployeeActive,
 	}
@@ -66,10 +67,10 @@ func updateProfile(tx *gorm.DB, target *model.Employee, changes Changes) error {
 		target.Code = *changes.Code
 	}
 	if changes.Name != nil {
-		target.Name = NormaliseText(*changes.Name)
+		target.Name = usertext.Normalize(*changes.Name)
 	}
 	if changes.Email != nil {
-		target.Email = normaliseEmail(*changes.Email)
+		target.Email = normalizeEmail(*changes.Email)
 	}
 	if changes.SiteID != nil {
 		target.SiteID = *changes.SiteID
@@ -80,12 +81,12 @@ func updateProfile(tx *gorm.DB, target *model.Employee, changes Changes) error {
 	return translateWriteError(tx.Model(target).Select("code", "name", "email", "site_id").Updates(target).Error)
 }
 
-func normaliseEmail(email string) *string {
-	normalised := strings.ToLower(strings.TrimSpace(email))
-	if normalised == "" {
+func normalizeEmail(email string) *string {
+	normalized := strings.ToLower(strings.TrimSpace(email))
+	if normalized == "" {
 		return nil
 	}
-	return &normalised
+	return &normalized
 }
 
 // ValidateProfile returns an error that names the first invalid field of candidate.

@@ -40,7 +40,7 @@ func TestCreate_KeepsChosenPIN(t *testing.T) {
 	assert.True(t, org.HasPIN(created.Employee.ID, "0071"))
 }
 
-func TestCreate_NormalisesText(t *testing.T) {
+func TestCreate_NormalizesText(t *testing.T) {
 	org := testutil.NewServer(t).CreateOrg()
 
 	created := org.CreateEmployee(testutil.Object{"code": " 0042 ", "name": " Zoe\u0308  Marlowe", "email": "Zoe@Example.com "})

@@ -16,6 +16,7 @@ import (
 	"daymark/server/internal/model"
 	"daymark/server/internal/pin"
 	"daymark/server/internal/ratelimit"
+	"daymark/server/internal/usertext"
 )
 
 var (
@@ -62,7 +63,7 @@ func (s *Service) Submit(ctx context.Context, caller access.Caller, submission S
 func buildEnrollment(db *gorm.DB, caller access.Caller, submission Submission) (model.Enrollment, error) {
 	built := model.Enrollment{
 		OrgID: caller.OrgID, UserID: caller.UserID, Approval: model.Approval{Status: model.ApprovalPending},
-		Name: employee.NormaliseText(submission.Name), Code: submission.Code, SiteID: submission.SiteID,
+		Name: usertext.Normalize(submission.Name), Code: submission.Code, SiteID: submission.SiteID,
 	}
 	if err := employee.ValidateProfile(&model.Employee{Name: built.Name, Code: built.Code}); err != nil {
 		return built, err

@@ -11,6 +11,7 @@ import (
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/database"
 	"daymark/server/internal/model"
+	"daymark/server/internal/usertext"
 )
 
 // ErrSiteNameTaken reports a name that another site has, in any letter case.
@@ -53,6 +54,10 @@ func (s *Service) CreateSite(ctx context.Context, orgID uuid.UUID, name string) 
 
 // RenameSite changes a site's name.
 func (s *Service) RenameSite(ctx context.Context, orgID, siteID uuid.UUID, name string) (model.Site, error) {
+	name, err := normalizeSiteName(name)
+	if err != nil {
+		return model.Site{}, err
+	}
 	var site model.Site
 	result := s.db.WithContext(ctx).Model(&site).Clauses(clause.Returning{}).
 		Where("org_id = ? AND id = ?", orgID, siteID).Update("name", name)
@@ -67,11 +72,24 @@ func (s *Service) RenameSite(ctx context.Context, orgID, siteID uuid.UUID, name 
 }
 
 func insertSite(db *gorm.DB, orgID uuid.UUID, name string) (model.Site, error) {
+	name, err := normalizeSiteName(name)
+	if err != nil {
+		return model.Site{}, err
+	}
 	site := model.Site{ID: uuid.New(), OrgID: orgID, Name: name}
 	if err := db.Create(&site).Error; err != nil {
 		return model.Site{}, translateSiteError(err)
 	}
 	return site, nil
+}
+
+// normalizeSiteName returns name as an import reads it, so that no two sites match one cell.
+func normalizeSiteName(name string) (string, error) {
+	normalized := usertext.Normalize(name)
+	if normalized == "" || !usertext.IsReadable(normalized) {
+		return "", apperror.NewInvalidField("name", "must be readable text")
+	}
+	return normalized, nil
 }
 
 func translateSiteError(err error) error {

@@ -34,6 +34,23 @@ func TestCreateSite_RejectsExistingNameInAnyLetterCase(t *testing.T) {
 	org.Admin.Post("/sites", testutil.Object{"name": "MAIN SITE"}).AssertError(http.StatusConflict, "site_name_taken")
 }
 
+func TestCreateSite_RejectsNameThatLooksLikeAnExistingOne(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+	org.CreateSite("Málaga port")
+
+	for _, name := range []string{"Málaga  port", "Málaga\u00a0port", "Ma\u0301laga port", "\u200bMálaga port"} {
+		org.Admin.Post("/sites", testutil.Object{"name": name}).AssertError(http.StatusConflict, "site_name_taken")
+	}
+}
+
+func TestRenameSite_RejectsUnreadableName(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+
+	for _, name := range []string{"\u200b", "Depot\a"} {
+		org.Admin.Patch("/sites/"+org.SiteID.String(), testutil.Object{"name": name}).AssertInvalidField("name")
+	}
+}
+
 func TestRenameSite_ChangesName(t *testing.T) {
 	org := testutil.NewServer(t).CreateOrg()
 
