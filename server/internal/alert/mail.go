@@ -29,7 +29,7 @@ type Delivery struct {
 }
 
 // MailJob sends one delivery.
-var MailJob = jobs.Kind[Delivery]{Name: "alert:send-mail"}
+var MailJob = jobs.Kind[Delivery]{Name: "alert:send-mail", IsSlow: true}
 
 //go:embed mail.*.tmpl
 var templateFiles embed.FS

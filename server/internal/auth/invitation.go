@@ -28,7 +28,7 @@ type Invitation struct {
 }
 
 // InvitationJob sends one invitation.
-var InvitationJob = jobs.Kind[Invitation]{Name: "auth:send-invitation"}
+var InvitationJob = jobs.Kind[Invitation]{Name: "auth:send-invitation", IsSlow: true}
 
 // InviteEmployee enqueues an invitation to an employee who has an e-mail address and no account.
 func (s *Service) InviteEmployee(ctx context.Context, invitation Invitation) error {

@@ -37,7 +37,7 @@ var (
 )
 
 // ResetCodeJob sends the code of the password reset with the given id.
-var ResetCodeJob = jobs.Kind[uuid.UUID]{Name: "auth:send-reset-code"}
+var ResetCodeJob = jobs.Kind[uuid.UUID]{Name: "auth:send-reset-code", IsSlow: true}
 
 //go:embed mail.*.tmpl
 var templateFiles embed.FS
