@@ -26,6 +26,7 @@ export interface ValidatedForm<Values extends FieldValues>
   extends UseFormReturn<Values> {
   submit(): Promise<void>;
   isSubmitting: boolean;
+  isDirty: boolean;
   /** The translated failure of the last submission, unless a field shows it. */
   submitError: string | undefined;
   /** Whether that failure is one that the same values may get past. */
@@ -51,7 +52,7 @@ export function useValidatedForm<Values extends FieldValues>({
       messages: i18n.getResourceBundle(i18n.language, 'validation'),
     }),
   });
-  const { isSubmitting } = form.formState;
+  const { isSubmitting, isDirty } = form.formState;
 
   /** Returns whether the form has a field for `error`. */
   function showFieldErrors(error: unknown): boolean {
@@ -98,6 +99,7 @@ export function useValidatedForm<Values extends FieldValues>({
     ...form,
     submit,
     isSubmitting,
+    isDirty,
     submitError: failure ? getErrorMessage(failure) : undefined,
     canRetry: isApiError(failure) && failure.kind !== 'refused',
   };

@@ -1,8 +1,7 @@
-import {
-  createAsyncThunk,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '../services';
 import type { RootState } from './rootReducer';
@@ -15,9 +14,3 @@ export type AppThunk<Result = void> = ThunkAction<
   Services,
   UnknownAction
 >;
-
-export const createAppAsyncThunk = createAsyncThunk.withTypes<{
-  state: RootState;
-  dispatch: AppDispatch;
-  extra: Services;
-}>();

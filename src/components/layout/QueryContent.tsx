@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { Banner } from '../feedback/Banner';
 import { ErrorState } from '../feedback/ErrorState';
+import { RetryBanner } from '../feedback/RetryBanner';
 import { Skeleton } from '../feedback/Skeleton';
 import { PullToRefresh } from '../lists/PullToRefresh';
 import { ScrollContent } from './ScrollContent';
@@ -17,7 +16,6 @@ export function QueryContent<Data>({
   query: { data, error, refetch },
   children,
 }: QueryContentProps<Data>): ReactElement {
-  const { t } = useTranslation('common');
   const getErrorMessage = useErrorMessage();
 
   if (data === undefined) {
@@ -30,12 +28,7 @@ export function QueryContent<Data>({
   return (
     <ScrollContent refreshControl={<PullToRefresh onRefresh={refetch} />}>
       {error !== undefined && (
-        <Banner
-          tone="warning"
-          message={getErrorMessage(error)}
-          actionLabel={t('tryAgain')}
-          onPress={refetch}
-        />
+        <RetryBanner message={getErrorMessage(error)} onRetry={refetch} />
       )}
       {children(data)}
     </ScrollContent>

@@ -6,7 +6,7 @@ import { sizes, spacing } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
 import { Typography } from '../text/Typography';
 
-interface TitleBarProps {
+export interface TitleBarProps {
   title?: string;
   subtitle?: string;
   /** Without it the bar has the large title of a tab. */

@@ -25,7 +25,7 @@ interface DayCardProps {
 }
 
 /** Whether an IN or an OUT is missing, apart from the OUT of an interval in progress. */
-export function hasMissingMark({ intervals, stillIn }: ReportRow): boolean {
+function hasMissingMark({ intervals, stillIn }: ReportRow): boolean {
   return (stillIn ? intervals.slice(0, -1) : intervals).some(
     interval => !interval.in || !interval.out,
   );

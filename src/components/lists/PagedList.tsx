@@ -5,8 +5,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { Page } from '../../services/http';
 import { sizes, spacing, useThemeColors } from '../../themes';
-import { Banner } from '../feedback/Banner';
 import { ErrorState } from '../feedback/ErrorState';
+import { RetryBanner } from '../feedback/RetryBanner';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Section } from '../layout/Section';
 import { PullToRefresh } from './PullToRefresh';
@@ -70,11 +70,9 @@ export function PagedList<Item>({
 
   const refreshControl = <PullToRefresh onRefresh={onRefresh} />;
   const errorBanner = errorMessage && (
-    <Banner
-      tone="warning"
+    <RetryBanner
       message={errorMessage}
-      actionLabel={t('tryAgain')}
-      onPress={query.isFetchNextPageError ? query.fetchNextPage : onRefresh}
+      onRetry={query.isFetchNextPageError ? query.fetchNextPage : onRefresh}
     />
   );
 

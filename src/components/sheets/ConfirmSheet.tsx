@@ -6,12 +6,14 @@ import { Button } from '../buttons/Button';
 import { Banner } from '../feedback/Banner';
 import { Sheet } from './Sheet';
 
-interface ConfirmSheetProps {
+export interface ConfirmSheetProps {
   title: string;
   description?: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  /** Keeps the sheet open, so that the request's result or failure is seen. */
   isBusy?: boolean;
+  isDismissible?: boolean;
   errorMessage?: string;
   onConfirm(): void;
   onClose(): void;
@@ -22,7 +24,8 @@ interface ConfirmSheetProps {
 export function ConfirmSheet({
   confirmLabel,
   isDestructive = false,
-  isBusy,
+  isBusy = false,
+  isDismissible = true,
   errorMessage,
   onConfirm,
   children,
@@ -30,7 +33,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation('common');
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} isDismissible={isDismissible && !isBusy}>
       {children}
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       <View style={styles.buttons}>
@@ -43,6 +46,7 @@ export function ConfirmSheet({
         <Button
           label={t('cancel')}
           variant="secondary"
+          isDisabled={isBusy}
           onPress={sheetProps.onClose}
         />
       </View>

@@ -2,9 +2,9 @@ import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../inputs/FormTextField';
-import { ConfirmSheet } from './ConfirmSheet';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { nameSchema } from '../../utils/fieldSchemas';
+import { FormSheet } from './FormSheet';
 
 const schema = Joi.object<{ name: string }>({ name: nameSchema });
 
@@ -36,12 +36,10 @@ export function NameSheet({
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={title}
       confirmLabel={t('save')}
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <FormTextField
@@ -52,6 +50,6 @@ export function NameSheet({
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -27,7 +27,7 @@ export function SecretSheet({
   const { t } = useTranslation('common');
   const { share } = usePlatform();
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} isDismissible={false}>
       <Card>
         <Typography selectable variant="label" align="center">
           {secret}

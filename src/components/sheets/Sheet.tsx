@@ -23,12 +23,19 @@ import { Typography } from '../text/Typography';
 
 const animationConfigs = { duration: 220 };
 const tallSnapPoints = ['90%'];
+const backdropAppearance = {
+  appearsOnIndex: 0,
+  disappearsOnIndex: -1,
+  opacity: 0.6,
+};
 
 interface SheetProps {
   title: string;
   description?: string;
   /** `list` gives a tall sheet whose child is its own scrolling list. */
   layout?: 'content' | 'list';
+  /** False leaves closing to the sheet's own buttons, so that a stray tap or swipe loses nothing. */
+  isDismissible?: boolean;
   /** Called when the user dismisses the sheet; the owner then unmounts it. */
   onClose(): void;
   children: ReactNode;
@@ -42,6 +49,7 @@ export function Sheet({
   title,
   description,
   layout = 'content',
+  isDismissible = true,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -51,7 +59,13 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isList = layout === 'list';
 
-  useAndroidBackButton(onClose);
+  function requestClose(): void {
+    if (isDismissible) {
+      onClose();
+    }
+  }
+
+  useAndroidBackButton(requestClose);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
@@ -90,7 +104,8 @@ export function Sheet({
       enableContentPanningGesture={!isList}
       snapPoints={isList ? tallSnapPoints : undefined}
       topInset={insets.top + spacing.sm}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={isDismissible}
+      backdropComponent={isDismissible ? Backdrop : KeyboardBackdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{
@@ -104,7 +119,7 @@ export function Sheet({
             role="dialog"
             aria-modal
             aria-label={title}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={requestClose}
             style={[styles.list, { paddingBottom: insets.bottom }]}
           >
             {header}
@@ -116,7 +131,7 @@ export function Sheet({
               role="dialog"
               aria-modal
               aria-label={title}
-              onAccessibilityEscape={onClose}
+              onAccessibilityEscape={requestClose}
               style={[
                 styles.content,
                 { paddingBottom: insets.bottom + spacing.lg },
@@ -137,11 +152,24 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
+      {...backdropAppearance}
       accessibilityLabel={t('dismiss')}
       accessibilityHint={t('dismissHint')}
+    />
+  );
+}
+
+/** A tap hides the keyboard and leaves the sheet at its only snap point. */
+function KeyboardBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      {...backdropAppearance}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      pressBehavior={0}
+      onPress={Keyboard.dismiss}
     />
   );
 }

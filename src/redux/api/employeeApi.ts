@@ -1,3 +1,4 @@
+import type { DateRange } from '../../utils/dateRange';
 import {
   api,
   type EnrollmentUpload,
@@ -7,12 +8,6 @@ import {
   type ReportRow,
 } from '.';
 import type { ApiErrorDetails } from '../../services/http';
-
-/** Work dates, both included. */
-export interface DateRange {
-  from: string;
-  to: string;
-}
 
 /** What the server holds for the signed-in employee in one range. */
 export interface OwnAttendance extends DateRange {

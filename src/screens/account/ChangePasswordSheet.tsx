@@ -7,7 +7,7 @@ import {
   newPasswordInputProps,
 } from '../../components/inputs/credentialInputProps';
 import { FormTextField } from '../../components/inputs/FormTextField';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import {
   useChangePasswordMutation,
@@ -43,13 +43,11 @@ export function ChangePasswordSheet({
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={t('password.title')}
       description={t('password.description')}
       confirmLabel={t('common:save')}
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <FormTextField
@@ -70,6 +68,6 @@ export function ChangePasswordSheet({
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -3,8 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../components/buttons/Button';
-import { Banner } from '../../components/feedback/Banner';
+import { SubmitButton } from '../../components/buttons/SubmitButton';
 import { Logo } from '../../components/images/Logo';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -39,16 +38,10 @@ export function AuthFormLayout<Values extends FieldValues>({
   return (
     <Screen
       footer={
-        <>
-          {form.submitError && (
-            <Banner tone="danger" message={form.submitError} />
-          )}
-          <Button
-            label={form.canRetry ? t('tryAgain') : submitLabel}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={form.canRetry ? t('tryAgain') : submitLabel}
+        />
       }
     >
       <TitleBar onBack={navigation.goBack} />

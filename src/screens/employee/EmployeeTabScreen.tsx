@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../components/feedback/Banner';
+import { RetryBanner } from '../../components/feedback/RetryBanner';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { PullToRefresh } from '../../components/lists/PullToRefresh';
@@ -22,7 +22,7 @@ export function EmployeeTabScreen({
   onRefresh,
   children,
 }: EmployeeTabScreenProps): ReactElement {
-  const { t } = useTranslation(['employee', 'common']);
+  const { t } = useTranslation('employee');
   return (
     <Screen>
       <EmployeeHeader />
@@ -31,12 +31,10 @@ export function EmployeeTabScreen({
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       >
         {isStale && (
-          <Banner
-            tone="warning"
+          <RetryBanner
             icon={CloudOff}
             message={t('stale')}
-            actionLabel={t('common:tryAgain')}
-            onPress={onRefresh}
+            onRetry={onRefresh}
           />
         )}
         {children}

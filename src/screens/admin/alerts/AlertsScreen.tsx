@@ -5,9 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { Banner } from '../../../components/feedback/Banner';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
@@ -26,7 +26,7 @@ import { useOpenAlert } from './useOpenAlert';
 export function AlertsScreen({
   navigation,
 }: ScreenProps<'Alerts'>): ReactElement {
-  const { t } = useTranslation(['alerts', 'common']);
+  const { t } = useTranslation('alerts');
   const getErrorMessage = useErrorMessage();
   const isReconnecting = useRealtimeStatus() === 'reconnecting';
   const openAlert = useOpenAlert();
@@ -95,12 +95,7 @@ export function AlertsScreen({
       />
       {data && (error || isReconnecting) && (
         <View style={styles.banner}>
-          <Banner
-            tone="warning"
-            message={t('outOfDate')}
-            actionLabel={t('common:tryAgain')}
-            onPress={refetch}
-          />
+          <RetryBanner message={t('outOfDate')} onRetry={refetch} />
         </View>
       )}
       {renderContent()}

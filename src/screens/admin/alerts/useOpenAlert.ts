@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { AdminParamList } from '../../../navigation/adminRoutes';
 import type { Alert, AlertSubject } from '../../../redux/api';
+import { useOpenTab } from '../useOpenTab';
 
 /** Returns a function that opens the screen on which an alert, or one of its subjects, is dealt with. */
 export function useOpenAlert(): (alert: Alert, subject?: AlertSubject) => void {
   const navigation = useNavigation();
-
-  function openTab(tab: AdminParamList['AdminTabs']): void {
-    navigation.navigate('AdminTabs', tab, { pop: true });
-  }
+  const openTab = useOpenTab();
 
   function openEnrollments(): void {
     openTab({ screen: 'Employees', params: { view: 'pending' } });

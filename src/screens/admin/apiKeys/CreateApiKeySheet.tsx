@@ -2,7 +2,7 @@ import Joi from 'joi';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/inputs/FormTextField';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { SecretSheet } from '../../../components/sheets/SecretSheet';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import {
@@ -42,13 +42,11 @@ export function CreateApiKeySheet({
     );
   }
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={t('create.title')}
       description={t('create.description')}
       confirmLabel={t('create.confirm')}
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <FormTextField
@@ -59,6 +57,6 @@ export function CreateApiKeySheet({
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

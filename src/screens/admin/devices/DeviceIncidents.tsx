@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/feedback/Banner';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { Card } from '../../../components/layout/Card';
 import { Section } from '../../../components/layout/Section';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -15,7 +15,7 @@ export function DeviceIncidents({
 }: {
   device: Device;
 }): ReactElement | null {
-  const { t } = useTranslation(['devices', 'common']);
+  const { t } = useTranslation('devices');
   const { formatDateTime } = useDateFormat();
   const hasIncidents =
     device.setAsideMarkCount > 0 || device.lastLockoutAt !== null;
@@ -31,12 +31,7 @@ export function DeviceIncidents({
 
   if (!data) {
     return error ? (
-      <Banner
-        tone="warning"
-        message={t('incidents.loadFailed')}
-        actionLabel={t('common:tryAgain')}
-        onPress={refetch}
-      />
+      <RetryBanner message={t('incidents.loadFailed')} onRetry={refetch} />
     ) : null;
   }
 

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { SettingsButton } from '../../../components/buttons/SettingsButton';
-import { Banner } from '../../../components/feedback/Banner';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { useToast } from '../../../components/feedback/Toast';
 import { Screen } from '../../../components/layout/Screen';
@@ -34,7 +34,7 @@ const skeletonCardHeights = [76, 76, 76];
 type TabProps = BottomTabScreenProps<AdminTabParamList, 'Devices'>;
 
 export function DevicesScreen(): ReactElement {
-  const { t } = useTranslation(['devices', 'common']);
+  const { t } = useTranslation('devices');
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
   const nowMs = useNow(clockIntervalMs);
@@ -120,12 +120,7 @@ export function DevicesScreen(): ReactElement {
       />
       {devices && (error || isReconnecting) && (
         <View style={styles.banner}>
-          <Banner
-            tone="warning"
-            message={t('outOfDate')}
-            actionLabel={t('common:tryAgain')}
-            onPress={refetch}
-          />
+          <RetryBanner message={t('outOfDate')} onRetry={refetch} />
         </View>
       )}
       {renderContent()}

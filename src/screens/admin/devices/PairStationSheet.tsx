@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { SelectField } from '../../../components/inputs/SelectField';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -66,13 +66,11 @@ export function PairStationSheet({
 
   return (
     <>
-      <ConfirmSheet
+      <FormSheet
+        form={form}
         title={t('pair.title')}
         description={t('pair.formDescription')}
         confirmLabel={t('pair.showCode')}
-        isBusy={form.isSubmitting}
-        errorMessage={form.submitError}
-        onConfirm={form.submit}
         onClose={onClose}
       >
         <FormTextField
@@ -91,7 +89,7 @@ export function PairStationSheet({
           error={siteControl.fieldState.error && t('pair.siteRequired')}
           onPress={() => setIsChoosingSite(true)}
         />
-      </ConfirmSheet>
+      </FormSheet>
       {isChoosingSite && (
         <OptionSheet
           title={t('pair.chooseSite')}

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ChipRow } from '../../../components/buttons/Chip';
 import { FilterChip } from '../../../components/buttons/FilterChip';
-import { Banner } from '../../../components/feedback/Banner';
+import { SiteChip } from '../../../components/buttons/SiteChip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { SearchField } from '../../../components/inputs/SearchField';
 import { EmployeeRow } from '../../../components/lists/EmployeeRow';
 import { PullToRefresh } from '../../../components/lists/PullToRefresh';
@@ -37,7 +38,7 @@ export function EmployeeDirectory({
   refreshError,
   onRefresh,
 }: EmployeeDirectoryProps): ReactElement {
-  const { t } = useTranslation(['employees', 'common']);
+  const { t } = useTranslation('employees');
   const navigation = useNavigation();
   const { sites } = useAccount();
   const [query, setQuery] = useState('');
@@ -69,12 +70,7 @@ export function EmployeeDirectory({
     <>
       <View style={styles.header}>
         {refreshError && (
-          <Banner
-            tone="warning"
-            message={refreshError}
-            actionLabel={t('common:tryAgain')}
-            onPress={onRefresh}
-          />
+          <RetryBanner message={refreshError} onRetry={onRefresh} />
         )}
         <SearchField
           value={query}
@@ -83,15 +79,7 @@ export function EmployeeDirectory({
         />
       </View>
       <ChipRow>
-        {sites.length > 1 && (
-          <FilterChip
-            title={t('fields.site')}
-            allLabel={t('common:allSites')}
-            options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-            value={siteId}
-            onChange={setSiteId}
-          />
-        )}
+        {sites.length > 1 && <SiteChip siteId={siteId} onChange={setSiteId} />}
         <FilterChip
           title={t('statusFilter.title')}
           allLabel={t('statusFilter.all')}

@@ -2,18 +2,14 @@ import Joi from 'joi';
 import Hash from 'lucide-react-native/icons/hash';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import User from 'lucide-react-native/icons/user';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LeaveGuard } from '../../../components/app/LeaveGuard';
 import { Button } from '../../../components/buttons/Button';
-import { Banner } from '../../../components/feedback/Banner';
 import { useToast } from '../../../components/feedback/Toast';
 import { emailInputProps } from '../../../components/inputs/credentialInputProps';
 import { FormSiteField } from '../../../components/inputs/FormSiteField';
 import { FormTextField } from '../../../components/inputs/FormTextField';
-import { Screen } from '../../../components/layout/Screen';
-import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { TitleBar } from '../../../components/layout/TitleBar';
+import { FormScreen } from '../../../components/layout/FormScreen';
 import { useAccount } from '../../../hooks/useAccount';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../../navigation/types';
@@ -45,7 +41,6 @@ const schema = Joi.object<FormValues>({
 const emptyValues = { name: '', code: '', email: '', pin: '' };
 
 export function EmployeeFormScreen({
-  navigation,
   route,
 }: ScreenProps<'EmployeeForm'>): ReactElement {
   const { t } = useTranslation(['employees', 'common']);
@@ -91,82 +86,61 @@ export function EmployeeFormScreen({
     onSubmit: saveEmployee,
   });
 
-  // Leaves from an effect, so that the LeaveGuard is already inactive.
-  useEffect(() => {
-    if (isFinished) {
-      navigation.goBack();
-    }
-  }, [isFinished, navigation]);
-
   function startNextEmployee(): void {
     form.reset({ ...emptyValues, siteId: form.getValues('siteId') });
     setIssuedPin(undefined);
   }
 
   return (
-    <Screen
-      footer={
-        <>
-          {form.submitError && (
-            <Banner tone="danger" message={form.submitError} />
-          )}
-          <Button
-            label={t(employee ? 'common:save' : 'add')}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+    <FormScreen
+      form={form}
+      title={t(employee ? 'form.editTitle' : 'form.addTitle')}
+      submitLabel={t(employee ? 'common:save' : 'add')}
+      isFinished={isFinished}
     >
-      <TitleBar
-        title={t(employee ? 'form.editTitle' : 'form.addTitle')}
-        onBack={navigation.goBack}
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('fields.name')}
+        icon={User}
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('code')}
       />
-      <ScrollContent>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('fields.code')}
+        hint={t('fields.codeHint')}
+        icon={Hash}
+        autoCapitalize="characters"
+        keyboardType="ascii-capable"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormSiteField control={form.control} name="siteId" />
+      <FormTextField
+        {...emailInputProps}
+        control={form.control}
+        name="email"
+        label={t('fields.email')}
+        // Autofill would offer the administrator's own address.
+        autoComplete="off"
+        textContentType="none"
+      />
+      {!employee && (
         <FormTextField
           control={form.control}
-          name="name"
-          label={t('fields.name')}
-          icon={User}
-          autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('code')}
+          name="pin"
+          label={t('fields.pin')}
+          hint={t('fields.pinHint')}
+          icon={KeyRound}
+          keyboardType="number-pad"
+          maxLength={6}
         />
-        <FormTextField
-          control={form.control}
-          name="code"
-          label={t('fields.code')}
-          hint={t('fields.codeHint')}
-          icon={Hash}
-          autoCapitalize="characters"
-          keyboardType="ascii-capable"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('email')}
-        />
-        <FormSiteField control={form.control} name="siteId" />
-        <FormTextField
-          {...emailInputProps}
-          control={form.control}
-          name="email"
-          label={t('fields.email')}
-          // Autofill would offer the administrator's own address.
-          autoComplete="off"
-          textContentType="none"
-        />
-        {!employee && (
-          <FormTextField
-            control={form.control}
-            name="pin"
-            label={t('fields.pin')}
-            hint={t('fields.pinHint')}
-            icon={KeyRound}
-            keyboardType="number-pad"
-            maxLength={6}
-          />
-        )}
-      </ScrollContent>
+      )}
       {issuedPin && !isFinished && (
         <TemporaryPinSheet
           issuedPin={issuedPin}
@@ -179,12 +153,6 @@ export function EmployeeFormScreen({
           />
         </TemporaryPinSheet>
       )}
-      <LeaveGuard
-        isActive={form.formState.isDirty && !isFinished}
-        title={t('form.discardTitle')}
-        description={t('form.discardDescription')}
-        confirmLabel={t('form.discard')}
-      />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -28,6 +28,7 @@ export function TemporaryPinSheet({
     <Sheet
       title={t('pin.title')}
       description={t('pin.description', { name, code })}
+      isDismissible={false}
       onClose={onClose}
     >
       <DigitTiles digits={temporaryPin} label={t('pin.title')} />

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { useRealtimeStatus } from '../../../hooks/useRealtimeEvent';
 import { useGetReviewCountQuery } from '../../../redux/api';
+import { useOpenTab } from '../useOpenTab';
 
 interface LiveNoticesProps {
   hasRefreshFailed: boolean;
@@ -16,8 +17,8 @@ export function LiveNotices({
   hasRefreshFailed,
   onRetry,
 }: LiveNoticesProps): ReactElement {
-  const { t } = useTranslation(['live', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('live');
+  const openTab = useOpenTab();
   const isReconnecting = useRealtimeStatus() === 'reconnecting';
   const reviewCount = useGetReviewCountQuery().data?.count ?? 0;
 
@@ -27,19 +28,14 @@ export function LiveNotices({
         <Banner tone="warning" icon={CloudOff} message={t('reconnecting')} />
       )}
       {hasRefreshFailed && !isReconnecting && (
-        <Banner
-          tone="warning"
-          message={t('refreshFailed')}
-          actionLabel={t('common:tryAgain')}
-          onPress={onRetry}
-        />
+        <RetryBanner message={t('refreshFailed')} onRetry={onRetry} />
       )}
       {reviewCount > 0 && (
         <Banner
           tone="warning"
           message={t('review', { count: reviewCount })}
           onPress={() =>
-            navigation.navigate('AdminTabs', {
+            openTab({
               screen: 'Corrections',
               params: { view: 'review' },
             })

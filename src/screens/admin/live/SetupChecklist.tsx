@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { useAccount } from '../../../hooks/useAccount';
 import { useListDevicesQuery } from '../../../redux/api';
 import { OvernightRow } from '../settings/OvernightRow';
+import { useOpenTab } from '../useOpenTab';
 
 /** The first-run steps. Hidden once there are employees and a way to clock in. */
 export function SetupChecklist({
@@ -18,7 +18,7 @@ export function SetupChecklist({
   hasEmployees: boolean;
 }): ReactElement | null {
   const { t } = useTranslation('live');
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { employeeModeAllowed } = useAccount().org;
   const { hasStation } = useListDevicesQuery(
     {},
@@ -52,7 +52,7 @@ export function SetupChecklist({
                 color={isDone ? 'success' : 'textSecondary'}
               />
             }
-            onPress={() => navigation.navigate('AdminTabs', { screen: tab })}
+            onPress={() => openTab({ screen: tab })}
           />
         ))}
         <OvernightRow />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/feedback/Banner';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
@@ -18,7 +18,7 @@ interface LockSheetProps {
 
 /** Confirms a lock, after showing what is unresolved in the range. */
 export function LockSheet({ range, onClose }: LockSheetProps): ReactElement {
-  const { t } = useTranslation(['payPeriods', 'common']);
+  const { t } = useTranslation('payPeriods');
   const { formatDateRange } = useDateFormat();
   const getErrorMessage = useErrorMessage();
   const checkQuery = useGetExportCheckQuery(range, {
@@ -46,11 +46,9 @@ export function LockSheet({ range, onClose }: LockSheetProps): ReactElement {
       onClose={onClose}
     >
       {checkQuery.isError && (
-        <Banner
-          tone="warning"
+        <RetryBanner
           message={t('lock.checkFailed')}
-          actionLabel={t('common:tryAgain')}
-          onPress={checkQuery.refetch}
+          onRetry={checkQuery.refetch}
         />
       )}
       {isUnresolved && <OpenPointsCard check={check} />}

@@ -6,7 +6,7 @@ import { TextField } from '../../../components/inputs/TextField';
 import { WeekdayField } from '../../../components/inputs/WeekdayField';
 import { Card } from '../../../components/layout/Card';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useUpdateOrgMutation } from '../../../redux/api';
@@ -64,13 +64,11 @@ export function OvertimeSheet({ onClose }: { onClose(): void }): ReactElement {
   const threshold = useController({ control, name: 'thresholdHours' });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={t('overtime.title')}
       description={t('overtime.description')}
       confirmLabel={t('common:save')}
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <WeekdayField
@@ -99,6 +97,6 @@ export function OvertimeSheet({ onClose }: { onClose(): void }): ReactElement {
           }
         />
       )}
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

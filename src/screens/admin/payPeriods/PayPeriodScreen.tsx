@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/buttons/Chip';
 import { DateRangeChip } from '../../../components/buttons/DateRangeChip';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { Banner } from '../../../components/feedback/Banner';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { TitleBar } from '../../../components/layout/TitleBar';
@@ -30,7 +30,7 @@ const queryOptions = { refetchOnMountOrArgChange: true };
 export function PayPeriodScreen({
   navigation,
 }: ScreenProps<'PayPeriod'>): ReactElement {
-  const { t } = useTranslation(['payPeriods', 'reports', 'common']);
+  const { t } = useTranslation(['payPeriods', 'reports']);
   const today = useToday();
   const { weekStartDay } = useAccount().org;
   const overtimeSummary = useOvertimeSummary();
@@ -84,11 +84,9 @@ export function PayPeriodScreen({
         header={
           <>
             {totalsQuery.isError && !rowsQuery.isError && (
-              <Banner
-                tone="warning"
+              <RetryBanner
                 message={t('reports:totalFailed')}
-                actionLabel={t('common:tryAgain')}
-                onPress={totalsQuery.refetch}
+                onRetry={totalsQuery.refetch}
               />
             )}
             {totals && hasRows && <PayPeriodTotalsCard totals={totals} />}

@@ -2,7 +2,7 @@ import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonField } from '../../../components/inputs/ReasonField';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import {
@@ -33,14 +33,12 @@ export function UnlockSheet({ lock, onClose }: UnlockSheetProps): ReactElement {
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={t('unlock.title', { range: formatDateRange(lock.from, lock.to) })}
       description={t('unlock.description')}
       confirmLabel={t('unlock.confirm')}
       isDestructive
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <ReasonField
@@ -51,6 +49,6 @@ export function UnlockSheet({ lock, onClose }: UnlockSheetProps): ReactElement {
           t('unlock.reasons.mistake'),
         ]}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

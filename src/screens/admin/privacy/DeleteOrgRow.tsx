@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { ListRow } from '../../../components/lists/ListRow';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -63,14 +63,12 @@ function DeleteOrgSheet({ onClose }: { onClose(): void }): ReactElement {
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={t('deleteOrg.title')}
       description={t('deleteOrg.description')}
       confirmLabel={t('deleteOrg.confirm')}
       isDestructive
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <Banner tone="warning" message={t('deleteOrg.exportAdvice')} />
@@ -83,6 +81,6 @@ function DeleteOrgSheet({ onClose }: { onClose(): void }): ReactElement {
         autoCorrect={false}
         returnKeyType="done"
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

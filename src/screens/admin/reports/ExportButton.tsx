@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import type { ExportCheck } from '../../../redux/api';
 import type { ReportFilter } from '../../../redux/api/pagedApi';
 import { useCheckExportMutation } from '../../../redux/api/reportApi';
+import { useOpenTab } from '../useOpenTab';
 import { ExportCheckSheet } from './ExportCheckSheet';
 import { hasOpenPoints } from './OpenPointsCard';
 
@@ -31,7 +31,7 @@ export function ExportButton({
   isLocked,
 }: ExportButtonProps): ReactElement {
   const { t } = useTranslation('reports');
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const getErrorMessage = useErrorMessage();
   const [checkExport, checkState] = useCheckExportMutation();
   const download = useCsvDownload();
@@ -63,7 +63,7 @@ export function ExportButton({
 
   function openReview(): void {
     setOpenCheck(undefined);
-    navigation.navigate('AdminTabs', {
+    openTab({
       screen: 'Corrections',
       params: { view: 'review' },
     });

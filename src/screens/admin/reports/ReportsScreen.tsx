@@ -7,6 +7,7 @@ import { ChipRow } from '../../../components/buttons/Chip';
 import { DateRangeChip } from '../../../components/buttons/DateRangeChip';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SettingsButton } from '../../../components/buttons/SettingsButton';
+import { SiteChip } from '../../../components/buttons/SiteChip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
@@ -26,7 +27,6 @@ import { getPresetRange, type DateRange } from '../../../utils/dateRange';
 import { EmployeeChip } from './EmployeeChip';
 import { ExportButton } from './ExportButton';
 import { ReportRowItem } from './ReportRowItem';
-import { SiteChip } from './SiteChip';
 import { TotalsCard } from './TotalsCard';
 
 // The total and the rows must come from the same moment, so neither is served stale.

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BarChart } from '../../../components/charts/BarChart';
 import { Badge } from '../../../components/feedback/Badge';
-import { Banner } from '../../../components/feedback/Banner';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { Card } from '../../../components/layout/Card';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import type { ReportTotals } from '../../../redux/api';
@@ -21,18 +21,11 @@ export function TotalsCard({
   hasFailed,
   onRetry,
 }: TotalsCardProps): ReactElement {
-  const { t } = useTranslation(['reports', 'common']);
+  const { t } = useTranslation('reports');
   const { toMoment, formatShortDate } = useDateFormat();
 
   if (hasFailed) {
-    return (
-      <Banner
-        tone="warning"
-        message={t('totalFailed')}
-        actionLabel={t('common:tryAgain')}
-        onPress={onRetry}
-      />
-    );
+    return <RetryBanner message={t('totalFailed')} onRetry={onRetry} />;
   }
   if (!totals) {
     return <Card style={styles.placeholder} />;

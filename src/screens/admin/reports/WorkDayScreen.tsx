@@ -6,6 +6,7 @@ import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Banner } from '../../../components/feedback/Banner';
 import { ErrorState } from '../../../components/feedback/ErrorState';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
@@ -33,7 +34,7 @@ export function WorkDayScreen({
   route,
 }: ScreenProps<'WorkDay'>): ReactElement {
   const { employeeId, employeeName, workDate } = route.params;
-  const { t } = useTranslation(['reports', 'corrections', 'common']);
+  const { t } = useTranslation(['reports', 'corrections']);
   const getErrorMessage = useErrorMessage();
   const { timeZone, formatLongDate } = useDateFormat();
   const { details, error, refetch } = useWorkDay(employeeId, workDate);
@@ -57,12 +58,7 @@ export function WorkDayScreen({
     return (
       <ScrollContent refreshControl={<PullToRefresh onRefresh={refetch} />}>
         {error !== undefined && (
-          <Banner
-            tone="warning"
-            message={getErrorMessage(error)}
-            actionLabel={t('common:tryAgain')}
-            onPress={refetch}
-          />
+          <RetryBanner message={getErrorMessage(error)} onRetry={refetch} />
         )}
         <DaySections {...details} />
       </ScrollContent>

@@ -6,7 +6,7 @@ import {
   newPasswordInputProps,
 } from '../../../components/inputs/credentialInputProps';
 import { FormTextField } from '../../../components/inputs/FormTextField';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import {
   useCreateAdminMutation,
@@ -39,13 +39,11 @@ export function AddAdminSheet({ onClose }: { onClose(): void }): ReactElement {
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={t('admins.add')}
       description={t('admins.addDescription')}
       confirmLabel={t('common:add')}
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <FormTextField
@@ -68,6 +66,6 @@ export function AddAdminSheet({ onClose }: { onClose(): void }): ReactElement {
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -5,14 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Badge } from '../../../components/feedback/Badge';
-import { ErrorState } from '../../../components/feedback/ErrorState';
-import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Card } from '../../../components/layout/Card';
+import { QueryContent } from '../../../components/layout/QueryContent';
 import { Screen } from '../../../components/layout/Screen';
-import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { TitleBar } from '../../../components/layout/TitleBar';
 import { ListRow } from '../../../components/lists/ListRow';
-import { PullToRefresh } from '../../../components/lists/PullToRefresh';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Typography } from '../../../components/text/Typography';
 import { useAccount } from '../../../hooks/useAccount';
@@ -29,8 +26,7 @@ export function AdminsScreen({
   navigation,
 }: ScreenProps<'Admins'>): ReactElement {
   const { t } = useTranslation('settings');
-  const getErrorMessage = useErrorMessage();
-  const { data, error, refetch } = useListAdminsQuery({});
+  const query = useListAdminsQuery({});
   const [isAdding, setIsAdding] = useState(false);
 
   return (
@@ -44,22 +40,20 @@ export function AdminsScreen({
       }
     >
       <TitleBar title={t('admins.title')} onBack={navigation.goBack} />
-      {data && (
-        <ScrollContent refreshControl={<PullToRefresh onRefresh={refetch} />}>
-          <Typography color="textSecondary">
-            {t('admins.description')}
-          </Typography>
-          <Card isList>
-            {data.items.map(admin => (
-              <AdminRow key={admin.id} admin={admin} />
-            ))}
-          </Card>
-        </ScrollContent>
-      )}
-      {!data && error && (
-        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
-      )}
-      {!data && !error && <Skeleton rowCount={3} />}
+      <QueryContent query={query}>
+        {({ items }) => (
+          <>
+            <Typography color="textSecondary">
+              {t('admins.description')}
+            </Typography>
+            <Card isList>
+              {items.map(admin => (
+                <AdminRow key={admin.id} admin={admin} />
+              ))}
+            </Card>
+          </>
+        )}
+      </QueryContent>
       {isAdding && <AddAdminSheet onClose={() => setIsAdding(false)} />}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../../components/buttons/Chip';
+import { SiteChip } from '../../../components/buttons/SiteChip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
@@ -23,7 +24,6 @@ import {
 } from '../../../redux/api';
 import { sizes, spacing } from '../../../themes';
 import { joinDetails } from '../../../utils/joinDetails';
-import { SiteChip } from '../reports/SiteChip';
 import { useScheduleText } from './useScheduleText';
 
 interface EmployeeChecklistProps {

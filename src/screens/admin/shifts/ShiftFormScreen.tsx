@@ -1,19 +1,15 @@
 import Tag from 'lucide-react-native/icons/tag';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LeaveGuard } from '../../../components/app/LeaveGuard';
-import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Banner } from '../../../components/feedback/Banner';
 import { useToast } from '../../../components/feedback/Toast';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { WeekdayField } from '../../../components/inputs/WeekdayField';
-import { Screen } from '../../../components/layout/Screen';
-import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { TitleBar } from '../../../components/layout/TitleBar';
+import { FormScreen } from '../../../components/layout/FormScreen';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../../navigation/types';
 import {
@@ -33,7 +29,7 @@ export function ShiftFormScreen({
   navigation,
   route,
 }: ScreenProps<'ShiftForm'>): ReactElement {
-  const { t } = useTranslation(['shifts', 'common', 'employees']);
+  const { t } = useTranslation(['shifts', 'common']);
   const showToast = useToast();
   const [createShift] = useCreateShiftMutation();
   const [updateShift] = useUpdateShiftMutation();
@@ -65,14 +61,13 @@ export function ShiftFormScreen({
   });
   const weekdays = useController({ control: form.control, name: 'weekdays' });
 
-  // Leaves from an effect, so that the LeaveGuard is already inactive.
-  useEffect(() => {
+  function leaveScreen(): void {
     if (outcome?.createdShift) {
       navigation.replace('AssignShift', { shift: outcome.createdShift });
-    } else if (outcome) {
+    } else {
       navigation.goBack();
     }
-  }, [outcome, navigation]);
+  }
 
   function toggleWeekday(weekday: number): void {
     const { value, onChange } = weekdays.field;
@@ -84,61 +79,48 @@ export function ShiftFormScreen({
   }
 
   return (
-    <Screen
-      footer={
-        <>
-          {form.submitError && (
-            <Banner tone="danger" message={form.submitError} />
-          )}
-          <Button
-            label={t('common:save')}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
+    <FormScreen
+      form={form}
+      title={t(shift ? 'form.editTitle' : 'form.addTitle')}
+      actions={
+        shift && (
+          <IconButton
+            icon={Trash}
+            label={t('remove.action')}
+            onPress={() => setIsRemoving(true)}
           />
-        </>
+        )
       }
+      submitLabel={t('common:save')}
+      isFinished={outcome !== undefined}
+      onFinished={leaveScreen}
     >
-      <TitleBar
-        title={t(shift ? 'form.editTitle' : 'form.addTitle')}
-        onBack={navigation.goBack}
-        actions={
-          shift && (
-            <IconButton
-              icon={Trash}
-              label={t('remove.action')}
-              onPress={() => setIsRemoving(true)}
-            />
-          )
-        }
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        icon={Tag}
+        autoCapitalize="sentences"
+        returnKeyType="done"
       />
-      <ScrollContent>
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t('form.name')}
-          placeholder={t('form.namePlaceholder')}
-          icon={Tag}
-          autoCapitalize="sentences"
-          returnKeyType="done"
-        />
-        <ShiftTimesField control={form.control} />
-        <WeekdayField
-          label={t('form.weekdays')}
-          error={weekdays.fieldState.error && t('form.weekdaysMissing')}
-          selectedWeekdays={weekdays.field.value}
-          onPress={toggleWeekday}
-        />
-        <FormTextField
-          control={form.control}
-          name="graceMinutes"
-          label={t('form.grace')}
-          hint={t('form.graceHint')}
-          icon={Timer}
-          keyboardType="number-pad"
-          maxLength={3}
-        />
-        {shift && <Banner message={t('form.editNote')} />}
-      </ScrollContent>
+      <ShiftTimesField control={form.control} />
+      <WeekdayField
+        label={t('form.weekdays')}
+        error={weekdays.fieldState.error && t('form.weekdaysMissing')}
+        selectedWeekdays={weekdays.field.value}
+        onPress={toggleWeekday}
+      />
+      <FormTextField
+        control={form.control}
+        name="graceMinutes"
+        label={t('form.grace')}
+        hint={t('form.graceHint')}
+        icon={Timer}
+        keyboardType="number-pad"
+        maxLength={3}
+      />
+      {shift && <Banner message={t('form.editNote')} />}
       {shift && isRemoving && !outcome && (
         <RemoveShiftSheet
           shift={shift}
@@ -146,12 +128,6 @@ export function ShiftFormScreen({
           onClose={() => setIsRemoving(false)}
         />
       )}
-      <LeaveGuard
-        isActive={form.formState.isDirty && !outcome}
-        title={t('employees:form.discardTitle')}
-        description={t('employees:form.discardDescription')}
-        confirmLabel={t('employees:form.discard')}
-      />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,17 +1,13 @@
 import Joi from 'joi';
 import Link from 'lucide-react-native/icons/link';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LeaveGuard } from '../../../components/app/LeaveGuard';
-import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { FieldFrame } from '../../../components/inputs/FieldFrame';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { Card } from '../../../components/layout/Card';
-import { Screen } from '../../../components/layout/Screen';
-import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { TitleBar } from '../../../components/layout/TitleBar';
+import { FormScreen } from '../../../components/layout/FormScreen';
 import { ChoiceRow } from '../../../components/lists/ChoiceRow';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../../navigation/types';
@@ -48,8 +44,9 @@ export function WebhookFormScreen({
   const { t } = useTranslation(['webhooks', 'common']);
   const edited = route.params?.webhook;
   const [createWebhook] = useCreateWebhookMutation();
-  const [updateWebhook, { isSuccess: isUpdated }] = useUpdateWebhookMutation();
+  const [updateWebhook] = useUpdateWebhookMutation();
   const [created, setCreated] = useState<WebhookWithSecret>();
+  const [isFinished, setIsFinished] = useState(false);
   const form = useValidatedForm<CreateWebhookRequest>({
     schema,
     defaultValues: {
@@ -63,20 +60,22 @@ export function WebhookFormScreen({
     name: 'events',
   });
 
-  // The screen closes only after a render has released the leave guard.
-  useEffect(() => {
-    if (isUpdated) {
-      navigation.goBack();
-    }
-  }, [isUpdated, navigation]);
-
   async function saveWebhook(values: CreateWebhookRequest): Promise<void> {
     if (edited) {
       const { id } = edited;
       await updateWebhook({ id, updateWebhookRequest: values }).unwrap();
+      setIsFinished(true);
     } else {
       const request = createWebhook({ createWebhookRequest: values });
       setCreated(await request.unwrap());
+    }
+  }
+
+  function leaveScreen(): void {
+    if (created) {
+      navigation.replace('WebhookDetail', { webhook: created.webhook });
+    } else {
+      navigation.goBack();
     }
   }
 
@@ -89,68 +88,47 @@ export function WebhookFormScreen({
   }
 
   return (
-    <Screen
-      footer={
-        <>
-          {form.submitError && (
-            <Banner tone="danger" message={form.submitError} />
-          )}
-          <Button
-            label={edited ? t('common:save') : t('form.add')}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+    <FormScreen
+      form={form}
+      title={t(edited ? 'form.editTitle' : 'form.addTitle')}
+      submitLabel={edited ? t('common:save') : t('form.add')}
+      isFinished={isFinished}
+      onFinished={leaveScreen}
     >
-      <TitleBar
-        title={t(edited ? 'form.editTitle' : 'form.addTitle')}
-        onBack={navigation.goBack}
+      <FormTextField
+        control={form.control}
+        name="url"
+        label={t('form.url')}
+        placeholder="https://"
+        icon={Link}
+        keyboardType="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
       />
-      <ScrollContent>
-        <FormTextField
-          control={form.control}
-          name="url"
-          label={t('form.url')}
-          placeholder="https://"
-          icon={Link}
-          keyboardType="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-        <FieldFrame label={t('form.events')}>
-          {fieldState.error && (
-            <Banner tone="danger" message={t('form.noEvents')} />
-          )}
-          <Card isList>
-            {webhookEvents.map(event => (
-              <ChoiceRow
-                key={event}
-                role="checkbox"
-                title={t(`events.${eventKeys[event]}`)}
-                subtitle={event}
-                isSelected={events.value.includes(event)}
-                onPress={() => toggleEvent(event)}
-              />
-            ))}
-          </Card>
-        </FieldFrame>
-      </ScrollContent>
-      <LeaveGuard
-        isActive={form.formState.isDirty && !created && !isUpdated}
-        title={t('form.leaveTitle')}
-        description={t('form.leaveDescription')}
-        confirmLabel={t('form.leaveConfirm')}
-      />
-      {created && (
+      <FieldFrame label={t('form.events')}>
+        {fieldState.error && (
+          <Banner tone="danger" message={t('form.noEvents')} />
+        )}
+        <Card isList>
+          {webhookEvents.map(event => (
+            <ChoiceRow
+              key={event}
+              role="checkbox"
+              title={t(`events.${eventKeys[event]}`)}
+              subtitle={event}
+              isSelected={events.value.includes(event)}
+              onPress={() => toggleEvent(event)}
+            />
+          ))}
+        </Card>
+      </FieldFrame>
+      {created && !isFinished && (
         <SigningSecretSheet
           secret={created.secret}
-          onClose={() =>
-            navigation.replace('WebhookDetail', { webhook: created.webhook })
-          }
+          onClose={() => setIsFinished(true)}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -5,9 +5,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/buttons/Button';
+import { SubmitButton } from '../../../components/buttons/SubmitButton';
 import { PhotoStep } from '../../../components/camera/PhotoStep';
-import { Banner } from '../../../components/feedback/Banner';
 import { FormSiteField } from '../../../components/inputs/FormSiteField';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { Screen } from '../../../components/layout/Screen';
@@ -90,20 +89,7 @@ export function EnrollmentForm({
     <>
       {/* Hidden rather than unmounted, because the PIN boxes hold their own text. */}
       <View style={isCameraOpen ? styles.hidden : styles.visible}>
-        <Screen
-          footer={
-            <>
-              {form.submitError && (
-                <Banner tone="danger" message={form.submitError} />
-              )}
-              <Button
-                label={t('submit')}
-                isBusy={form.isSubmitting}
-                onPress={form.submit}
-              />
-            </>
-          }
-        >
+        <Screen footer={<SubmitButton form={form} label={t('submit')} />}>
           <EnrollmentTitleBar />
           <ScrollContent>
             <EnrollmentPhotoField

@@ -3,8 +3,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { Banner } from '../../../components/feedback/Banner';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { Avatar } from '../../../components/images/Avatar';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
@@ -44,7 +44,7 @@ function EnrollmentStatus({
   enrollment,
   onRetry,
 }: EnrollmentStatusProps): ReactElement {
-  const { t } = useTranslation(['enrollment', 'common']);
+  const { t } = useTranslation('enrollment');
   const getErrorMessage = useErrorMessage();
   const { error, refetch } = useGetMeQuery();
   const siteName = useSiteName(enrollment.siteId);
@@ -59,12 +59,7 @@ function EnrollmentStatus({
       <EnrollmentTitleBar />
       <ScrollContent refreshControl={<PullToRefresh onRefresh={refetch} />}>
         {error && (
-          <Banner
-            tone="warning"
-            message={getErrorMessage(error)}
-            actionLabel={t('common:tryAgain')}
-            onPress={refetch}
-          />
+          <RetryBanner message={getErrorMessage(error)} onRetry={refetch} />
         )}
         {isRejected ? (
           <EmptyState

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components/feedback/Toast';
 import { ReasonField } from '../../../components/inputs/ReasonField';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import {
@@ -63,13 +63,11 @@ export function MarkRequestSheet({
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={t(isMissingOut(day) ? 'forgotOut' : 'ask')}
       description={t('sheet.description', { date: formatLongDate(workDate) })}
       confirmLabel={t('sheet.send')}
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <MarkTimeFields form={form} hasTypeChoice />
@@ -82,6 +80,6 @@ export function MarkRequestSheet({
           t('sheet.reasons.offSite'),
         ]}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -1,14 +1,9 @@
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
-import { Banner } from '../../../components/feedback/Banner';
 import { useToast } from '../../../components/feedback/Toast';
-import { Screen } from '../../../components/layout/Screen';
-import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { TitleBar } from '../../../components/layout/TitleBar';
+import { FormScreen } from '../../../components/layout/FormScreen';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import type { ScreenProps } from '../../../navigation/types';
 import { useChangeOwnPinMutation } from '../../../redux/api';
 import { pinSchema } from '../../../utils/fieldSchemas';
 import { PinField, repeatedPinSchema } from '../PinField';
@@ -21,12 +16,10 @@ const schema = Joi.object<typeof defaultValues>({
   repeatedPin: repeatedPinSchema,
 });
 
-export function ChangePinScreen({
-  navigation,
-}: ScreenProps<'ChangePin'>): ReactElement {
+export function ChangePinScreen(): ReactElement {
   const { t } = useTranslation(['employee', 'common']);
   const showToast = useToast();
-  const [changePin] = useChangeOwnPinMutation();
+  const [changePin, { isSuccess }] = useChangeOwnPinMutation();
   const form = useValidatedForm({
     schema,
     defaultValues,
@@ -36,45 +29,33 @@ export function ChangePinScreen({
         changeOwnPinRequest: { currentPin, newPin: pin },
       }).unwrap();
       showToast(t('pin.changed'));
-      navigation.goBack();
     },
   });
 
   return (
-    <Screen
-      footer={
-        <>
-          {form.submitError && (
-            <Banner tone="danger" message={form.submitError} />
-          )}
-          <Button
-            label={t('common:save')}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+    <FormScreen
+      form={form}
+      title={t('pin.change')}
+      submitLabel={t('common:save')}
+      isFinished={isSuccess}
     >
-      <TitleBar title={t('pin.change')} onBack={navigation.goBack} />
-      <ScrollContent>
-        <PinField
-          control={form.control}
-          name="currentPin"
-          label={t('pin.current')}
-          hint={t('pin.forgotten')}
-        />
-        <PinField
-          control={form.control}
-          name="pin"
-          label={t('pin.new')}
-          hint={t('pin.hint')}
-        />
-        <PinField
-          control={form.control}
-          name="repeatedPin"
-          label={t('pin.repeat')}
-        />
-      </ScrollContent>
-    </Screen>
+      <PinField
+        control={form.control}
+        name="currentPin"
+        label={t('pin.current')}
+        hint={t('pin.forgotten')}
+      />
+      <PinField
+        control={form.control}
+        name="pin"
+        label={t('pin.new')}
+        hint={t('pin.hint')}
+      />
+      <PinField
+        control={form.control}
+        name="repeatedPin"
+        label={t('pin.repeat')}
+      />
+    </FormScreen>
   );
 }

@@ -7,7 +7,7 @@ import { useToast } from '../../../components/feedback/Toast';
 import { currentPasswordInputProps } from '../../../components/inputs/credentialInputProps';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { ListRow } from '../../../components/lists/ListRow';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -69,7 +69,8 @@ function DeleteAccountSheet({
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={t('deleteAccount.title')}
       description={t(
         employee
@@ -79,9 +80,6 @@ function DeleteAccountSheet({
       )}
       confirmLabel={t('deleteAccount.confirm')}
       isDestructive
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       {unsentMarkCount > 0 && (
@@ -97,6 +95,6 @@ function DeleteAccountSheet({
         label={t('account:password.current')}
         returnKeyType="done"
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

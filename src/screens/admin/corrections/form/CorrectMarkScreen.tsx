@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LeaveGuard } from '../../../../components/app/LeaveGuard';
-import { Button } from '../../../../components/buttons/Button';
-import { Banner } from '../../../../components/feedback/Banner';
 import { useToast } from '../../../../components/feedback/Toast';
 import { ReasonField } from '../../../../components/inputs/ReasonField';
 import { Card } from '../../../../components/layout/Card';
-import { Screen } from '../../../../components/layout/Screen';
-import { ScrollContent } from '../../../../components/layout/ScrollContent';
-import { TitleBar } from '../../../../components/layout/TitleBar';
+import { FormScreen } from '../../../../components/layout/FormScreen';
 import { MarkRow } from '../../../../components/lists/MarkRow';
 import { useValidatedForm } from '../../../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../../../navigation/types';
@@ -27,20 +22,19 @@ import { useReasonSuggestions } from './useReasonSuggestions';
 
 /** Adds a mark, voids one or changes its time, and shows the resulting day first. */
 export function CorrectMarkScreen({
-  navigation,
   route: { params: draft },
 }: ScreenProps<'CorrectMark'>): ReactElement {
   const { action } = draft;
   const { t } = useTranslation('corrections');
   const showToast = useToast();
-  const [createCorrection] = useCreateCorrectionMutation();
+  const [createCorrection, { isSuccess }] = useCreateCorrectionMutation();
   const form = useValidatedForm<CorrectionValues>({
     schema: createCorrectionSchema(draft),
     defaultValues: getInitialValues(draft),
     errorFields: { already_marked: 'at' },
     onSubmit: saveCorrection,
   });
-  const { control, formState } = form;
+  const { control } = form;
   const values = form.watch();
   const suggestions = useReasonSuggestions(action, values.type);
   const asksForEmployee = action === 'add' && !draft.employee;
@@ -53,59 +47,34 @@ export function CorrectMarkScreen({
       },
     }).unwrap();
     showToast(t(`form.saved.${action}`));
-    navigation.goBack();
   }
 
   return (
-    <Screen
-      footer={
-        <>
-          {form.submitError && (
-            <Banner tone="danger" message={form.submitError} />
-          )}
-          <Button
-            label={t(`form.save.${action}`)}
-            variant={action === 'void' ? 'danger' : 'primary'}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+    <FormScreen
+      form={form}
+      title={t(`actions.${action}`)}
+      subtitle={asksForEmployee ? undefined : values.employee?.name}
+      submitLabel={t(`form.save.${action}`)}
+      isDestructive={action === 'void'}
+      isFinished={isSuccess}
     >
-      <TitleBar
-        title={t(`actions.${action}`)}
-        subtitle={asksForEmployee ? undefined : values.employee?.name}
-        onBack={navigation.goBack}
+      {asksForEmployee && <EmployeeField control={control} />}
+      {action !== 'add' && (
+        <Card isList>
+          <MarkRow mark={draft.mark} />
+        </Card>
+      )}
+      {action !== 'void' && (
+        <MarkTimeFields form={form} hasTypeChoice={action === 'add'} />
+      )}
+      <ReasonField control={control} name="reason" suggestions={suggestions} />
+      <CorrectionPreview
+        request={
+          canPreview(draft, values)
+            ? createCorrectionRequest(draft, values)
+            : undefined
+        }
       />
-      <ScrollContent>
-        {asksForEmployee && <EmployeeField control={control} />}
-        {action !== 'add' && (
-          <Card isList>
-            <MarkRow mark={draft.mark} />
-          </Card>
-        )}
-        {action !== 'void' && (
-          <MarkTimeFields form={form} hasTypeChoice={action === 'add'} />
-        )}
-        <ReasonField
-          control={control}
-          name="reason"
-          suggestions={suggestions}
-        />
-        <CorrectionPreview
-          request={
-            canPreview(draft, values)
-              ? createCorrectionRequest(draft, values)
-              : undefined
-          }
-        />
-      </ScrollContent>
-      <LeaveGuard
-        isActive={formState.isDirty && !form.isSubmitting}
-        title={t('form.discard.title')}
-        description={t('form.discard.description')}
-        confirmLabel={t('form.discard.confirm')}
-      />
-    </Screen>
+    </FormScreen>
   );
 }

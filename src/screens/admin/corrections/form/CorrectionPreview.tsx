@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Badge } from '../../../../components/feedback/Badge';
-import { Banner } from '../../../../components/feedback/Banner';
+import { RetryBanner } from '../../../../components/feedback/RetryBanner';
 import { Card } from '../../../../components/layout/Card';
 import { Section } from '../../../../components/layout/Section';
 import { MarkRow } from '../../../../components/lists/MarkRow';
@@ -42,12 +42,7 @@ export function CorrectionPreview({
   return (
     <Section title={t('preview.title')}>
       {request && error && !isFetching ? (
-        <Banner
-          tone="warning"
-          message={getErrorMessage(error)}
-          actionLabel={t('common:tryAgain')}
-          onPress={refetch}
-        />
+        <RetryBanner message={getErrorMessage(error)} onRetry={refetch} />
       ) : (
         <Card style={styles.placeholder}>
           {request ? (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../../components/feedback/Toast';
 import { ReasonField } from '../../../../components/inputs/ReasonField';
-import { ConfirmSheet } from '../../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../../components/sheets/FormSheet';
 import { useValidatedForm } from '../../../../hooks/useValidatedForm';
 import {
   useRejectMarkRequestMutation,
@@ -37,16 +37,14 @@ export function RejectRequestSheet({
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       title={t('review.declineTitle')}
       description={t('review.declineDescription', {
         name: request.employeeName,
       })}
       confirmLabel={t('review.declineConfirm')}
       isDestructive
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <ReasonField
@@ -57,6 +55,6 @@ export function RejectRequestSheet({
           t('review.reasons.corrected'),
         ]}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonField } from '../../../../components/inputs/ReasonField';
-import { ConfirmSheet } from '../../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../../components/sheets/FormSheet';
 import { useValidatedForm } from '../../../../hooks/useValidatedForm';
 import { reasonSchema } from '../../../../utils/fieldSchemas';
 import { useReasonSuggestions } from '../form/useReasonSuggestions';
@@ -35,14 +35,12 @@ export function VoidSheet({
   });
 
   return (
-    <ConfirmSheet
+    <FormSheet
+      form={form}
       isDestructive
       title={t('review.voidSheet.title', { count: distinctItems.length })}
       description={t('review.voidSheet.description')}
       confirmLabel={t('void')}
-      isBusy={form.isSubmitting}
-      errorMessage={form.submitError}
-      onConfirm={form.submit}
       onClose={onClose}
     >
       <ReasonField
@@ -50,6 +48,6 @@ export function VoidSheet({
         name="reason"
         suggestions={suggestions}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -3,8 +3,8 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../../../components/feedback/Banner';
 import { EmptyState } from '../../../../components/feedback/EmptyState';
+import { RetryBanner } from '../../../../components/feedback/RetryBanner';
 import { Skeleton } from '../../../../components/feedback/Skeleton';
 import { PeriodSwitcher } from '../../../../components/inputs/PeriodSwitcher';
 import { Card } from '../../../../components/layout/Card';
@@ -99,12 +99,7 @@ export function MarkHistory({
               onNext={() => setPeriodIndex(periodIndex - 1)}
             />
             {error !== undefined && (
-              <Banner
-                tone="warning"
-                message={getErrorMessage(error)}
-                actionLabel={t('common:tryAgain')}
-                onPress={refetch}
-              />
+              <RetryBanner message={getErrorMessage(error)} onRetry={refetch} />
             )}
           </View>
         }

@@ -57,6 +57,7 @@ export function ResetPasswordSheet({
     <Sheet
       title={t('resetPassword.issuedTitle')}
       description={t('resetPassword.issuedDescription', { name, email })}
+      isDismissible={false}
       onClose={onClose}
     >
       <Card>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChip } from '../../../components/buttons/FilterChip';
-import { useAccount } from '../../../hooks/useAccount';
+import { FilterChip } from './FilterChip';
+import { useAccount } from '../../hooks/useAccount';
 
 interface SiteChipProps {
   siteId: string | undefined;
@@ -9,11 +9,11 @@ interface SiteChipProps {
 }
 
 export function SiteChip({ siteId, onChange }: SiteChipProps): ReactElement {
-  const { t } = useTranslation(['reports', 'common']);
+  const { t } = useTranslation(['employees', 'common']);
   const { sites } = useAccount();
   return (
     <FilterChip
-      title={t('site')}
+      title={t('fields.site')}
       allLabel={t('common:allSites')}
       options={sites.map(({ id, name }) => ({ value: id, label: name }))}
       value={siteId}
