@@ -33,6 +33,12 @@ textarea {
   outline: none;
 }
 
+/* A phone never lays text out wider than its parent, and avoids a last line of one word. */
+:where([dir='auto']) {
+  max-width: 100%;
+  text-wrap-style: pretty;
+}
+
 /*
  * A desktop browser reports env(safe-area-inset-*) as 0. The safe-area provider
  * measures an element padded with those values, which gets a phone's insets here.

@@ -44,11 +44,11 @@ test('loading, failed and empty', async ({ org, openPhone }) => {
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await phone.captureScreen('review-empty');
 
-  await page.getByRole('checkbox', { name: 'History' }).click();
+  await page.getByRole('tab', { name: 'History' }).click();
   await expect(page.getByText('No corrections yet')).toBeVisible();
   await phone.captureScreen('history-empty');
 
-  await page.getByRole('checkbox', { name: 'Photos' }).click();
+  await page.getByRole('tab', { name: 'Photos' }).click();
   await expect(page.getByText('No marks on this day')).toBeVisible();
   await phone.captureScreen('photos-empty');
 
@@ -107,7 +107,7 @@ test('corrections and their history', async ({ org, openPhone }) => {
   await phone.captureScreen('void');
   await pressButton(page, 'Void mark');
 
-  await page.getByRole('checkbox', { name: 'History' }).click();
+  await page.getByRole('tab', { name: 'History' }).click();
   await expect(page.getByText('Voided IN')).toBeVisible();
   await phone.captureScreen('history');
 });
@@ -124,11 +124,27 @@ test('photos, in Spanish', async ({ org, openPhone }) => {
   await pressButton(page, 'Seleccionar');
   await phone.captureScreen('selecting-es');
 
-  await page.getByRole('checkbox', { name: 'Fotos' }).click();
+  await page.getByRole('tab', { name: 'Fotos' }).click();
   await expect(page.getByText('14:00').last()).toBeVisible();
   await phone.captureScreen('photos-es', { includeTablet: true });
 
   await pressButton(page, 'Amara Okafor · SALIDA 12:00');
-  await expect(page.getByText('Foto de registro')).toBeVisible();
+  await expect(page.getByText('Foto del alta')).toBeVisible();
   await phone.captureScreen('photo-es');
+});
+
+test('a preview that is loading or offline', async ({ org, openPhone }) => {
+  await createReviewItems(org);
+  const phone = await openPhone({ signedInAs: org.admin });
+  const { page } = phone;
+  await openTab(page, 'Corrections');
+  const releaseRequests = await phone.holdRequests('POST /corrections/preview');
+  await pressButton(page, 'Add OUT at');
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await phone.captureScreen('preview-loading');
+
+  await phone.setAirplaneMode(true);
+  await releaseRequests();
+  await expect(page.getByText(/No connection|too long/).last()).toBeVisible();
+  await phone.captureScreen('preview-offline');
 });

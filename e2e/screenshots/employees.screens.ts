@@ -129,3 +129,35 @@ test('detail of an inactive employee without marks', async ({
   ).toBeVisible();
   await phone.captureScreen('detail-offline');
 });
+
+test('edit form', async ({ org, openPhone }) => {
+  await createDirectory(org);
+  const phone = await openPhone({ signedInAs: org.admin });
+  const { page } = phone;
+  await openEmployeesTab(page);
+  await page.getByRole('button', { name: 'Amara Okafor 1001' }).click();
+  await pressButton(page, 'Edit');
+  await phone.captureScreen('edit', { includeTablet: true });
+
+  await page.getByLabel('Full name').fill('Amara Okafor-Lind');
+  await phone.setAirplaneMode(true);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await phone.captureScreen('edit-offline');
+
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await phone.captureScreen('edit-discard');
+});
+
+test('detail that is loading or failed', async ({ org, openPhone }) => {
+  await org.createEmployee({ name: 'Amara Okafor' });
+  const phone = await openPhone({ signedInAs: org.admin });
+  await phone.failRequests('GET /employees/*');
+  const releaseRequests = await phone.holdRequests('GET /employees/*');
+  await phone.page.getByRole('button', { name: 'Amara Okafor' }).click();
+  await phone.captureScreen('detail-loading');
+  await releaseRequests();
+  await expect(phone.page.getByText('Couldn’t load this')).toBeVisible();
+  await phone.captureScreen('detail-error');
+});

@@ -110,7 +110,7 @@ test('marks whose photos are deleted', async ({ api, org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   await openTab(phone, 'Corrections');
   await captureText(phone, 'Photo deleted', 'photo-deleted-review');
-  await phone.page.getByRole('checkbox', { name: 'Photos' }).click();
+  await phone.page.getByRole('tab', { name: 'Photos' }).click();
   await captureText(phone, 'Ravi Menon', 'photo-deleted-grid');
   await phone.page
     .getByRole('button', { name: /Amara Okafor.*Photo deleted/ })

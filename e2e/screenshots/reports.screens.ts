@@ -89,3 +89,51 @@ test('a day', async ({ org, openPhone }) => {
   await pressButton(page, 'OUT · 22:00');
   await phone.captureScreen('mark');
 });
+
+test('a day that is loading or failed', async ({ org, openPhone }) => {
+  const employee = await org.createEmployee({ name: 'Amara Okafor' });
+  await recordDay(org, await org.pairStation(), employee, ['09:00', '17:30']);
+  const phone = await openPhone({ signedInAs: org.admin });
+  const { page } = phone;
+  await openTab(page, 'Reports');
+  const restoreRequests = await phone.failRequests('GET /marks');
+  const releaseRequests = await phone.holdRequests('GET /marks');
+  await pressButton(page, '09:00 – 17:30');
+  await phone.captureScreen('day-loading');
+
+  await releaseRequests();
+  await expect(page.getByLabel('Try again')).toBeVisible();
+  await phone.captureScreen('day-error');
+
+  await restoreRequests();
+  await phone.setAirplaneMode(true);
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('No connection').last()).toBeVisible();
+  await phone.captureScreen('day-offline');
+});
+
+test('the employee picker', async ({ org, openPhone }) => {
+  for (const name of ['Amara Okafor', 'Jonas Berg', LONG_NAME]) {
+    await org.createEmployee({ name });
+  }
+  const phone = await openPhone({ signedInAs: org.admin });
+  const { page } = phone;
+  await openTab(page, 'Reports');
+  const restoreRequests = await phone.failRequests('GET /employees');
+  const releaseRequests = await phone.holdRequests('GET /employees');
+  await pressButton(page, 'Everyone');
+  await phone.captureScreen('picker-loading');
+
+  await releaseRequests();
+  await expect(page.getByLabel('Try again')).toBeVisible();
+  await phone.captureScreen('picker-error');
+
+  await restoreRequests();
+  await pressButton(page, 'Try again');
+  await expect(page.getByRole('radio', { name: 'Jonas Berg' })).toBeVisible();
+  await phone.captureScreen('picker');
+
+  await page.getByLabel(/^Search/).fill('zzz');
+  await expect(page.getByText('Nobody matches')).toBeVisible();
+  await phone.captureScreen('picker-no-match');
+});

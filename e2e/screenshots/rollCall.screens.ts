@@ -41,7 +41,7 @@ test('a roll call', async ({ org, openPhone }) => {
   await phone.captureScreen('start-again');
   await pressButton(phone, 'Cancel');
   await selectSite('Harbour Shop');
-  await expectText(phone, 'No one is clocked in');
+  await expectText(phone, 'Nobody is clocked in');
   await phone.captureScreen('empty');
   await selectSite('Main site');
   await toggleCheck('Not accounted for');

@@ -12,6 +12,7 @@ test('settings', async ({ org, openPhone }) => {
     ['Shifts can run past midnight', 'overnight'],
     ['Join code', 'join-code'],
     ['Theme', 'theme'],
+    ['Language', 'language'],
     ['Change password', 'password'],
   ]) {
     await page.getByText(rowText).last().click();

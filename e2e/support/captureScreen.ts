@@ -1,32 +1,29 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Page, type ViewportSize } from '@playwright/test';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/runner/paths';
+import {
+  findLabelAndContrastViolations,
+  findSmallTouchTargets,
+} from './accessibility';
+import { emulateFontScale } from './fontScale';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 const LANDSCAPE_TABLET_VIEWPORT = { width: 1024, height: 768 };
 
-const LABEL_AND_CONTRAST_RULES = [
-  'aria-command-name',
-  'aria-input-field-name',
-  'aria-progressbar-name',
-  'aria-toggle-field-name',
-  'button-name',
-  'color-contrast',
-  'image-alt',
-  'label',
-  'link-name',
-  'role-img-alt',
-];
+interface Variant {
+  viewport: ViewportSize;
+  colorScheme: 'light' | 'dark';
+}
 
 export interface CaptureOptions {
   includeTablet?: boolean;
 }
 
 /**
- * Saves `screenshots/<area>/<name>-<theme>-<width>.png`, where the area is the
- * scenario file's name, and fails the test on a missing label or low contrast.
+ * Saves `screenshots/<area>/<name>-<variant>-<width>.png`, where the area is the
+ * scenario file's name and the variant is a theme, Spanish or 200% text. Fails
+ * the test on a missing label, low contrast or a small touch target.
  */
 export async function captureScreen(
   page: Page,
@@ -34,43 +31,64 @@ export async function captureScreen(
   { includeTablet = false }: CaptureOptions = {},
 ): Promise<void> {
   const [area] = path.basename(test.info().file).split('.');
+
+  async function saveScreenshot(
+    label: string,
+    { viewport, colorScheme }: Variant,
+  ): Promise<void> {
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await waitForStableLayout(page);
+    const fileName = `${name}-${label}-${viewport.width}.png`;
+    await page.screenshot({
+      path: path.join(ROOT_DIRECTORY, 'screenshots', area, fileName),
+      animations: 'disabled',
+    });
+  }
+
   const viewports = [
-    SMALL_PHONE_VIEWPORT,
     ...(includeTablet ? [LANDSCAPE_TABLET_VIEWPORT] : []),
+    SMALL_PHONE_VIEWPORT,
     PHONE_VIEWPORT,
   ];
   for (const viewport of viewports) {
-    await page.setViewportSize(viewport);
     for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await waitForStableLayout(page);
-      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-      await page.screenshot({
-        path: path.join(ROOT_DIRECTORY, 'screenshots', area, fileName),
-        animations: 'disabled',
-      });
+      await saveScreenshot(colorScheme, { viewport, colorScheme });
       if (viewport === PHONE_VIEWPORT) {
         expect
-          .soft(await findAccessibilityViolations(page), fileName)
+          .soft(await findLabelAndContrastViolations(page), name)
           .toEqual([]);
       }
     }
+    expect.soft(await findSmallTouchTargets(page), name).toEqual([]);
   }
+
+  const language = await page.evaluate(() => window.appI18n.language);
+  await changeLanguage(page, 'es');
+  await saveScreenshot('spanish', {
+    viewport: SMALL_PHONE_VIEWPORT,
+    colorScheme: 'light',
+  });
+  await changeLanguage(page, language);
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await waitForStableLayout(page);
+  const resetFontScale = await emulateFontScale(page, 2);
+  await saveScreenshot('large-text', {
+    viewport: PHONE_VIEWPORT,
+    colorScheme: 'dark',
+  });
+  await resetFontScale();
 }
 
-async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    // The default mode opens a second page on each run, to merge results across frames.
-    .setLegacyMode()
-    .withRules(LABEL_AND_CONTRAST_RULES)
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.any[0]?.message ?? ''} ${node.html}`),
-  );
+async function changeLanguage(page: Page, language: string): Promise<void> {
+  await page.evaluate(async code => {
+    await window.appI18n.changeLanguage(code);
+  }, language);
 }
 
 /** Waits for 10 frames without a DOM change, or for 90 frames if the screen keeps animating. */
-async function waitForStableLayout(page: Page): Promise<void> {
+export async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
     let stableFrameCount = 0;

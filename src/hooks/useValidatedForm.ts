@@ -67,7 +67,7 @@ export function useValidatedForm<Values extends FieldValues>({
     for (const name of fieldNames) {
       const message =
         error.code === 'validation_failed'
-          ? t('field_rejected', { reason: error.fields?.[name] })
+          ? t('field_rejected')
           : getErrorMessage(error);
       form.setError(name, { message }, { shouldFocus: true });
     }

@@ -1,14 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../components/buttons/Touchable';
 import { Icon } from '../components/images/Icon';
 import { Typography } from '../components/text/Typography';
 import { sizes, spacing, useThemeColors } from '../themes';
 import { adminTabs } from './adminRoutes';
 
-/** Tabs share the width by label length, so that five labels fit in 320 points. */
+/** Below this width, tabs share the bar by label length so that every label fits. */
+const minEqualTabsWidth = 375;
+
 export function AdminTabBar({
   state,
   navigation,
@@ -16,6 +18,8 @@ export function AdminTabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('app');
   const colors = useThemeColors();
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualTabs = width / fontScale >= minEqualTabsWidth;
 
   function selectTab(index: number): void {
     const { key, name } = state.routes[index];
@@ -44,7 +48,7 @@ export function AdminTabBar({
               role="tab"
               aria-selected={isSelected}
               onPress={() => selectTab(index)}
-              style={styles.tab}
+              style={[styles.tab, hasEqualTabs && styles.equalTab]}
             >
               <Icon icon={icon} size={22} color={color} />
               <Typography
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
+  equalTab: { flexBasis: 0 },
   badge: { position: 'absolute', top: 2, left: '50%', marginLeft: spacing.xs },
   label: { fontSize: 11 },
 });

@@ -27,6 +27,12 @@ function createSheetTheme({ dark, colors }: AppTheme): AppTheme {
   });
 }
 
+/** The fill of inputs, secondary buttons and neutral badges is too close to a card's. */
+export function createCardTheme(theme: Theme): AppTheme {
+  const { dark, colors } = theme as AppTheme;
+  return createTheme(dark, { ...colors, input: colors.avatar });
+}
+
 export const darkTheme = createTheme(true, darkColors);
 export const lightTheme = createTheme(false, lightColors);
 

@@ -24,7 +24,7 @@ export function ActionTile({
       style={[styles.tile, { backgroundColor: colors.card }]}
     >
       <Icon icon={icon} />
-      <Typography variant="caption" align="center">
+      <Typography variant="caption" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </Typography>
     </Touchable>

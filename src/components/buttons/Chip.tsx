@@ -18,6 +18,8 @@ interface ChipProps {
   isSelected?: boolean;
   /** Marks a chip that opens a sheet instead of toggling. */
   hasMenu?: boolean;
+  /** For a row of short labels that has to fit on one line. */
+  isCompact?: boolean;
   icon?: IconComponent;
   color?: ColorName;
 }
@@ -27,6 +29,7 @@ export function Chip({
   onPress,
   isSelected = false,
   hasMenu = false,
+  isCompact = false,
   icon,
   color = 'text',
 }: ChipProps): ReactElement {
@@ -41,7 +44,9 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, { backgroundColor }]}>
+      <View
+        style={[styles.chip, isCompact && styles.compact, { backgroundColor }]}
+      >
         {icon && <Icon icon={icon} size={16} color={contentColor} />}
         <Typography
           variant="label"
@@ -87,6 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },
+  compact: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter },

@@ -34,6 +34,7 @@ export function TopTabs<Value extends string>({
             <Typography
               variant="label"
               color={isSelected ? 'text' : 'textSecondary'}
+              maxFontSizeMultiplier={1.5}
               style={styles.label}
             >
               {label}
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     marginHorizontal: sizes.gutter,
-    marginBottom: spacing.md,
+    marginBottom: spacing.sm,
     borderBottomWidth: 1,
   },
   tab: {

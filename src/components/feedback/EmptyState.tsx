@@ -25,7 +25,7 @@ export function EmptyState({
     <View style={styles.container}>
       <IconCircle icon={icon} size={80} tone={tone} />
       <View style={styles.texts}>
-        <Typography variant="heading" align="center">
+        <Typography role="heading" variant="heading" align="center">
           {title}
         </Typography>
         {description ? (

@@ -21,7 +21,7 @@ export function Skeleton({
   rowCount = 6,
 }: SkeletonProps): ReactElement {
   const { t } = useTranslation('common');
-  const fill = { backgroundColor: useThemeColors().input };
+  const fill = { backgroundColor: useThemeColors().avatar };
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

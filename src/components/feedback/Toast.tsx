@@ -7,13 +7,19 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing, useThemeColors } from '../../themes';
 import { Typography } from '../text/Typography';
 
 const visibleDurationMs = 3500;
+/** Clears a tab bar and a footer button above it. */
+const bottomOffset = 140;
 
 type ShowToast = (message: string) => void;
 
@@ -54,31 +60,39 @@ export function ToastProvider({
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <Animated.View
-          entering={FadeIn.duration(150)}
-          style={[
-            styles.toast,
-            { top: insets.top + spacing.sm, backgroundColor: colors.text },
-          ]}
-        >
-          <Typography variant="label" color="background" align="center">
-            {toast.message}
-          </Typography>
-        </Animated.View>
-      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        {toast && (
+          <Animated.View
+            entering={FadeIn.duration(150)}
+            style={[
+              styles.toast,
+              {
+                marginBottom: insets.bottom + bottomOffset,
+                backgroundColor: colors.text,
+              },
+            ]}
+          >
+            <Typography variant="label" color="background" align="center">
+              {toast.message}
+            </Typography>
+          </Animated.View>
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
   toast: {
-    position: 'absolute',
-    alignSelf: 'center',
     marginHorizontal: sizes.gutter,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,
-    pointerEvents: 'none',
   },
 });

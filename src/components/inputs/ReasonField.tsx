@@ -33,6 +33,8 @@ export function ReasonField<Values extends FieldValues>({
         label={t('reason.label')}
         placeholder={t('reason.placeholder')}
         autoCorrect
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
       <View style={styles.suggestions}>

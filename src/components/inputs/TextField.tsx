@@ -75,7 +75,11 @@ export function TextField({
             sheetKeyboard.onBlur(event);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text },
+          ]}
           {...inputProps}
         />
         {trailingAction && <View style={styles.action}>{trailingAction}</View>}
@@ -96,5 +100,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multiline: { minHeight: 72, verticalAlign: 'top' },
   action: { marginHorizontal: -spacing.md },
 });

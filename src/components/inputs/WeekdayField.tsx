@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { spacing } from '../../themes';
 import { listWeekdays } from '../../utils/weekdays';
 import { Chip } from '../buttons/Chip';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -26,6 +25,7 @@ export function WeekdayField({
         {listWeekdays(weekStartDay).map(weekday => (
           <Chip
             key={weekday}
+            isCompact
             label={formatWeekdayNumber(weekday)}
             isSelected={selectedWeekdays.includes(weekday)}
             onPress={() => onPress(weekday)}
@@ -37,5 +37,5 @@ export function WeekdayField({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
 });

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { ThemeProvider, useTheme } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { radii, spacing, useThemeColors } from '../../themes';
+import { createCardTheme, radii, spacing } from '../../themes';
 
 interface CardProps extends ViewProps {
   /** For a card of `ListRow`s, which bring their own padding. */
@@ -8,17 +9,21 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ isList, style, ...viewProps }: CardProps): ReactElement {
-  const colors = useThemeColors();
+  const theme = useTheme();
+  const cardTheme = useMemo(() => createCardTheme(theme), [theme]);
   return (
-    <View
-      style={[
-        styles.card,
-        isList ? styles.list : styles.padded,
-        { backgroundColor: colors.card },
-        style,
-      ]}
-      {...viewProps}
-    />
+    <ThemeProvider value={cardTheme}>
+      {' '}
+      <View
+        style={[
+          styles.card,
+          isList ? styles.list : styles.padded,
+          { backgroundColor: theme.colors.card },
+          style,
+        ]}
+        {...viewProps}
+      />
+    </ThemeProvider>
   );
 }
 

@@ -54,6 +54,12 @@ const styles = StyleSheet.create({
     minHeight: 56,
     padding: spacing.xs,
   },
-  tabBar: { paddingLeft: sizes.gutter, paddingBottom: spacing.sm },
+  // Has room for a subtitle, so that nothing moves when one arrives.
+  tabBar: {
+    alignItems: 'flex-start',
+    minHeight: 64,
+    paddingLeft: sizes.gutter,
+    paddingBottom: spacing.sm,
+  },
   titles: { flex: 1 },
 });

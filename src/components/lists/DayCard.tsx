@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import {
   convertToMinutes,
@@ -87,9 +88,12 @@ export function DayCard({
           </View>
         </Touchable>
         {isExpanded && (
-          <View style={[styles.expansion, { borderColor: colors.border }]}>
+          <Animated.View
+            entering={FadeIn.duration(150)}
+            style={[styles.expansion, { borderColor: colors.border }]}
+          >
             {children}
-          </View>
+          </Animated.View>
         )}
       </View>
     </View>

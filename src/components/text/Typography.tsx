@@ -7,6 +7,13 @@ import {
   type TextVariant,
 } from '../../themes';
 
+/** Text that is already large grows less, as the system's own titles do. */
+const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.7,
+};
+
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -23,7 +30,10 @@ export function Typography({
   const colors = useThemeColors();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      // Both keep a single word from standing alone on the last line.
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[
         styles.text,
         textVariants[variant],

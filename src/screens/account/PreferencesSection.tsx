@@ -8,7 +8,11 @@ import { Section } from '../../components/layout/Section';
 import { ListRow } from '../../components/lists/ListRow';
 import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { languageNames, languages } from '../../i18n/languages';
+import {
+  defaultLanguage,
+  languageNames,
+  languages,
+} from '../../i18n/languages';
 import {
   languageChanged,
   selectLanguageSetting,
@@ -43,7 +47,14 @@ export function PreferencesSection(): ReactElement {
           title={t('preferences.language')}
           icon={Languages}
           options={[
-            ...languages.map(value => ({ value, label: languageNames[value] })),
+            ...languages.map(value => ({
+              value,
+              label: languageNames[value],
+              description:
+                value === defaultLanguage
+                  ? undefined
+                  : t('preferences.machineTranslated'),
+            })),
             { value: 'system', label: t('preferences.system') },
           ]}
           selectedValue={language}

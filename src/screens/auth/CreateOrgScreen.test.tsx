@@ -87,6 +87,6 @@ it("shows the server's reason for a rejected field", async () => {
   submitForm();
 
   expect(
-    await screen.findByText('Not accepted: unknown time zone'),
+    await screen.findByText('This was not accepted. Check it and try again.'),
   ).toBeVisible();
 });

@@ -3,9 +3,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/buttons/Chip';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SettingsButton } from '../../../components/buttons/SettingsButton';
+import { TopTabs } from '../../../components/buttons/TopTabs';
 import { Screen } from '../../../components/layout/Screen';
 import { TitleBar } from '../../../components/layout/TitleBar';
 import type { AdminTabParamList } from '../../../navigation/types';
@@ -44,16 +44,14 @@ export function CorrectionsScreen(): ReactElement {
           </>
         }
       />
-      <ChipRow>
-        {(Object.keys(views) as CorrectionsView[]).map(name => (
-          <Chip
-            key={name}
-            label={t(`views.${name}`)}
-            isSelected={name === view}
-            onPress={() => tabNavigation.setParams({ view: name })}
-          />
-        ))}
-      </ChipRow>
+      <TopTabs
+        tabs={(Object.keys(views) as CorrectionsView[]).map(name => ({
+          value: name,
+          label: t(`views.${name}`),
+        }))}
+        selectedValue={view}
+        onSelect={name => tabNavigation.setParams({ view: name })}
+      />
       <Content />
     </Screen>
   );

@@ -124,7 +124,7 @@ it('shows an error, not an empty list, when none was ever loaded', async () => {
   renderRollCall(createNetworkError());
 
   expect(await screen.findByText('No connection')).toBeVisible();
-  expect(screen.queryByText('No one is clocked in')).toBeNull();
+  expect(screen.queryByText('Nobody is clocked in')).toBeNull();
 });
 
 it('adds a clock-in at the site of its mark, without a request', async () => {

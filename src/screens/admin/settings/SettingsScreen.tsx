@@ -27,11 +27,11 @@ export function SettingsScreen({
         <ClockingSection />
         <ShiftsAndPaySection />
         <PreferencesSection />
+        <AccountSection />
         <PrivacySection>
           <PhotoRetentionRow />
           <DeleteOrgRow />
         </PrivacySection>
-        <AccountSection />
       </ScrollContent>
     </Screen>
   );

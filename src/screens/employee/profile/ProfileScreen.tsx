@@ -69,9 +69,6 @@ export function ProfileScreen({
           />
         </Card>
         <PreferencesSection />
-        <PrivacySection>
-          <DeleteAccountRow unsentMarkCount={unsentMarks.length} />
-        </PrivacySection>
         <AccountSection
           signOutWarning={
             unsentMarks.length > 0
@@ -87,6 +84,9 @@ export function ProfileScreen({
             />
           )}
         </AccountSection>
+        <PrivacySection>
+          <DeleteAccountRow unsentMarkCount={unsentMarks.length} />
+        </PrivacySection>
       </ScrollContent>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { Button } from '../../../../components/buttons/Button';
 import { useToast } from '../../../../components/feedback/Toast';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import type { ReviewItem } from '../../../../redux/api';
-import { spacing, useThemeColors } from '../../../../themes';
+import { spacing } from '../../../../themes';
 import { AcceptSheet } from './AcceptSheet';
 import { useLikelyFix } from './useLikelyFix';
 import { useReviewDecision } from './useReviewDecision';
@@ -15,7 +15,6 @@ import { useReviewDecision } from './useReviewDecision';
 export function ReviewActions({ item }: { item: ReviewItem }): ReactElement {
   const { t } = useTranslation('corrections');
   const navigation = useNavigation();
-  const colors = useThemeColors();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const fix = useLikelyFix(item);
@@ -46,8 +45,7 @@ export function ReviewActions({ item }: { item: ReviewItem }): ReactElement {
         label={t('accept')}
         variant={fix ? 'secondary' : 'primary'}
         isBusy={isDeciding}
-        // The secondary fill is too close to the card's colour.
-        style={[styles.decision, fix && { backgroundColor: colors.avatar }]}
+        style={styles.decision}
         onPress={acceptItem}
       />
       <Button
