@@ -137,7 +137,8 @@ func findMatch(tx *gorm.DB, user model.User, code string) (*model.Employee, mode
 const hasCodeSQL = `lower(code COLLATE "C") = lower(? COLLATE "C")`
 
 // savePendingEmployee reuses a rejected employee with the code or the e-mail address, so that a
-// rejected attempt neither blocks its code nor leaves a second row behind.
+// rejected attempt neither blocks its code nor leaves a second row behind. The code alone does not
+// give a person the marks of another.
 func (s *Service) savePendingEmployee(tx *gorm.DB, source model.Enrollment, email string, key pin.Key, enteredPIN string) (model.Employee, error) {
 	profile := employee.Profile{Code: source.Code, Name: source.Name, Email: email, SiteID: source.SiteID}
 	pending := employee.NewActive(source.OrgID, profile, key, enteredPIN)
@@ -145,7 +146,7 @@ func (s *Service) savePendingEmployee(tx *gorm.DB, source model.Enrollment, emai
 
 	rejected, err := findOptional[model.Employee](tx.
 		Where("org_id = ? AND status = ?", source.OrgID, model.EmployeeRejected).
-		Where("email = ? OR "+hasCodeSQL, email, source.Code).
+		Where("email = ? OR ("+hasCodeSQL+" AND NOT EXISTS (SELECT FROM marks WHERE employee_id = employees.id))", email, source.Code).
 		Order(clause.OrderBy{Expression: gorm.Expr(hasCodeSQL+" DESC, id", source.Code)}))
 	if err != nil {
 		return pending, err

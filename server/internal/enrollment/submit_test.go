@@ -162,3 +162,16 @@ func TestSubmit_NotifiesAdministrators(t *testing.T) {
 
 	assert.Contains(t, socket.ListPendingEvents(), "enrollment:changed")
 }
+
+func TestSubmit_RefusesCodeOfRejectedEmployeeWhoHasMarks(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+	rejected := org.Enroll(org.Join(testutil.GenerateEmail()), testutil.Object{"code": "2001"})
+	org.Admin.Post("/corrections", testutil.Object{
+		"action": "add", "employeeId": org.ListEmployees()[0].ID, "type": "in", "at": testutil.StartTime, "reason": "First day",
+	}).RequireStatus(http.StatusCreated)
+	org.Admin.Post("/enrollments/"+rejected.ID.String()+"/reject", nil).RequireStatus(http.StatusOK)
+
+	response := org.SendEnrollment(org.Join(testutil.GenerateEmail()), testutil.Object{"code": "2001"})
+
+	response.AssertError(http.StatusConflict, "employee_code_taken")
+}
