@@ -38,7 +38,6 @@ type Caller struct {
 	DeviceID     uuid.UUID
 	DeviceSiteID uuid.UUID
 	DeviceName   string
-	APIKeyID     uuid.UUID
 }
 
 // Authenticator resolves a bearer token to its caller, checking the caller's current status.

@@ -83,7 +83,7 @@ func (s scan) enqueueMail() error {
 }
 
 // SendMail handles MailJob. It sends nothing to an administrator who has since been removed.
-func (s *Service) SendMail(ctx context.Context, delivery Delivery, _ jobs.Attempt) error {
+func (s *Service) SendMail(ctx context.Context, delivery Delivery) error {
 	var recipient model.User
 	result := s.db.WithContext(ctx).Find(&recipient, "org_id = ? AND id = ? AND removed_at IS NULL", delivery.OrgID, delivery.UserID)
 	if result.Error != nil || result.RowsAffected == 0 {

@@ -38,13 +38,13 @@ func (s *Service) ScanAll(ctx context.Context) error {
 		return fmt.Errorf("list organisations with alerts: %w", err)
 	}
 	for _, orgID := range orgIDs {
-		err = errors.Join(err, s.ScanOrg(ctx, orgID, jobs.Attempt{}))
+		err = errors.Join(err, s.ScanOrg(ctx, orgID))
 	}
 	return err
 }
 
 // ScanOrg raises one alert for each kind that has new causes, and enqueues the e-mail that is due.
-func (s *Service) ScanOrg(ctx context.Context, orgID uuid.UUID, _ jobs.Attempt) error {
+func (s *Service) ScanOrg(ctx context.Context, orgID uuid.UUID) error {
 	var alerts []model.Alert
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		current := scan{tx: tx, now: s.clock.Now()}

@@ -93,5 +93,5 @@ func (s *Service) Authenticate(ctx context.Context, token string) (access.Caller
 	if _, err := s.limiter.Take(ctx, requestsRule, key.ID.String()); err != nil {
 		return access.Caller{}, err
 	}
-	return access.Caller{Kind: access.APIKey, OrgID: key.OrgID, APIKeyID: key.ID}, nil
+	return access.Caller{Kind: access.APIKey, OrgID: key.OrgID}, nil
 }

@@ -53,7 +53,7 @@ func (s *Service) InviteEmployee(ctx context.Context, invitation Invitation) err
 }
 
 // SendInvitation handles InvitationJob, with the join code and the address as they are at sending.
-func (s *Service) SendInvitation(ctx context.Context, invitation Invitation, _ jobs.Attempt) error {
+func (s *Service) SendInvitation(ctx context.Context, invitation Invitation) error {
 	employee, user, err := s.FindEmployeeAccount(ctx, invitation.OrgID, invitation.EmployeeID)
 	if err != nil || user != nil || employee.Email == nil {
 		return err

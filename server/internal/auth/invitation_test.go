@@ -1,13 +1,17 @@
 package auth_test
 
 import (
+	"context"
+	"net"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"daymark/server/internal/app"
 	"daymark/server/internal/httpapi/gen"
+	"daymark/server/internal/jobs"
 	"daymark/server/internal/testutil"
 )
 
@@ -60,4 +64,35 @@ func TestInviteEmployee_SaysThatMailIsNotConfigured(t *testing.T) {
 	org := testutil.NewServer(t).CreateOrg()
 
 	sendInvitation(org, org.CreateEmployee(employeeEmail), "en").AssertError(http.StatusConflict, "mail_not_configured")
+}
+
+func TestInviteEmployee_StalledMailServerDelaysNoOtherJob(t *testing.T) {
+	const invitationCount = 10 // The number of ordinary workers.
+	// The listener never accepts, so each connection waits for its greeting.
+	stalled, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	defer stalled.Close()
+	server := testutil.NewServer(t, func(options *app.Options) {
+		options.Config.SMTPURL, options.Config.MailFrom = "smtp://"+stalled.Addr().String(), "daymark@example.com"
+	})
+	waitForJobCount := func(condition string, expectedCount int64) {
+		require.Eventually(t, func() bool {
+			var jobCount int64
+			return server.DB.Table("jobs").Where(condition).Count(&jobCount).Error == nil && jobCount == expectedCount
+		}, testutil.WaitTimeout, testutil.PollInterval)
+	}
+	org := server.CreateOrg()
+	for range invitationCount {
+		invited := org.CreateEmployee(testutil.Object{"email": testutil.GenerateEmail()})
+		org.Admin.Post("/employees/"+invited.ID.String()+"/invite", testutil.Object{"language": "en"}).RequireStatus(http.StatusNoContent)
+	}
+	otherJob := jobs.Kind[int]{Name: "test:other"}
+	otherJob.Register(server.Services.Jobs, func(context.Context, int) error { return nil })
+	server.StartJobs(testutil.StartRedis(t))
+	waitForJobCount("is_running", invitationCount)
+
+	require.NoError(t, otherJob.Enqueue(server.DB, 1))
+
+	waitForJobCount("kind = 'test:other'", 0)
+	waitForJobCount("is_running", invitationCount)
 }

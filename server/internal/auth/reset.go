@@ -73,7 +73,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, email, language, cli
 
 // SendResetCode handles ResetCodeJob. It sends nothing for a reset that is no longer valid, or for
 // an address without an account.
-func (s *Service) SendResetCode(ctx context.Context, resetID uuid.UUID, _ jobs.Attempt) error {
+func (s *Service) SendResetCode(ctx context.Context, resetID uuid.UUID) error {
 	var reset model.PasswordReset
 	result := s.db.WithContext(ctx).
 		Where("EXISTS (SELECT FROM users WHERE users.email = password_resets.email AND removed_at IS NULL)").

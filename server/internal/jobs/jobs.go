@@ -37,15 +37,6 @@ type Kind[P any] struct {
 	IsSlow bool
 }
 
-// Attempt describes the current run of a job.
-type Attempt struct {
-	// JobID is the same on every attempt, so it can serve as an idempotency key.
-	JobID uuid.UUID
-	// Number starts at 1.
-	Number int
-	IsLast bool
-}
-
 // Enqueue writes one job per payload in tx. The jobs run only if tx commits.
 func (k Kind[P]) Enqueue(tx *gorm.DB, payloads ...P) error {
 	rows := make([]model.Job, len(payloads))
@@ -64,19 +55,19 @@ func (k Kind[P]) Enqueue(tx *gorm.DB, payloads ...P) error {
 
 // Register makes handle the handler of the kind. Call it before Runner.Start. When handle returns
 // an error or panics, the job is retried with exponential backoff.
-func (k Kind[P]) Register(runner *Runner, handle func(ctx context.Context, payload P, attempt Attempt) error) {
+func (k Kind[P]) Register(runner *Runner, handle func(ctx context.Context, payload P) error) {
 	if _, exists := runner.handlers[k.Name]; exists {
 		panic(fmt.Sprintf("job kind %q is registered twice", k.Name))
 	}
 	runner.handlers[k.Name] = handler{
 		maxAttempts: k.MaxAttempts,
 		isSlow:      k.IsSlow,
-		handle: func(ctx context.Context, encoded string, attempt Attempt) error {
+		handle: func(ctx context.Context, encoded string) error {
 			var payload P
 			if err := json.Unmarshal([]byte(encoded), &payload); err != nil {
 				return fmt.Errorf("decode payload: %w: %w", err, ErrNoRetry)
 			}
-			return handle(ctx, payload, attempt)
+			return handle(ctx, payload)
 		},
 	}
 }

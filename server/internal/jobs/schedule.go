@@ -20,7 +20,7 @@ func (r *Runner) Schedule(name, expression string, handle func(ctx context.Conte
 		panic(fmt.Sprintf("parse expression %q of schedule %q: %v", expression, name, err))
 	}
 	r.schedules[name] = schedule
-	newScheduleKind(name).Register(r, func(ctx context.Context, _ struct{}, _ Attempt) error { return handle(ctx) })
+	newScheduleKind(name).Register(r, func(ctx context.Context, _ struct{}) error { return handle(ctx) })
 }
 
 func newScheduleKind(name string) Kind[struct{}] {

@@ -27,7 +27,7 @@ const (
 type handler struct {
 	maxAttempts int
 	isSlow      bool
-	handle      func(ctx context.Context, payload string, attempt Attempt) error
+	handle      func(ctx context.Context, payload string) error
 }
 
 // claimJobSQL matches no row for a duplicate task, so that only one worker runs each attempt.
@@ -54,20 +54,19 @@ func (r *Runner) runJob(ctx context.Context, jobID string) error {
 		return claim.Error
 	}
 
-	maxAttempts := cmp.Or(r.handlers[job.Kind].maxAttempts, defaultMaxAttempts)
-	attempt := Attempt{JobID: job.ID, Number: job.AttemptCount, IsLast: job.AttemptCount >= maxAttempts}
-	handlerError := r.callHandler(ctx, job, attempt)
+	handlerError := r.callHandler(ctx, job)
 	if handlerError == nil {
 		return db.Delete(&job).Error
 	}
 
 	now := r.clock.Now()
-	isFinal := attempt.IsLast || errors.Is(handlerError, ErrNoRetry)
-	r.logger.Warn("job attempt failed", "jobId", job.ID, "kind", job.Kind, "attempt", attempt.Number, "isFinal", isFinal, "error", handlerError)
+	maxAttempts := cmp.Or(r.handlers[job.Kind].maxAttempts, defaultMaxAttempts)
+	isFinal := job.AttemptCount >= maxAttempts || errors.Is(handlerError, ErrNoRetry)
+	r.logger.Warn("job attempt failed", "jobId", job.ID, "kind", job.Kind, "attempt", job.AttemptCount, "isFinal", isFinal, "error", handlerError)
 	changes := map[string]any{
 		"is_running":   false,
 		"leased_until": nil,
-		"run_at":       now.Add(ComputeRetryDelay(attempt.Number)),
+		"run_at":       now.Add(ComputeRetryDelay(job.AttemptCount)),
 		// The message may quote a remote server's bytes, which PostgreSQL could refuse.
 		"last_error": strings.ReplaceAll(strings.ToValidUTF8(handlerError.Error(), "?"), "\x00", "?"),
 	}
@@ -77,7 +76,7 @@ func (r *Runner) runJob(ctx context.Context, jobID string) error {
 	return db.Model(&job).Updates(changes).Error
 }
 
-func (r *Runner) callHandler(ctx context.Context, job model.Job, attempt Attempt) (err error) {
+func (r *Runner) callHandler(ctx context.Context, job model.Job) (err error) {
 	registered, ok := r.handlers[job.Kind]
 	if !ok {
 		// During an upgrade, a retry can reach an instance that knows the kind.
@@ -90,7 +89,7 @@ func (r *Runner) callHandler(ctx context.Context, job model.Job, attempt Attempt
 	}()
 	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
 	defer cancel()
-	return registered.handle(ctx, job.Payload, attempt)
+	return registered.handle(ctx, job.Payload)
 }
 
 // ComputeRetryDelay returns the time between a failed attempt, numbered from 1, and the next.

@@ -85,7 +85,7 @@ func enqueuePhotoRemoval(tx *gorm.DB, orgID uuid.UUID, photoRefs []string) error
 }
 
 // removePhotos also ends the thumbnails, which are scaled from the file on each request.
-func (s *Service) removePhotos(_ context.Context, batch photoBatch, _ jobs.Attempt) error {
+func (s *Service) removePhotos(_ context.Context, batch photoBatch) error {
 	for _, photoRef := range batch.PhotoRefs {
 		if err := s.photos.Remove(batch.OrgID, photoRef); err != nil && !errors.Is(err, fs.ErrNotExist) {
 			return fmt.Errorf("remove photo %s: %w", photoRef, err)

@@ -96,12 +96,6 @@ func (l *Limiter) Refund(ctx context.Context, attempt Attempt) error {
 	return nil
 }
 
-// CountAttempts returns the number of attempts for key in the current window.
-func (l *Limiter) CountAttempts(ctx context.Context, rule Rule, key string) (int, error) {
-	times, err := l.listAttemptTimes(ctx, rule, key)
-	return len(times), err
-}
-
 // DeleteExpired removes the keys whose attempts have all left their window.
 func (l *Limiter) DeleteExpired(ctx context.Context) error {
 	return l.db.WithContext(ctx).Exec("DELETE FROM rate_limits WHERE expires_at <= ?", l.clock.Now()).Error

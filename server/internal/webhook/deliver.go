@@ -73,7 +73,7 @@ func (s *Service) enqueueDueWebhooks(ctx context.Context) error {
 	return deliverJob.Enqueue(db.Clauses(clause.OnConflict{DoNothing: true}), webhookIDs...)
 }
 
-func (s *Service) sendDueDeliveries(ctx context.Context, webhookID uuid.UUID, _ jobs.Attempt) error {
+func (s *Service) sendDueDeliveries(ctx context.Context, webhookID uuid.UUID) error {
 	for deadline := s.clock.Now().Add(jobTimeLimit); s.clock.Now().Before(deadline); {
 		attemptedCount, err := s.sendBatch(ctx, webhookID)
 		if err != nil {
