@@ -51,6 +51,8 @@ export function KioskExitSheet({
         autoCapitalize="none"
         // A shared phone must not offer to remember the password.
         autoComplete="off"
+        // The menu of selected text can open other apps: Share, Look Up, Web Search.
+        contextMenuHidden
         returnKeyType="go"
         onChange={onActivity}
         onSubmitEditing={submit}

@@ -357,6 +357,20 @@ describe('return to the keypad', () => {
   });
 });
 
+it('offers no text menu in the password field for leaving kiosk mode', async () => {
+  await renderStation();
+
+  fireEvent(
+    screen.getByRole('button', { name: 'North Warehouse' }),
+    'longPress',
+  );
+
+  expect(screen.getByLabelText('Administrator’s password')).toHaveProp(
+    'contextMenuHidden',
+    true,
+  );
+});
+
 it('opens the unsent marks from the offline badge', async () => {
   const { adapters } = await renderStation();
   act(() => adapters.network.setConnected(false));
