@@ -67,7 +67,9 @@ export function mockApi(routes: Record<string, unknown> = {}) {
       if (data instanceof Error) {
         throw data;
       }
-      return { status: data === undefined ? 204 : 200, data };
+      return data === undefined
+        ? { status: 204, data: '' }
+        : { status: 200, data };
     },
   };
 }

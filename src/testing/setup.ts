@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -10,3 +11,7 @@ jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own cleanup first yields to the event loop, where a pending
+// answer or list layout updates the finished test's tree outside act().
+afterEach(cleanupAsync);
