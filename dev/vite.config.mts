@@ -25,7 +25,7 @@ const libraryOptions = {
   checks: { moduleLevelDirective: false },
 } as const;
 
-export default defineConfig(({ command }) => {
+export default defineConfig(({ mode }) => {
   const workletsPlugin = createWorkletsPlugin(
     path.join(cacheDirectory, 'worklets'),
   );
@@ -33,7 +33,7 @@ export default defineConfig(({ command }) => {
     process.env.SERVER_URL ?? 'http://127.0.0.1:8080',
   );
   const define = {
-    __DEV__: JSON.stringify(command === 'serve'),
+    __DEV__: JSON.stringify(mode === 'development'),
     global: 'globalThis',
     'process.env': '{}',
   };

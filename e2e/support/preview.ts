@@ -32,7 +32,10 @@ function hashBuildInputs(): string {
   return hash.digest('hex');
 }
 
-/** Skips the build when no input has changed since the last one. */
+/**
+ * Makes a development build, in which React and the libraries log their warnings.
+ * Skips the build when no input has changed since the last one.
+ */
 export async function buildPreview(): Promise<void> {
   const stampPath = path.join(
     CACHE_DIRECTORY,
@@ -40,8 +43,13 @@ export async function buildPreview(): Promise<void> {
     `${hashBuildInputs()}.stamp`,
   );
   if (!existsSync(stampPath)) {
+    process.env.NODE_ENV = 'development';
     const vite = await import('vite');
-    await vite.build({ configFile: VITE_CONFIG_PATH, logLevel: 'error' });
+    await vite.build({
+      configFile: VITE_CONFIG_PATH,
+      mode: 'development',
+      logLevel: 'error',
+    });
     writeFileSync(stampPath, '');
   }
 }
