@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { enableAlerts } from './support/alerts';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { waitForMail } from './support/mail';
-import { expectText, pressButton } from './support/station';
+import { expectText } from './support/station';
 
 // The scheduled scan runs once a minute.
 const SCAN_TIMEOUT_MS = 90_000;
@@ -53,7 +54,7 @@ test('an alert about a wrong clock opens its station', async ({
 
   await enableAlerts(org, { appKinds: ['station_clock'] });
 
-  await pressButton(phone, 'Alerts, 1 unread');
+  await pressButton(phone.page, 'Alerts, 1 unread');
   await phone.page.getByText('Loading dock has the wrong time').click();
   await expect(phone.page.getByRole('dialog')).toContainText('Loading dock');
 });

@@ -1,4 +1,5 @@
-import { openTab, pressButton, recordDay } from './support/attendance';
+import { openTab, recordDay } from './support/attendance';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 
 test('a changed time is previewed, saved and kept on the day', async ({
@@ -9,8 +10,8 @@ test('a changed time is previewed, saved and kept on the day', async ({
   await recordDay(org, await org.pairStation(), employee, ['09:00', '17:00']);
   const { page } = await openPhone({ signedInAs: org.admin });
   await openTab(page, 'Reports');
-  await pressButton(page, '09:00 – 17:00');
-  await pressButton(page, 'OUT · 17:00');
+  await pressButton(page, /09:00 – 17:00/);
+  await pressButton(page, /OUT · 17:00/);
   await pressButton(page, 'Change time');
 
   await page.getByLabel('Time', { exact: true }).fill('17:30');
@@ -32,7 +33,7 @@ test('a changed time is previewed, saved and kept on the day', async ({
 test('a mark is added from the employee detail', async ({ org, openPhone }) => {
   await org.createEmployee({ name: 'Amara Okafor' });
   const { page } = await openPhone({ signedInAs: org.admin });
-  await pressButton(page, 'Amara Okafor');
+  await pressButton(page, /Amara Okafor/);
 
   await pressButton(page, 'Add mark');
   await page.getByLabel('Time', { exact: true }).fill('08:15');
@@ -50,7 +51,7 @@ test('the likely fix resolves a missing out', async ({ org, openPhone }) => {
   await recordDay(org, station, employee, ['09:00', '17:30'], 2);
   await recordDay(org, station, employee, ['09:00'], 1);
   const { page } = await openPhone({ signedInAs: org.admin });
-  await pressButton(page, '1 mark needs a look');
+  await pressButton(page, /1 mark needs a look/);
 
   await pressButton(page, 'Add OUT at 17:30');
   await pressButton(page, 'Save mark');
@@ -96,8 +97,8 @@ test('a void on one phone updates Live on another', async ({
   const liveRow = observer.page.getByRole('button', { name: 'Amara Okafor' });
   await expect(liveRow).toContainText(/In$/);
   const { page } = await openPhone({ signedInAs: org.admin });
-  await pressButton(page, 'Amara Okafor');
-  await pressButton(page, 'IN · ');
+  await pressButton(page, /Amara Okafor/);
+  await pressButton(page, /IN · /);
 
   await pressButton(page, 'Void');
   await page.getByRole('checkbox', { name: 'Wrong person' }).click();

@@ -1,10 +1,10 @@
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import {
   enterPairingCode,
   expectText,
   pairPhone,
-  pressButton,
   waitForKeypad,
 } from './support/station';
 
@@ -19,8 +19,8 @@ function getStationCard(phone: Phone, name: string) {
 
 async function changeStatus(phone: Phone, action: string): Promise<void> {
   await getStationCard(phone, 'Front desk').click();
-  await pressButton(phone, action);
-  await pressButton(phone, `${action} station`);
+  await pressButton(phone.page, action);
+  await pressButton(phone.page, `${action} station`);
 }
 
 test('a code from Devices pairs a second phone and closes its sheet', async ({
@@ -30,9 +30,9 @@ test('a code from Devices pairs a second phone and closes its sheet', async ({
   const admin = await openDevices(await openPhone({ signedInAs: org.admin }));
   const station = await openPhone();
   await expectText(admin, 'No stations paired');
-  await pressButton(admin, 'Pair station');
+  await pressButton(admin.page, 'Pair station');
   await admin.page.getByLabel('Station name').fill('Loading dock');
-  await pressButton(admin, 'Show code');
+  await pressButton(admin.page, 'Show code');
   const codeTiles = admin.page.getByRole('img', { name: /^Pairing code/ });
 
   await enterPairingCode(station, (await codeTiles.textContent())!);
@@ -56,10 +56,10 @@ test('a renamed station shows its new name', async ({ org, openPhone }) => {
   await org.pairStation();
   const admin = await openDevices(await openPhone({ signedInAs: org.admin }));
   await getStationCard(admin, 'Front desk').click();
-  await pressButton(admin, 'Rename');
+  await pressButton(admin.page, 'Rename');
 
   await admin.page.getByLabel('Station name').fill('Side door');
-  await pressButton(admin, 'Save');
+  await pressButton(admin.page, 'Save');
 
   await expect(getStationCard(admin, 'Side door')).toBeVisible();
 });

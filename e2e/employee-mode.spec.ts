@@ -1,3 +1,4 @@
+import { pressButton } from './support/buttons';
 import {
   createEmployeeLogin,
   createLogin,
@@ -9,7 +10,7 @@ import {
 } from './support/employeeMode';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-import { expectText, pressButton } from './support/station';
+import { expectText } from './support/station';
 
 function getButton(phone: Phone, name: string) {
   return phone.page.getByRole('button', { name, exact: true });
@@ -17,7 +18,7 @@ function getButton(phone: Phone, name: string) {
 
 async function clockIn(phone: Phone) {
   await phone.showPicture('oneFace');
-  await pressButton(phone, 'Clock in');
+  await pressButton(phone.page, 'Clock in');
 }
 
 test('check 8: an employee enrolls, is pending, and gets the clock button on approval', async ({
@@ -30,14 +31,14 @@ test('check 8: an employee enrolls, is pending, and gets the clock button on app
   await openJoinForm(phone);
   await submitJoinForm(phone, org.details.joinCode);
   await fillEnrollmentForm(phone, 'Ravi Menon', '2001');
-  await pressButton(phone, 'Send for approval');
+  await pressButton(phone.page, 'Send for approval');
   await expectText(phone, 'Pending approval');
   await expect(getButton(phone, 'Clock in')).toBeHidden();
 
   const adminPhone = await openPhone({ signedInAs: org.admin });
   await openTab(adminPhone, 'Employees');
   await openTab(adminPhone, 'Pending approval');
-  await pressButton(adminPhone, 'Approve');
+  await pressButton(adminPhone.page, 'Approve');
 
   await expect(getButton(phone, 'Clock in')).toBeVisible();
 });
@@ -81,7 +82,7 @@ test('a mark made offline after a cold start continues the day and is sent later
   await phone.restart();
 
   await phone.showPicture('oneFace');
-  await pressButton(phone, 'Clock out');
+  await pressButton(phone.page, 'Clock out');
   await expect(getButton(phone, 'Offline – 1 queued')).toBeVisible();
   await phone.setAirplaneMode(false);
 
@@ -97,12 +98,12 @@ test('an unsent mark outlasts a sign-out', async ({ org, openPhone }) => {
   await clockIn(phone);
   await expect(getButton(phone, 'Clock out')).toBeVisible();
 
-  await pressButton(phone, 'Profile');
+  await pressButton(phone.page, 'Profile');
   await phone.page.getByText('Sign out').click();
   await expect(
     phone.page.getByText('1 mark has not been sent yet'),
   ).toBeVisible();
-  await pressButton(phone, 'Sign out');
+  await pressButton(phone.page, 'Sign out');
   await phone.setAirplaneMode(false);
   await phone.signIn(login);
 
@@ -140,17 +141,17 @@ test('an approved request closes a forgotten OUT', async ({
   const phone = await openPhone({ signedInAs: login });
   await phone.page.getByText('No clock-out on').click();
   await phone.page.getByText('I forgot').click();
-  await pressButton(phone, 'Send request');
+  await pressButton(phone.page, 'Send request');
   await openTab(phone, 'History');
   if (new Date(org.getDate()).getUTCDay() === 1) {
     // Yesterday was the Sunday of the previous week.
-    await pressButton(phone, 'Earlier');
+    await pressButton(phone.page, 'Earlier');
   }
   await expectText(phone, 'Request pending');
 
   const adminPhone = await openPhone({ signedInAs: org.admin });
   await openTab(adminPhone, 'Corrections');
-  await pressButton(adminPhone, 'Approve');
+  await pressButton(adminPhone.page, 'Approve');
 
   await expectText(phone, 'Request approved');
   await expectText(phone, '09:00 – 17:00');

@@ -1,8 +1,5 @@
-import {
-  openEmployeesTab,
-  pressButton,
-  pressSheetButton,
-} from './support/employees';
+import { pressButton, pressSheetButton } from './support/buttons';
+import { openEmployeesTab } from './support/employees';
 import { expect, test } from './support/fixtures';
 
 test('an added employee appears in the list after the PIN is shown', async ({

@@ -1,4 +1,5 @@
 import { recordDay } from './support/attendance';
+import { pressButton } from './support/buttons';
 import {
   createEmployeeLogin,
   fillField,
@@ -6,7 +7,7 @@ import {
 } from './support/employeeMode';
 import { expect, test } from './support/fixtures';
 import { addWorkedDays, startWeekToday } from './support/shifts';
-import { expectText, pressButton } from './support/station';
+import { expectText } from './support/station';
 
 test('a week runs from shifts to a locked export', async ({
   org,
@@ -20,25 +21,25 @@ test('a week runs from shifts to a locked export', async ({
   const admin = await openPhone({ signedInAs: org.admin });
 
   await test.step('a shift and overtime are set up', async () => {
-    await pressButton(admin, 'Settings');
+    await pressButton(admin.page, 'Settings');
     await admin.page.getByText('Week and overtime').click();
     await admin.page.getByRole('switch', { name: 'Count overtime' }).click();
-    await pressButton(admin, 'Save');
+    await pressButton(admin.page, 'Save');
     await expect(admin.page.getByText('Overtime after 40 h')).toBeVisible();
 
     await admin.page.getByText('Shifts', { exact: true }).click();
-    await pressButton(admin, 'New shift');
+    await pressButton(admin.page, 'New shift');
     await fillField(admin, 'Name', 'Day');
     await admin.page.getByRole('checkbox', { name: 'Sat' }).click();
     await admin.page.getByRole('checkbox', { name: 'Sun' }).click();
-    await pressButton(admin, 'Save');
+    await pressButton(admin.page, 'Save');
     await admin.page.getByText('Select all 2').click();
-    await pressButton(admin, 'Assign 2 employees');
+    await pressButton(admin.page, 'Assign 2 employees');
     await fillField(admin, 'From', org.getDate(7));
-    await pressButton(admin, 'Save');
+    await pressButton(admin.page, 'Save');
     await expectText(admin, '2 employees');
-    await pressButton(admin, 'Back');
-    await pressButton(admin, 'Back');
+    await pressButton(admin.page, 'Back');
+    await pressButton(admin.page, 'Back');
   });
 
   await test.step('Amara arrives late and forgets an OUT', async () => {
@@ -57,22 +58,22 @@ test('a week runs from shifts to a locked export', async ({
     await phone.page.getByText('No clock-out on').click();
     await fillField(phone, 'Time', '17:30');
     await phone.page.getByText('I forgot').click();
-    await pressButton(phone, 'Send request');
+    await pressButton(phone.page, 'Send request');
     await openTab(phone, 'History');
-    await pressButton(phone, 'Earlier');
+    await pressButton(phone.page, 'Earlier');
     await expectText(phone, 'Day · 09:00 – 17:00 · 20 min late');
 
     await openTab(admin, 'Corrections');
-    await pressButton(admin, 'Approve');
+    await pressButton(admin.page, 'Approve');
     await expectText(phone, 'Request approved');
   });
 
   await test.step('the week is locked and a late mark waits', async () => {
     await openTab(admin, 'Reports');
-    await pressButton(admin, 'Pay period');
+    await pressButton(admin.page, 'Pay period');
     await expectText(admin, '5 days · 40.00 + 4.17 overtime');
-    await pressButton(admin, 'Lock');
-    await pressButton(admin, 'Lock period');
+    await pressButton(admin.page, 'Lock');
+    await pressButton(admin.page, 'Lock period');
     await expect(
       admin.page.getByRole('button', { name: 'Unlock' }),
     ).toBeVisible();
@@ -84,7 +85,7 @@ test('a week runs from shifts to a locked export', async ({
   });
 
   await test.step('the export has the totals', async () => {
-    await pressButton(admin, 'Export CSV');
+    await pressButton(admin.page, 'Export CSV');
 
     const { text } = await admin.waitForShare();
     const range = `${org.getDate(7)},${org.getDate(1)}`;

@@ -1,23 +1,24 @@
+import { pressButton } from './support/buttons';
 import { createEmployeeLogin, fillField } from './support/employeeMode';
 import { expect, test } from './support/fixtures';
-import { expectText, pairPhone, pressButton } from './support/station';
+import { expectText, pairPhone } from './support/station';
 
 test('an offline station states the retention that an administrator chose', async ({
   org,
   openPhone,
 }) => {
   const admin = await openPhone({ signedInAs: org.admin });
-  await pressButton(admin, 'Settings');
+  await pressButton(admin.page, 'Settings');
   await admin.page.getByText('Keep photos').click();
   await admin.page.getByRole('radio', { name: '90 days' }).click();
-  await pressButton(admin, 'Delete older photos');
+  await pressButton(admin.page, 'Delete older photos');
   await expectText(admin, 'Saved');
   const station = await openPhone();
   await pairPhone(station, org);
   await station.setAirplaneMode(true);
   await station.restart();
 
-  await pressButton(station, 'Privacy');
+  await pressButton(station.page, 'Privacy');
 
   await expect(station.page.getByText('deleted after 90 days')).toBeVisible();
 });
@@ -30,10 +31,10 @@ test('a deleted account leaves its marks without their photos', async ({
   const mark = await (await org.pairStation()).recordMark(employee);
   const phone = await openPhone({ signedInAs: login });
 
-  await pressButton(phone, 'Profile');
-  await pressButton(phone, 'Delete account');
+  await pressButton(phone.page, 'Profile');
+  await pressButton(phone.page, 'Delete account');
   await fillField(phone, 'Current password', login.password);
-  await pressButton(phone, 'Delete my account');
+  await pressButton(phone.page, 'Delete my account');
 
   await expectText(phone, 'Your account is deleted');
   await expectText(phone, 'Create organisation');
@@ -49,13 +50,13 @@ test('another administrator sees a scheduled deletion and undoes it', async ({
   const colleague = await openPhone({ signedInAs: colleagueLogin });
   const admin = await openPhone({ signedInAs: org.admin });
 
-  await pressButton(admin, 'Settings');
-  await pressButton(admin, 'Delete organisation');
+  await pressButton(admin.page, 'Settings');
+  await pressButton(admin.page, 'Delete organisation');
   await fillField(admin, 'Type “Harbour Foods” to confirm', org.details.name);
-  await pressButton(admin, 'Delete in 30 days');
+  await pressButton(admin.page, 'Delete in 30 days');
   await expectText(admin, 'Undo deletion');
   await colleague.page.getByText('This organisation will be erased').click();
-  await pressButton(colleague, 'Keep organisation');
+  await pressButton(colleague.page, 'Keep organisation');
 
   await expectText(admin, 'Delete organisation');
 });

@@ -1,4 +1,5 @@
-import { openTab, pressButton, recordDay } from './support/attendance';
+import { openTab, recordDay } from './support/attendance';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 9: the export shows 8.50 hours and is shared', async ({
@@ -70,7 +71,7 @@ test('the overnight switch on a long day pairs night shifts', async ({
   await recordDay(org, station, employee, ['06:00'], 0);
   const { page } = await openPhone({ signedInAs: org.admin });
   await openTab(page, 'Reports');
-  await pressButton(page, 'over 14 hours');
+  await pressButton(page, /over 14 hours/i);
 
   await page.getByRole('switch', { name: 'past midnight' }).click();
   await pressButton(page, 'Turn on');

@@ -1,6 +1,7 @@
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-import { expectText, pressButton } from './support/station';
+import { expectText } from './support/station';
 
 function readStorage(phone: Phone) {
   return phone.page.evaluate(() => JSON.stringify(localStorage));
@@ -21,12 +22,12 @@ test('a roll call works after a cold start without a network', async ({
 
   await phone.setAirplaneMode(true);
   await phone.restart();
-  await pressButton(phone, 'Roll call');
+  await pressButton(phone.page, 'Roll call');
   await expect(phone.page.getByText(/^Last updated .* ago/)).toBeVisible();
   await phone.page.getByRole('checkbox', { name: 'Amara Okafor' }).click();
   await phone.restart();
-  await pressButton(phone, 'Roll call');
-  await pressButton(phone, 'Share roll call');
+  await pressButton(phone.page, 'Roll call');
+  await pressButton(phone.page, 'Share roll call');
 
   expect((await phone.waitForShare()).text).toMatch(
     /Not accounted for \(1\)\n- Ravi Menon · 1002\n\nSafe \(1\)\n- Amara Okafor · 1001$/,
@@ -37,12 +38,12 @@ test('signing out erases the roll call', async ({ org, openPhone }) => {
   const amara = await org.createEmployee({ name: 'Amara Okafor' });
   await (await org.pairStation()).recordMark(amara);
   const phone = await openPhone({ signedInAs: org.admin });
-  await pressButton(phone, 'Roll call');
+  await pressButton(phone.page, 'Roll call');
   await phone.page.getByRole('checkbox', { name: 'Amara Okafor' }).click();
   await expect.poll(() => readStorage(phone)).toContain(amara.id);
 
-  await pressButton(phone, 'Back');
-  await pressButton(phone, 'Settings');
+  await pressButton(phone.page, 'Back');
+  await pressButton(phone.page, 'Settings');
   await phone.page.getByRole('button', { name: 'Sign out' }).click();
   await phone.page
     .getByRole('dialog')

@@ -1,3 +1,4 @@
+import { pressButton } from './support/buttons';
 import { expect, test as baseTest } from './support/fixtures';
 import type { EmployeeWithPin } from '../dev/api/OrgClient';
 import type { Phone } from './support/Phone';
@@ -7,7 +8,6 @@ import {
   expectText,
   openKioskExit,
   pairPhone,
-  pressButton,
   submitKeys,
   submitKioskPassword,
   takeMark,
@@ -42,8 +42,8 @@ async function openDevices(admin: Phone) {
 async function revokeStation(admin: Phone) {
   await openDevices(admin);
   await admin.page.getByRole('button', { name: 'Front desk' }).click();
-  await pressButton(admin, 'Revoke');
-  await pressButton(admin, 'Revoke station');
+  await pressButton(admin.page, 'Revoke');
+  await pressButton(admin.page, 'Revoke station');
   await expectText(admin, 'Front desk is revoked');
 }
 
@@ -53,9 +53,9 @@ test('check 3: a pairing code turns a second phone into a station', async ({
 }) => {
   const phone = await openPhone();
   await openDevices(admin);
-  await pressButton(admin, 'Pair station');
+  await pressButton(admin.page, 'Pair station');
   await admin.page.getByLabel('Name').fill('Front desk');
-  await pressButton(admin, 'Show code');
+  await pressButton(admin.page, 'Show code');
   const codeLabel = await admin.page
     .getByRole('img', { name: 'Pairing code' })
     .getAttribute('aria-label');
@@ -112,7 +112,7 @@ test('check 6: two faces save nothing', async ({ station, org, employee }) => {
   await enterCodeAndPin(station, employee);
 
   await expectText(station, 'Only one person please');
-  await pressButton(station, 'Back');
+  await pressButton(station.page, 'Back');
   await waitForKeypad(station);
   expect(await org.listMarks(employee)).toEqual([]);
 });
@@ -188,7 +188,7 @@ test('a revoked station delivers its queue after it is set up again', async ({
   await revokeStation(admin);
   await station.setAirplaneMode(false);
 
-  await pressButton(station, 'Set up again');
+  await pressButton(station.page, 'Set up again');
   const { code } = await org.createPairingCode('Back door');
   await station.page.getByLabel('Pairing code').fill(code);
 
@@ -199,12 +199,12 @@ test('a revoked station delivers its queue after it is set up again', async ({
 
 test('a changed PIN works at once', async ({ station, employee }) => {
   await submitKeys(station, employee.code);
-  await pressButton(station, 'Change PIN');
+  await pressButton(station.page, 'Change PIN');
   await submitKeys(station, employee.pin);
   await station.page.getByLabel('New PIN', { exact: true }).fill('97531');
   await station.page.getByLabel('Repeat the new PIN').fill('97531');
 
-  await pressButton(station, 'Save PIN');
+  await pressButton(station.page, 'Save PIN');
 
   await takeMark(station, { code: employee.code, pin: '97531' });
 });
@@ -217,7 +217,7 @@ test('a switched type is kept when shifts can run past midnight', async ({
   await org.updateSettings({ overnightEnabled: true });
   await enterCodeAndPin(station, employee);
 
-  await pressButton(station, 'Clock out instead');
+  await pressButton(station.page, 'Clock out instead');
   await station.showPicture('oneFace');
 
   await expect
@@ -233,8 +233,8 @@ test('an administrator leaves kiosk mode and returns without a new code', async 
   await openKioskExit(station);
   await submitKioskPassword(station, org.admin.password);
 
-  await pressButton(station, 'Set up as station');
-  await pressButton(station, 'Return to station');
+  await pressButton(station.page, 'Set up as station');
+  await pressButton(station.page, 'Return to station');
 
   await takeMark(station, employee);
 });

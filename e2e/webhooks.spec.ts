@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
+import { pressButton } from './support/buttons';
 import { expect } from './support/fixtures';
-import { expectText, pressButton } from './support/station';
+import { expectText } from './support/station';
 import { test } from './support/webhookReceiver';
 
 test('a webhook added in Settings receives a signed mark', async ({
@@ -11,14 +12,14 @@ test('a webhook added in Settings receives a signed mark', async ({
   const employee = await org.createEmployee({ name: 'Amara Okafor' });
   const station = await org.pairStation();
   const phone = await openPhone({ signedInAs: org.admin });
-  await pressButton(phone, 'Settings');
-  await pressButton(phone, 'Webhooks');
-  await pressButton(phone, 'New webhook');
+  await pressButton(phone.page, 'Settings');
+  await pressButton(phone.page, 'Webhooks');
+  await pressButton(phone.page, 'New webhook');
   await phone.page.getByLabel('URL').fill(receiver.url);
-  await pressButton(phone, 'Add webhook');
-  await pressButton(phone, 'Copy or share');
+  await pressButton(phone.page, 'Add webhook');
+  await pressButton(phone.page, 'Copy or share');
   const secret = (await phone.waitForShare()).text;
-  await pressButton(phone, 'Done');
+  await pressButton(phone.page, 'Done');
 
   const mark = await station.recordMark(employee);
 
@@ -45,17 +46,17 @@ test('a test that fails is delivered after the URL is edited', async ({
     events: ['mark.created'],
   });
   const phone = await openPhone({ signedInAs: org.admin });
-  await pressButton(phone, 'Settings');
-  await pressButton(phone, 'Webhooks');
+  await pressButton(phone.page, 'Settings');
+  await pressButton(phone.page, 'Webhooks');
   await phone.page.getByRole('button', { name: '/old' }).click();
-  await pressButton(phone, 'Send test');
+  await pressButton(phone.page, 'Send test');
   await expectText(phone, 'The tool answered with error 404');
 
   receiver.status = 200;
-  await pressButton(phone, 'Edit webhook');
+  await pressButton(phone.page, 'Edit webhook');
   await phone.page.getByLabel('URL').fill(`${receiver.url}/new`);
-  await pressButton(phone, 'Save');
-  await pressButton(phone, 'Send test');
+  await pressButton(phone.page, 'Save');
+  await pressButton(phone.page, 'Send test');
 
   await expectText(phone, 'Delivered');
   await expect(

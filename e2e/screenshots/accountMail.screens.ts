@@ -1,21 +1,22 @@
 import { randomBytes } from 'node:crypto';
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
-import { expectText, pressButton } from '../support/station';
+import { expectText } from '../support/station';
 
 const generateEmail = () =>
   `amara.${randomBytes(3).toString('hex')}@example.com`;
 
 test('password reset', async ({ org, openPhone }) => {
   const phone = await openPhone();
-  await pressButton(phone, 'Sign in');
+  await pressButton(phone.page, 'Sign in');
   await phone.page.getByLabel('E-mail').fill(org.admin.email);
   await phone.captureScreen('sign-in');
-  await pressButton(phone, 'Forgot password?');
+  await pressButton(phone.page, 'Forgot password?');
   await phone.captureScreen('forgot');
-  await pressButton(phone, 'Send code');
+  await pressButton(phone.page, 'Send code');
   await phone.page.getByLabel('8-digit code').fill('00000000');
   await phone.page.getByLabel('New password').fill('a brand new password');
-  await pressButton(phone, 'Save and sign in');
+  await pressButton(phone.page, 'Save and sign in');
   await phone.page.getByText(/wrong or has expired/).waitFor();
   await phone.captureScreen('wrong-code');
 });
@@ -29,7 +30,7 @@ test("an employee's account", async ({ org, openPhone }) => {
   await phone.captureScreen('no-account');
   await phone.page.getByText('Invite to the app').click();
   await phone.captureScreen('invite');
-  await pressButton(phone, 'Cancel');
+  await pressButton(phone.page, 'Cancel');
 
   await org.createEmployeeAccount(employee, {
     email,
@@ -37,7 +38,7 @@ test("an employee's account", async ({ org, openPhone }) => {
   });
   await phone.page.getByText('Reset password').click();
   await phone.captureScreen('reset-password');
-  await pressButton(phone, 'Reset password');
+  await pressButton(phone.page, 'Reset password');
   await expectText(phone, 'Temporary password');
   await phone.captureScreen('temporary-password');
 });
@@ -52,8 +53,8 @@ test('without a mail server', async ({ org, openPhone }) => {
     );
   }
 
-  await pressButton(signedOutPhone, 'Sign in');
-  await pressButton(signedOutPhone, 'Forgot password?');
+  await pressButton(signedOutPhone.page, 'Sign in');
+  await pressButton(signedOutPhone.page, 'Forgot password?');
   await expectText(signedOutPhone, 'E-mail is not set up');
   await signedOutPhone.captureScreen('forgot-no-mail');
 

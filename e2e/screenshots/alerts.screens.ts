@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { OrgClient } from '../../dev/api/OrgClient';
 import { enableAlerts } from '../support/alerts';
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
-import { expectText, pressButton } from '../support/station';
+import { expectText } from '../support/station';
 
 const ABSENT_NAMES = [
   'Amara Okafor',
@@ -52,16 +53,16 @@ test('alerts', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   const releaseList = await phone.holdRequests('GET /alerts');
   const restoreList = await phone.failRequests('GET /alerts');
-  await pressButton(phone, 'Alerts');
+  await pressButton(phone.page, 'Alerts');
   await expectText(phone, 'Couldn’t load this');
   await phone.captureScreen('error');
   await restoreList();
-  await pressButton(phone, 'Try again');
+  await pressButton(phone.page, 'Try again');
   await phone.captureScreen('loading');
   await releaseList();
   await expectText(phone, 'No alerts');
   await phone.captureScreen('empty');
-  await pressButton(phone, 'Back');
+  await pressButton(phone.page, 'Back');
 
   await enableAlerts(org, {
     appKinds: [
@@ -74,7 +75,7 @@ test('alerts', async ({ org, openPhone }) => {
   });
   await phone.page.getByLabel('Alerts, 5 unread').waitFor();
   await phone.captureScreen('live');
-  await pressButton(phone, 'Alerts, 5 unread');
+  await pressButton(phone.page, 'Alerts, 5 unread');
   await expectText(phone, 'Morning digest');
   await phone.captureScreen('list');
   await phone.page.getByText('5 people have not arrived').click();
@@ -87,8 +88,8 @@ test('alert settings', async ({ org, openPhone }) => {
     emailKinds: ['digest'],
   });
   const phone = await openPhone({ signedInAs: org.admin });
-  await pressButton(phone, 'Alerts');
-  await pressButton(phone, 'Alert settings');
+  await pressButton(phone.page, 'Alerts');
+  await pressButton(phone.page, 'Alert settings');
   await expectText(phone, 'In the app');
   await phone.captureScreen('settings');
 
@@ -106,8 +107,8 @@ test('alert settings without a mail server', async ({ org, openPhone }) => {
   await phone.page.route('**/mail-status', route =>
     route.fulfill({ json: { isConfigured: false } }),
   );
-  await pressButton(phone, 'Settings');
-  await pressButton(phone, 'Alerts');
+  await pressButton(phone.page, 'Settings');
+  await pressButton(phone.page, 'Alerts');
   await phone.page.getByText(/^E-mail is not set up/).scrollIntoViewIfNeeded();
   await phone.captureScreen('settings-no-mail');
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { OrgClient } from '../../dev/api/OrgClient';
-import { openTab, pressButton, recordDay } from '../support/attendance';
+import { openTab, recordDay } from '../support/attendance';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 
 const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Castellanos';
@@ -89,12 +90,12 @@ test('corrections and their history', async ({ org, openPhone }) => {
   const { page } = phone;
   await openTab(page, 'Corrections');
 
-  await pressButton(page, 'Change to');
+  await pressButton(page, /Change to/);
   await expect(page.getByText('Same hours')).toBeVisible();
   await phone.captureScreen('change-time');
   await pressButton(page, 'Save new time');
 
-  await pressButton(page, 'Add OUT at');
+  await pressButton(page, /Add OUT at/);
   await expect(page.getByText('Was 0.00 h')).toBeVisible();
   await phone.captureScreen('add');
   await pressButton(page, 'Save mark');
@@ -128,7 +129,7 @@ test('photos, in Spanish', async ({ org, openPhone }) => {
   await expect(page.getByText('14:00').last()).toBeVisible();
   await phone.captureScreen('photos-es', { includeTablet: true });
 
-  await pressButton(page, 'Amara Okafor · SALIDA 12:00');
+  await pressButton(page, /Amara Okafor · SALIDA 12:00/);
   await expect(page.getByText('Foto del alta')).toBeVisible();
   await phone.captureScreen('photo-es');
 });
@@ -139,7 +140,7 @@ test('a preview that is loading or offline', async ({ org, openPhone }) => {
   const { page } = phone;
   await openTab(page, 'Corrections');
   const releaseRequests = await phone.holdRequests('POST /corrections/preview');
-  await pressButton(page, 'Add OUT at');
+  await pressButton(page, /Add OUT at/);
   await expect(page.getByLabel('Loading')).toBeVisible();
   await phone.captureScreen('preview-loading');
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { OrgClient } from '../../dev/api/OrgClient';
 import type { DeviceList } from '../../src/redux/api/endpoints.gen';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { expectText, pressButton } from '../support/station';
+import { expectText } from '../support/station';
 
 const minuteMs = 60_000;
 
@@ -80,18 +81,18 @@ test('list and details', async ({ org, openPhone }) => {
 
   await openStation(phone, 'Front gate');
   await phone.captureScreen('detail');
-  await pressButton(phone, 'Rename');
+  await pressButton(phone.page, 'Rename');
   await phone.captureScreen('rename');
-  await pressButton(phone, 'Cancel');
+  await pressButton(phone.page, 'Cancel');
 
   await openStation(phone, 'Loading dock');
   await expectText(phone, 'Ravi Menon');
   await phone.captureScreen('detail-warnings');
   await phone.page.getByText('Ravi Menon').last().scrollIntoViewIfNeeded();
   await phone.captureScreen('detail-incidents');
-  await pressButton(phone, 'Revoke');
+  await pressButton(phone.page, 'Revoke');
   await phone.captureScreen('revoke');
-  await pressButton(phone, 'Cancel');
+  await pressButton(phone.page, 'Cancel');
 
   await openStation(phone, 'Yard');
   await phone.captureScreen('confirm-pairing');
@@ -103,10 +104,10 @@ test('pairing', async ({ org, openPhone }) => {
   await expectText(phone, 'No stations paired');
   await phone.captureScreen('empty');
 
-  await pressButton(phone, 'Pair station');
+  await pressButton(phone.page, 'Pair station');
   await phone.page.getByLabel('Station name').fill('Front gate');
   await phone.captureScreen('pair-form');
-  await pressButton(phone, 'Show code');
+  await pressButton(phone.page, 'Show code');
   await expect(phone.page.getByText(/^Valid for/)).toBeVisible();
   await phone.captureScreen('pair-code');
 

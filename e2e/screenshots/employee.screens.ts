@@ -1,4 +1,5 @@
 import type { OrgClient } from '../../dev/api/OrgClient';
+import { pressButton } from '../support/buttons';
 import {
   captureText,
   createEmployeeLogin,
@@ -9,7 +10,7 @@ import {
 } from '../support/employeeMode';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { expectText, pressButton } from '../support/station';
+import { expectText } from '../support/station';
 
 const RESULT_DURATION_MS = 3_000;
 
@@ -41,7 +42,7 @@ async function openWeek(phone: Phone, org: OrgClient, daysAgo: number) {
   await openTab(phone, 'History');
   const daysSinceMonday = (new Date(org.getDate()).getUTCDay() + 6) % 7;
   if (daysAgo > daysSinceMonday) {
-    await pressButton(phone, 'Earlier');
+    await pressButton(phone.page, 'Earlier');
   }
 }
 
@@ -58,16 +59,16 @@ test('a week with a correction request', async ({ org, openPhone }) => {
   await phone.page.getByText('Forgot to clock out?').click();
   await phone.page.getByText('I forgot').click();
   await captureText(phone, 'Send request', 'request-sheet');
-  await pressButton(phone, 'Send request');
+  await pressButton(phone.page, 'Send request');
   await captureText(phone, 'Request pending', 'request-pending');
 
   const adminPhone = await openPhone({ signedInAs: org.admin });
   await openTab(adminPhone, 'Corrections');
   await captureText(adminPhone, 'The day goes from', 'request-review');
-  await pressButton(adminPhone, 'Decline');
+  await pressButton(adminPhone.page, 'Decline');
   await adminPhone.page.getByText('The time is wrong').click();
   await captureText(adminPhone, 'Decline this request?', 'request-decline');
-  await pressButton(adminPhone, 'Decline request');
+  await pressButton(adminPhone.page, 'Decline request');
   await captureText(phone, 'Request declined', 'request-declined');
 });
 
@@ -99,8 +100,8 @@ test('loading and errors', async ({ org, openPhone }) => {
   await expectText(phone, 'Not clocked in yet');
   await openTab(phone, 'History');
   await phone.failRequests('GET /marks');
-  await pressButton(phone, 'Earlier');
-  await pressButton(phone, 'Earlier');
+  await pressButton(phone.page, 'Earlier');
+  await pressButton(phone.page, 'Earlier');
   await captureText(phone, 'Couldn’t load this', 'history-error');
 });
 
@@ -116,11 +117,11 @@ test('offline, the profile and signing out', async ({ org, openPhone }) => {
   await phone.restart();
   await phone.suspendTimeouts(RESULT_DURATION_MS);
   await phone.showPicture('drawnFace');
-  await pressButton(phone, 'Clock in');
+  await pressButton(phone.page, 'Clock in');
   await captureText(phone, 'Saved on this phone.', 'confirmation-offline');
   await phone.restart();
   await captureText(phone, 'In · unsent', 'today-offline');
-  await pressButton(phone, 'Profile');
+  await pressButton(phone.page, 'Profile');
   await captureText(phone, 'Change PIN', 'profile');
   await phone.page.getByText('Sign out').click();
   await captureText(phone, 'has not been sent yet', 'sign-out-unsent');
@@ -131,19 +132,19 @@ test('a wrong clock', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: login });
   await shiftClock(phone, -10 * 60_000);
   await phone.showPicture('drawnFace');
-  await pressButton(phone, 'Clock in');
+  await pressButton(phone.page, 'Clock in');
   await captureText(phone, 'clock is wrong', 'wrong-clock');
 });
 
 test('changing the PIN', async ({ org, openPhone }) => {
   const { login } = await createEmployeeLogin(org);
   const phone = await openPhone({ signedInAs: login });
-  await pressButton(phone, 'Profile');
+  await pressButton(phone.page, 'Profile');
   await phone.page.getByText('Change PIN').click();
   await fillField(phone, 'Current PIN', '0000');
   await fillField(phone, 'New PIN', '13579');
   await fillField(phone, 'Repeat the PIN', '13579');
-  await pressButton(phone, 'Save');
+  await pressButton(phone.page, 'Save');
   await captureText(phone, 'Wrong PIN', 'change-pin');
 });
 

@@ -1,9 +1,6 @@
 import type { OrgClient } from '../../dev/api/OrgClient';
-import {
-  openEmployeesTab,
-  pressButton,
-  pressSheetButton,
-} from '../support/employees';
+import { pressButton, pressSheetButton } from '../support/buttons';
+import { openEmployeesTab } from '../support/employees';
 import { expect, test } from '../support/fixtures';
 
 const longName = 'María de los Ángeles Fernández-Montgomery y Villaverde';

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/buttons';
 import {
   captureText,
   createLogin,
@@ -8,7 +9,6 @@ import {
   submitJoinForm,
 } from '../support/employeeMode';
 import { test } from '../support/fixtures';
-import { pressButton } from '../support/station';
 
 test('joining and enrolling', async ({ org, openPhone }) => {
   test.slow();
@@ -18,16 +18,16 @@ test('joining and enrolling', async ({ org, openPhone }) => {
   await captureText(phone, 'This join code is not valid', 'join');
   await submitJoinForm(phone, org.details.joinCode);
   await captureText(phone, 'Take your photo', 'form');
-  await pressButton(phone, 'Send for approval');
+  await pressButton(phone.page, 'Send for approval');
   await captureText(phone, 'Take your photo first', 'form-errors');
   await phone.showPicture('twoDrawnFaces');
   await phone.page.getByText('Take your photo', { exact: true }).click();
   await captureText(phone, 'Only one person please', 'photo');
-  await pressButton(phone, 'Back');
+  await pressButton(phone.page, 'Back');
   await phone.showPicture('drawnFace');
   await fillEnrollmentForm(phone, LONG_NAME, '2001');
   await phone.captureScreen('form-filled');
-  await pressButton(phone, 'Send for approval');
+  await pressButton(phone.page, 'Send for approval');
   await captureText(phone, 'Pending approval', 'pending');
   const { items } = await org.api.get('/enrollments');
   await org.api.post(`/enrollments/${items[0].id}/reject`);

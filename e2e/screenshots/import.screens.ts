@@ -1,8 +1,5 @@
-import {
-  pressButton,
-  pressSheetButton,
-  previewImport,
-} from '../support/employees';
+import { pressButton, pressSheetButton } from '../support/buttons';
+import { previewImport } from '../support/employees';
 import { expect, test } from '../support/fixtures';
 
 const file = {

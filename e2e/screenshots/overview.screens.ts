@@ -3,6 +3,7 @@ import path from 'node:path';
 import { createDemoOrg } from '../../dev/demo/createDemoOrg';
 import { ROOT_DIRECTORY } from '../../dev/runner/paths';
 import { openTab } from '../support/attendance';
+import { pressButton } from '../support/buttons';
 import { waitForStableLayout } from '../support/captureScreen';
 import { getServiceUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -10,7 +11,6 @@ import type { Phone } from '../support/Phone';
 import {
   enterPairingCode,
   expectText,
-  pressButton,
   pressKeys,
   submitKeys,
   waitForKeypad,
@@ -59,7 +59,7 @@ test('the picture in the README', async ({
   await pressKeys(station, colleague.code);
   pictures.push(await takePicture(station));
   await station.showPicture('drawnFace');
-  await pressButton(station, 'Continue');
+  await pressButton(station.page, 'Continue');
   await submitKeys(station, colleague.pin);
   await expectText(station, colleague.name);
   pictures.push(await takePicture(station));
@@ -80,9 +80,7 @@ test('the picture in the README', async ({
     `<style>${PAGE_STYLE}</style><main>${pictures.join('')}</main>`,
   );
   await page.setViewportSize({ width: 2200, height: 1000 });
-  await page
-    .getByRole('main')
-    .screenshot({
-      path: path.join(ROOT_DIRECTORY, 'screenshots/overview.png'),
-    });
+  await page.getByRole('main').screenshot({
+    path: path.join(ROOT_DIRECTORY, 'screenshots/overview.png'),
+  });
 });

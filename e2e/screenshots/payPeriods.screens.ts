@@ -1,7 +1,7 @@
+import { pressButton } from '../support/buttons';
 import { captureText, LONG_NAME, openTab } from '../support/employeeMode';
 import { expect, test } from '../support/fixtures';
 import { addWorkedDays, startWeekToday, waitForSheet } from '../support/shifts';
-import { pressButton } from '../support/station';
 
 test('a pay period', async ({ org, openPhone }) => {
   await startWeekToday(org);
@@ -25,25 +25,25 @@ test('a pay period', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
   await openTab(phone, 'Reports');
-  await pressButton(phone, 'Pay period');
+  await pressButton(phone.page, 'Pay period');
   await captureText(phone, 'Not locked', 'without-overtime');
-  await pressButton(phone, 'Overtime off');
+  await pressButton(phone.page, 'Overtime off');
   await waitForSheet(phone);
   await page.getByRole('switch', { name: 'Count overtime' }).click();
   await phone.captureScreen('overtime');
-  await pressButton(phone, 'Save');
+  await pressButton(phone.page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureText(phone, '6.25 overtime', 'open');
 
-  await pressButton(phone, 'Lock');
+  await pressButton(phone.page, 'Lock');
   await captureText(phone, 'Lock anyway', 'lock');
-  await pressButton(phone, 'Lock anyway');
+  await pressButton(phone.page, 'Lock anyway');
   await captureText(phone, 'Unlock', 'locked');
-  await pressButton(phone, 'Unlock');
+  await pressButton(phone.page, 'Unlock');
   await waitForSheet(phone);
   await page.getByText('A mark arrived late').click();
   await phone.captureScreen('unlock');
-  await pressButton(phone, 'Unlock period');
+  await pressButton(phone.page, 'Unlock period');
   await expect(page.getByText('Not locked')).toBeVisible();
 
   await org.api.post('/period-locks', {
@@ -51,7 +51,7 @@ test('a pay period', async ({ org, openPhone }) => {
     to: org.getDate(4),
   });
   await captureText(phone, 'The other days', 'partly-locked');
-  await pressButton(phone, 'Lock history');
+  await pressButton(phone.page, 'Lock history');
   await captureText(phone, 'A mark arrived late', 'history');
 });
 
@@ -59,11 +59,11 @@ test('a pay period without data', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   await openTab(phone, 'Reports');
   const releaseRows = await phone.holdRequests('GET /pay-periods');
-  await pressButton(phone, 'Pay period');
+  await pressButton(phone.page, 'Pay period');
   await phone.captureScreen('loading');
   await releaseRows();
   await captureText(phone, 'Try other dates.', 'empty');
-  await pressButton(phone, 'Lock history');
+  await pressButton(phone.page, 'Lock history');
   await captureText(phone, 'No period has been locked', 'history-empty');
 });
 
@@ -71,6 +71,6 @@ test('a pay period that fails to load', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   await phone.failRequests('GET /pay-periods');
   await openTab(phone, 'Reports');
-  await pressButton(phone, 'Pay period');
+  await pressButton(phone.page, 'Pay period');
   await captureText(phone, 'Try again', 'error');
 });

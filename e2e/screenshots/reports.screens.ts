@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createDemoOrg } from '../../dev/demo/createDemoOrg';
-import { openTab, pressButton, recordDay } from '../support/attendance';
+import { openTab, recordDay } from '../support/attendance';
+import { pressButton } from '../support/buttons';
 import { getServiceUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
@@ -79,14 +80,14 @@ test('a day', async ({ org, openPhone }) => {
   await expect(page.getByText('1 missing out')).toBeVisible();
   await phone.captureScreen('flags');
 
-  await pressButton(page, 'over 14 hours');
+  await pressButton(page, /over 14 hours/i);
   await expect(page.getByText('Is this a night shift?')).toBeVisible();
   await phone.captureScreen('day');
 
   await page.getByText('Voided OUT').scrollIntoViewIfNeeded();
   await phone.captureScreen('day-corrections');
 
-  await pressButton(page, 'OUT · 22:00');
+  await pressButton(page, /OUT · 22:00/);
   await phone.captureScreen('mark');
 });
 

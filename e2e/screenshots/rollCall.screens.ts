@@ -1,5 +1,6 @@
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { expectText, pressButton } from '../support/station';
+import { expectText } from '../support/station';
 
 const names = [
   'Amara Okafor',
@@ -25,7 +26,7 @@ test('a roll call', async ({ org, openPhone }) => {
     phone.page.getByRole('checkbox', { name }).click();
   let selectedSite = 'All sites';
   async function selectSite(name: string) {
-    await pressButton(phone, selectedSite);
+    await pressButton(phone.page, selectedSite);
     await phone.page.getByRole('dialog').getByRole('radio', { name }).click();
     await expect(phone.page.getByRole('dialog')).toBeHidden();
     selectedSite = name;
@@ -33,13 +34,13 @@ test('a roll call', async ({ org, openPhone }) => {
   await expectText(phone, 'Amara Okafor');
   await phone.captureScreen('live');
 
-  await pressButton(phone, 'Roll call');
+  await pressButton(phone.page, 'Roll call');
   await toggleCheck('Amara Okafor');
   await toggleCheck('Lena Fischer');
   await phone.captureScreen('list');
-  await pressButton(phone, 'Start again');
+  await pressButton(phone.page, 'Start again');
   await phone.captureScreen('start-again');
-  await pressButton(phone, 'Cancel');
+  await pressButton(phone.page, 'Cancel');
   await selectSite('Harbour Shop');
   await expectText(phone, 'Nobody is clocked in');
   await phone.captureScreen('empty');
@@ -52,7 +53,7 @@ test('a roll call', async ({ org, openPhone }) => {
   await selectSite('North Warehouse');
   await phone.setAirplaneMode(true);
   await phone.restart();
-  await pressButton(phone, 'Roll call');
+  await pressButton(phone.page, 'Roll call');
   await expect(phone.page.getByText(/^Last updated/)).toBeVisible();
   await phone.captureScreen('offline');
 });
@@ -62,7 +63,7 @@ test('a roll call that was never loaded', async ({ org, openPhone }) => {
   await phone.failRequests('GET /roll-call');
   const releaseRequests = await phone.holdRequests('GET /roll-call');
   await phone.signIn(org.admin);
-  await pressButton(phone, 'Roll call');
+  await pressButton(phone.page, 'Roll call');
   await phone.captureScreen('loading');
   await releaseRequests();
   await expectText(phone, 'Couldn’t load this');

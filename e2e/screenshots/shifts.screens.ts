@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { recordDay } from '../support/attendance';
+import { pressButton } from '../support/buttons';
 import {
   captureText,
   createEmployeeLogin,
@@ -9,7 +10,6 @@ import {
 } from '../support/employeeMode';
 import { test } from '../support/fixtures';
 import { addWorkedDays, startWeekToday, waitForSheet } from '../support/shifts';
-import { pressButton } from '../support/station';
 
 test('setting up shifts', async ({ org, openPhone }) => {
   await org.createSite('North warehouse');
@@ -19,7 +19,7 @@ test('setting up shifts', async ({ org, openPhone }) => {
   }
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
-  await pressButton(phone, 'Settings');
+  await pressButton(phone.page, 'Settings');
   await page.getByText('Week and overtime').scrollIntoViewIfNeeded();
   await phone.captureScreen('settings');
   const releaseShifts = await phone.holdRequests('GET /shifts');
@@ -30,34 +30,34 @@ test('setting up shifts', async ({ org, openPhone }) => {
 
   const day = await org.createShift({ name: 'Day', weekdays: [1, 2, 3, 4, 5] });
   await org.assignShift(day, employees.slice(0, 2));
-  await pressButton(phone, 'New shift');
-  await pressButton(phone, 'Save');
+  await pressButton(phone.page, 'New shift');
+  await pressButton(phone.page, 'Save');
   await captureText(phone, 'Fill this in', 'form-error');
   await fillField(phone, 'Name', 'Night');
   await fillField(phone, 'Starts', '22:00');
   await fillField(phone, 'Ends', '06:00');
   await captureText(phone, 'Ends the next day', 'form-night');
-  await pressButton(phone, 'Save');
+  await pressButton(phone.page, 'Save');
   await page.getByRole('checkbox', { name: 'Jonas Berg' }).click();
   await page.getByRole('checkbox', { name: LONG_NAME }).click();
   await phone.captureScreen('assign');
-  await pressButton(phone, 'Assign 2 employees');
+  await pressButton(phone.page, 'Assign 2 employees');
   await waitForSheet(phone);
   await fillField(phone, 'From', org.getDate(-7));
   await phone.captureScreen('assign-confirm');
-  await pressButton(phone, 'Save');
+  await pressButton(phone.page, 'Save');
   await captureText(phone, 'Take employees off shifts', 'list');
 
   await page.getByRole('button', { name: /^Day/ }).click();
   await captureText(phone, 'Changes apply from today', 'form-edit');
-  await pressButton(phone, 'Remove shift');
+  await pressButton(phone.page, 'Remove shift');
   await captureText(phone, 'will have no shift', 'remove');
 });
 
 test('shifts that fail to load', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   await phone.failRequests('GET /shifts');
-  await pressButton(phone, 'Settings');
+  await pressButton(phone.page, 'Settings');
   await phone.page.getByText('Shifts', { exact: true }).click();
   await captureText(phone, 'Try again', 'error');
 });
@@ -105,8 +105,8 @@ test('shifts on Live, reports and the employee detail', async ({
   await captureText(phone, 'Every day', 'employee');
   await phone.page.getByText('Every day').click();
   await captureText(phone, 'Change shift', 'employee-change');
-  await pressButton(phone, 'Cancel');
-  await pressButton(phone, 'Back');
+  await pressButton(phone.page, 'Cancel');
+  await pressButton(phone.page, 'Back');
   await phone.page.getByText('1 day off').click();
   await phone.page.getByRole('button', { name: 'Sara Haddad' }).click();
   await captureText(phone, 'Weekly', 'employee-day-off');
@@ -127,6 +127,6 @@ test('shifts on the employee’s day cards', async ({ org, openPhone }) => {
   await addWorkedDays(org, employee, ['09:18', '17:00'], [6]);
   const phone = await openPhone({ signedInAs: login });
   await openTab(phone, 'History');
-  await pressButton(phone, 'Earlier');
+  await pressButton(phone.page, 'Earlier');
   await captureText(phone, '18 min late', 'day-cards');
 });

@@ -1,4 +1,5 @@
 import type { OrgClient } from '../../dev/api/OrgClient';
+import { pressButton } from '../support/buttons';
 import { expect, test as baseTest } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import {
@@ -7,7 +8,6 @@ import {
   expectText,
   openKioskExit,
   pairPhone,
-  pressButton,
   pressKeys,
   submitKeys,
   submitKioskPassword,
@@ -41,7 +41,7 @@ async function pairWithEmployee(
 }
 
 test('setup', async ({ phone }) => {
-  await pressButton(phone, 'Set up as station');
+  await pressButton(phone.page, 'Set up as station');
   await captureText(phone, 'Pair this phone', 'setup');
   await phone.page.getByLabel('Pairing code').fill('000000');
   await captureText(phone, 'Code invalid', 'setup-invalid');
@@ -68,8 +68,8 @@ test('keypad', async ({ phone, org }) => {
   await pairPhone(phone, org);
   await pressKeys(phone, '1042');
   await captureText(phone, '1042', 'keypad');
-  await pressButton(phone, 'Letters');
-  await pressButton(phone, 'Español');
+  await pressButton(phone.page, 'Letters');
+  await pressButton(phone.page, 'Español');
   await captureText(phone, 'Código de empleado', 'letters-spanish');
 });
 
@@ -82,7 +82,7 @@ test('PIN', async ({ phone, org }) => {
     await submitKeys(phone, keys);
   }
   await captureText(phone, 'Too many wrong PINs', 'pin-locked');
-  await pressButton(phone, 'Forgot PIN?');
+  await pressButton(phone.page, 'Forgot PIN?');
   await captureText(phone, 'Close', 'pin-forgotten');
 });
 
@@ -90,12 +90,12 @@ test('change PIN', async ({ phone, org }) => {
   const { code, pin } = await pairWithEmployee(phone, org);
   await phone.suspendTimeouts(RESULT_DURATION_MS);
   await submitKeys(phone, code);
-  await pressButton(phone, 'Change PIN');
+  await pressButton(phone.page, 'Change PIN');
   await submitKeys(phone, pin);
   await phone.page.getByLabel('New PIN', { exact: true }).fill('1357');
   await captureText(phone, 'Save PIN', 'pin-new');
   await phone.page.getByLabel('Repeat the new PIN').fill('1357');
-  await pressButton(phone, 'Save PIN');
+  await pressButton(phone.page, 'Save PIN');
   await captureText(phone, 'PIN changed', 'pin-changed');
 });
 
@@ -159,7 +159,7 @@ test('offline', async ({ phone, org }) => {
   await phone.showPicture('drawnFace');
   await enterCodeAndPin(phone, employee);
   await captureText(phone, 'Offline – 1 queued', 'offline');
-  await pressButton(phone, 'Offline – 1 queued');
+  await pressButton(phone.page, 'Offline – 1 queued');
   await captureText(phone, name, 'unsent-marks');
 });
 
@@ -176,9 +176,9 @@ test('kiosk exit', async ({ phone, org }) => {
   await submitKioskPassword(phone, 'not-the-password');
   await captureText(phone, 'Wrong password', 'exit');
   await submitKioskPassword(phone, org.admin.password);
-  await pressButton(phone, 'Set up as station');
+  await pressButton(phone.page, 'Set up as station');
   await captureText(phone, 'Return to station', 'setup-still-paired');
-  await pressButton(phone, 'Return to station');
+  await pressButton(phone.page, 'Return to station');
   await waitForKeypad(phone);
 });
 

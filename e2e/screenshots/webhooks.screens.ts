@@ -1,37 +1,38 @@
 import type { WebhookWithSecret } from '../../src/redux/api/endpoints.gen';
+import { pressButton } from '../support/buttons';
 import { expect } from '../support/fixtures';
-import { expectText, pressButton } from '../support/station';
+import { expectText } from '../support/station';
 import { test } from '../support/webhookReceiver';
 
 test('adding a webhook', async ({ org, openPhone, receiver }) => {
   const phone = await openPhone({ signedInAs: org.admin });
-  await pressButton(phone, 'Settings');
+  await pressButton(phone.page, 'Settings');
   const stopFailing = await phone.failRequests('GET /webhooks');
   const releaseRequests = await phone.holdRequests('GET /webhooks');
-  await pressButton(phone, 'Webhooks');
+  await pressButton(phone.page, 'Webhooks');
   await phone.captureScreen('loading');
   await releaseRequests();
   await expectText(phone, 'Couldn’t load this');
   await phone.captureScreen('error');
   await stopFailing();
-  await pressButton(phone, 'Try again');
+  await pressButton(phone.page, 'Try again');
   await expectText(phone, 'No webhooks yet');
   await phone.captureScreen('empty');
 
-  await pressButton(phone, 'New webhook');
+  await pressButton(phone.page, 'New webhook');
   await phone.captureScreen('form');
   for (const name of ['New mark', 'Mark voided', 'Mark changed']) {
     await phone.page.getByRole('checkbox', { name }).click();
   }
-  await pressButton(phone, 'Add webhook');
+  await pressButton(phone.page, 'Add webhook');
   await expectText(phone, 'Choose at least one event');
   await phone.captureScreen('form-invalid');
   await phone.page.getByRole('checkbox', { name: 'New mark' }).click();
   await phone.page.getByLabel('URL').fill(`${receiver.url}/payroll`);
-  await pressButton(phone, 'Add webhook');
+  await pressButton(phone.page, 'Add webhook');
   await expectText(phone, 'Signing secret');
   await phone.captureScreen('secret');
-  await pressButton(phone, 'Done');
+  await pressButton(phone.page, 'Done');
   await expectText(phone, 'Nothing sent yet');
   await phone.captureScreen('detail-empty');
 });
@@ -55,18 +56,18 @@ test('webhooks in use', async ({ org, openPhone, receiver }) => {
 
   const phone = await openPhone({ signedInAs: org.admin });
   await expect.poll(() => receiver.requests.length).toBeGreaterThan(1);
-  await pressButton(phone, 'Settings');
-  await pressButton(phone, 'Webhooks');
+  await pressButton(phone.page, 'Settings');
+  await pressButton(phone.page, 'Webhooks');
   await expectText(phone, 'Failing');
   await phone.captureScreen('list');
   await phone.page.getByRole('button', { name: '/payroll' }).click();
-  await pressButton(phone, 'Send test');
+  await pressButton(phone.page, 'Send test');
   await expectText(phone, 'Failed');
   await phone.captureScreen('detail');
   for (const action of ['Pause', 'New secret', 'Delete']) {
-    await pressButton(phone, action);
+    await pressButton(phone.page, action);
     await phone.captureScreen(action.toLowerCase().replace(' ', '-'));
-    await pressButton(phone, 'Cancel');
+    await pressButton(phone.page, 'Cancel');
     await expect(phone.page.getByRole('dialog')).toBeHidden();
   }
   await phone.setAirplaneMode(true);

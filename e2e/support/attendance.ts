@@ -6,10 +6,6 @@ export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
 
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
-
 /** Uploads a station's marks at the local `times` (HH:mm) of one day. */
 export async function recordDay(
   org: OrgClient,

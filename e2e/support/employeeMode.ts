@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { EmployeeWithPin, OrgClient } from '../../dev/api/OrgClient';
 import type { LoginRequest } from '../../src/redux/api/endpoints.gen';
+import { pressButton } from './buttons';
 import { expect } from './fixtures';
 import type { Phone } from './Phone';
-import { pressButton } from './station';
 
 export const LONG_NAME = 'María de los Ángeles Fernández-Villaverde Etxeberria';
 
@@ -42,8 +42,8 @@ export function openTab(phone: Phone, name: string): Promise<void> {
 }
 
 export async function openJoinForm(phone: Phone): Promise<void> {
-  await pressButton(phone, 'Sign in');
-  await pressButton(phone, 'Join your organisation');
+  await pressButton(phone.page, 'Sign in');
+  await pressButton(phone.page, 'Join your organisation');
 }
 
 export async function submitJoinForm(
@@ -54,7 +54,7 @@ export async function submitJoinForm(
   await fillField(phone, 'Join code', joinCode);
   await fillField(phone, 'E-mail', email);
   await fillField(phone, 'Password', password);
-  await pressButton(phone, 'Create account');
+  await pressButton(phone.page, 'Create account');
 }
 
 /** Needs a picture of one face in front of the camera. */

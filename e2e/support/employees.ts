@@ -1,19 +1,9 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from './buttons';
 import type { Phone } from './Phone';
 
 export function openEmployeesTab(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Employees' }).click();
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function pressSheetButton(page: Page, name: string): Promise<void> {
-  return page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .click();
 }
 
 /** Opens Import from an administrator's tabs and chooses `file`. */

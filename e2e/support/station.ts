@@ -1,15 +1,12 @@
 import type { OrgClient } from '../../dev/api/OrgClient';
 import type { Device, DeviceList } from '../../src/redux/api/endpoints.gen';
+import { pressButton } from './buttons';
 import { expect } from './fixtures';
 import type { Phone } from './Phone';
 
 interface Credentials {
   code: string;
   pin: string;
-}
-
-export async function pressButton(phone: Phone, name: string): Promise<void> {
-  await phone.page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function expectText(phone: Phone, text: string): Promise<void> {
@@ -25,7 +22,7 @@ export async function enterPairingCode(
   phone: Phone,
   code: string,
 ): Promise<void> {
-  await pressButton(phone, 'Set up as station');
+  await pressButton(phone.page, 'Set up as station');
   await phone.page.getByLabel('Pairing code').fill(code);
 }
 
@@ -40,13 +37,13 @@ export async function pairPhone(phone: Phone, org: OrgClient): Promise<Device> {
 
 export async function pressKeys(phone: Phone, keys: string): Promise<void> {
   for (const key of keys) {
-    await pressButton(phone, key);
+    await pressButton(phone.page, key);
   }
 }
 
 export async function submitKeys(phone: Phone, keys: string): Promise<void> {
   await pressKeys(phone, keys);
-  await pressButton(phone, 'Continue');
+  await pressButton(phone.page, 'Continue');
 }
 
 export async function enterCodeAndPin(
@@ -80,5 +77,5 @@ export async function submitKioskPassword(
   password: string,
 ): Promise<void> {
   await phone.page.getByLabel('Administrator’s password').fill(password);
-  await pressButton(phone, 'Leave');
+  await pressButton(phone.page, 'Leave');
 }
