@@ -70,7 +70,7 @@ it('shows why an approval was refused', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Approve' }));
 
   expect(
-    await screen.findByText('Another account already belongs to this employee'),
+    await screen.findByText('This employee already has an account'),
   ).toBeVisible();
 });
 
