@@ -92,7 +92,12 @@ export async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
     let stableFrameCount = 0;
-    const observer = new MutationObserver(() => (stableFrameCount = 0));
+    const observer = new MutationObserver(records => {
+      // A skeleton pulses without moving anything.
+      if (records.some(({ target }) => (target as Element).role !== 'progressbar')) {
+        stableFrameCount = 0;
+      }
+    });
     observer.observe(document.body, {
       subtree: true,
       childList: true,

@@ -25,6 +25,11 @@ interface Fixtures {
   openPhone(options?: PhoneOptions): Promise<Phone>;
 }
 
+/** Capturing every variant of a loading state can take longer than a request's timeout. */
+function disableRequestTimeouts(): void {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+}
+
 export const test = baseTest.extend<Fixtures>({
   timeZone: ({}, use) => use(findEveningTimeZone()),
 
@@ -46,7 +51,7 @@ export const test = baseTest.extend<Fixtures>({
     );
   },
 
-  async openPhone({ browser, api, timeZone }, use) {
+  async openPhone({ browser, api, timeZone }, use, testInfo) {
     const origin = getServiceUrl('PREVIEW');
     const phones: Phone[] = [];
 
@@ -63,6 +68,9 @@ export const test = baseTest.extend<Fixtures>({
         extraHTTPHeaders: api.headers,
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
       });
+      if (testInfo.project.name === 'screenshots') {
+        await context.addInitScript(disableRequestTimeouts);
+      }
       const phone = new Phone(await context.newPage());
       phones.push(phone);
       await phone.page.goto(`${origin}/phone.html?phone=${phoneId}`);
