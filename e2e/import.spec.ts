@@ -77,7 +77,7 @@ test('the PINs arrive on a second try when the first answer is lost', async ({
   await pressButton(phone.page, 'Import 2 employees');
 
   await pressButton(phone.page, 'Try again');
-  await pressButton(phone.page, 'Share sheet');
+  await pressButton(phone.page, 'Share PINs');
 
   const { text } = await phone.waitForShare();
   expect(text).toMatch(

@@ -107,7 +107,7 @@ test('shifts on Live, reports and the employee detail', async ({
   await captureText(phone, 'Change shift', 'employee-change');
   await pressButton(phone.page, 'Cancel');
   await pressButton(phone.page, 'Back');
-  await phone.page.getByText('1 day off').click();
+  await phone.page.getByText('1 off today').click();
   await phone.page.getByRole('button', { name: 'Sara Haddad' }).click();
   await captureText(phone, 'Weekly', 'employee-day-off');
 });

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },
-  compact: { paddingHorizontal: spacing.sm },
+  compact: { paddingHorizontal: 9, paddingVertical: 6 },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter },

@@ -26,7 +26,12 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: colors[surface] }]}>
       {icon && <Icon icon={icon} size={14} color={text} />}
-      <Typography variant="small" color={text} style={styles.label}>
+      <Typography
+        variant="small"
+        color={text}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </View>

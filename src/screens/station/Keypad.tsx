@@ -49,7 +49,7 @@ export const Keypad = memo(function KeypadRows({
     : keyHeight;
 
   return (
-    <View style={{ gap }}>
+    <View style={[{ gap }, isLetters && styles.letters]}>
       {layouts[layout].map(row => (
         <View key={row[0]} style={[styles.row, { gap, height }]}>
           {row.map(name => (
@@ -146,6 +146,12 @@ const Key = memo(function KeyButton({
 });
 
 const styles = StyleSheet.create({
+  // On a narrow phone, six keys of full size reach into the gutters.
+  letters: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 6 * sizes.touchTarget + 5 * letterGap,
+  },
   row: { flexDirection: 'row' },
   key: {
     flex: 1,

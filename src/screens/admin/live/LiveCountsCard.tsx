@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
@@ -14,6 +14,8 @@ interface LiveCountsCardProps {
   siteId: string | undefined;
   selectedStatus: LiveStatus | undefined;
   onSelectStatus(status: LiveStatus | undefined): void;
+  /** Further filters, below the bar. */
+  children?: ReactNode;
 }
 
 function countStatuses(entries: LiveEntry[] = [], siteId?: string): LiveCounts {
@@ -31,6 +33,7 @@ export function LiveCountsCard({
   siteId,
   selectedStatus,
   onSelectStatus,
+  children,
 }: LiveCountsCardProps): ReactElement {
   const { t } = useTranslation('live');
   const colors = useThemeColors();
@@ -90,6 +93,7 @@ export function LiveCountsCard({
             />
           ))}
       </View>
+      {children}
     </Card>
   );
 }

@@ -82,12 +82,13 @@ export function LiveList({
               siteId={siteId}
               selectedStatus={status}
               onSelectStatus={setStatus}
-            />
-            <ShiftStateChips
-              states={siteEntries.map(({ state }) => state)}
-              selectedState={shiftState}
-              onSelect={setShiftState}
-            />
+            >
+              <ShiftStateChips
+                states={siteEntries.map(({ state }) => state)}
+                selectedState={shiftState}
+                onSelect={setShiftState}
+              />
+            </LiveCountsCard>
             <LiveNotices
               hasRefreshFailed={hasRefreshFailed}
               onRetry={onRefresh}

@@ -39,6 +39,7 @@ export function ShiftStateChips({
       {chips.map(({ state, color, count }) => (
         <Chip
           key={state}
+          isCompact
           label={t(`live.counts.${state}`, { count })}
           color={color}
           isSelected={state === selectedState}
@@ -54,6 +55,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    marginVertical: -spacing.xs,
+    marginHorizontal: spacing.sm,
+    marginBottom: -spacing.md,
+    marginTop: -spacing.xs,
   },
 });

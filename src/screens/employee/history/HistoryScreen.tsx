@@ -77,7 +77,8 @@ export function HistoryScreen(): ReactElement {
       <PeriodSwitcher
         title={formatDateRange(from, to)}
         subtitle={
-          totalMinutes === undefined ? '–' : formatLongDuration(totalMinutes)
+          // A blank line keeps the height while there is no total.
+          totalMinutes === undefined ? ' ' : formatLongDuration(totalMinutes)
         }
         hasNext={weekOffset < 0}
         onPrevious={() => setWeekOffset(weekOffset - 1)}

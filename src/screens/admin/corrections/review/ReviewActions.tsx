@@ -42,14 +42,6 @@ export function ReviewActions({ item }: { item: ReviewItem }): ReactElement {
       )}
       <Button
         isCompact
-        label={t('accept')}
-        variant={fix ? 'secondary' : 'primary'}
-        isBusy={isDeciding}
-        style={styles.decision}
-        onPress={acceptItem}
-      />
-      <Button
-        isCompact
         label={t('void')}
         variant="danger"
         style={styles.decision}
@@ -59,6 +51,14 @@ export function ReviewActions({ item }: { item: ReviewItem }): ReactElement {
             mark: item.mark,
           })
         }
+      />
+      <Button
+        isCompact
+        label={t('accept')}
+        variant={fix ? 'secondary' : 'primary'}
+        isBusy={isDeciding}
+        style={styles.decision}
+        onPress={acceptItem}
       />
       {isConfirming && (
         <AcceptSheet items={[item]} onClose={() => setIsConfirming(false)} />

@@ -55,18 +55,18 @@ export function SelectionBar({
       <View style={[styles.row, styles.decisions]}>
         <Button
           isCompact
-          label={t('accept')}
-          isDisabled={isDisabled}
-          style={styles.fill}
-          onPress={() => setDecision('accept')}
-        />
-        <Button
-          isCompact
           label={t('void')}
           variant="danger"
           isDisabled={isDisabled}
           style={styles.fill}
           onPress={() => setDecision('void')}
+        />
+        <Button
+          isCompact
+          label={t('accept')}
+          isDisabled={isDisabled}
+          style={styles.fill}
+          onPress={() => setDecision('accept')}
         />
       </View>
       {decision === 'accept' && <AcceptSheet {...sheetProps} />}

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../../../components/buttons/Button';
 import { EmptyState } from '../../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../../components/feedback/ErrorState';
 import { Skeleton } from '../../../../components/feedback/Skeleton';
@@ -11,13 +12,15 @@ import { PullToRefresh } from '../../../../components/lists/PullToRefresh';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import { useListEnrollmentsQuery } from '../../../../redux/api';
 import { sizes, spacing } from '../../../../themes';
+import { JoinCodeSheet } from '../../settings/JoinCodeSheet';
 import { EnrollmentCard } from './EnrollmentCard';
 
 /** The pending-approval tab. */
 export function EnrollmentList(): ReactElement {
-  const { t } = useTranslation('enrollment');
+  const { t } = useTranslation(['enrollment', 'accountMail']);
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = useListEnrollmentsQuery({});
+  const [isJoinCodeOpen, setIsJoinCodeOpen] = useState(false);
   const refreshControl = <PullToRefresh onRefresh={refetch} />;
 
   if (!data) {
@@ -34,7 +37,16 @@ export function EnrollmentList(): ReactElement {
           icon={UserCheck}
           title={t('approval.emptyTitle')}
           description={t('approval.emptyDescription')}
-        />
+        >
+          <Button
+            label={t('accountMail:invite.showJoinCode')}
+            variant="secondary"
+            onPress={() => setIsJoinCodeOpen(true)}
+          />
+        </EmptyState>
+        {isJoinCodeOpen && (
+          <JoinCodeSheet onClose={() => setIsJoinCodeOpen(false)} />
+        )}
       </ScrollContent>
     );
   }

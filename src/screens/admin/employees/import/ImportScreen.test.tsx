@@ -126,7 +126,7 @@ it('shares the PINs of the imported rows', async () => {
   const { adapters } = await renderPickedFile();
   await pressButton('Import 1 employee');
 
-  await pressButton('Share sheet');
+  await pressButton('Share PINs');
 
   expect(await readSharedFile(adapters)).toBe(
     '\uFEFFcode,name,email,site,pin\r\n1042,Amara Okafor,,Main site,481907\r\n',
@@ -136,7 +136,7 @@ it('shares the PINs of the imported rows', async () => {
 it('deletes the shared PIN sheet when the screen closes', async () => {
   const { adapters, unmount } = await renderPickedFile();
   await pressButton('Import 1 employee');
-  await pressButton('Share sheet');
+  await pressButton('Share PINs');
   await readSharedFile(adapters);
 
   unmount();
