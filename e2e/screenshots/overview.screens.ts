@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { createDemoOrg } from '../../dev/demo/createDemoOrg';
 import { ROOT_DIRECTORY } from '../../dev/runner/paths';
+import type { Live, LiveStatus } from '../../src/redux/api/endpoints.gen';
 import { openTab } from '../support/attendance';
 import { pressButton } from '../support/buttons';
 import { waitForStableLayout } from '../support/captureScreen';
@@ -15,6 +16,7 @@ import {
   submitKeys,
   waitForKeypad,
 } from '../support/station';
+import { findTimeZone } from '../support/timeZone';
 
 const RESULT_DURATION_MS = 3_000;
 const IDLE_TIMEOUT_MS = 20_000;
@@ -23,6 +25,8 @@ const PAGE_STYLE = `
   main { display: inline-flex; gap: 24px; padding: 32px; background: #3A3D3F; }
   img { border-radius: 36px; }
 `;
+
+test.use({ timeZone: findTimeZone(13) });
 
 function createLogin() {
   return { email: `${randomUUID()}@example.com`, password: 'a password' };
@@ -47,7 +51,12 @@ test('the picture in the README', async ({
     databaseUrl: getServiceUrl('DATABASE'),
     dayCount: 13,
   });
-  const [employee, colleague] = employees;
+  const { items } = await org.api.get<Live>('/live');
+  const findEmployee = (status: LiveStatus) =>
+    employees.find(({ id }) =>
+      items.some(entry => entry.employeeId === id && entry.status === status),
+    )!;
+  const [employee, colleague] = [findEmployee('in'), findEmployee('absent')];
   await org.createEmployeeAccount(employee, employeeLogin);
   const pictures = [];
 

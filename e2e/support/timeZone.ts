@@ -22,12 +22,18 @@ const TIME_ZONES = [
  * hours are in the past and no test runs across midnight.
  */
 export function findEveningTimeZone(): string {
+  return findTimeZone(18);
+}
+
+/** A zone whose local hour is now `firstHour` or one of the next two. */
+export function findTimeZone(firstHour: number): string {
+  const hours = [firstHour, firstHour + 1, firstHour + 2];
   const timeZone = TIME_ZONES.find(name =>
-    [18, 19, 20].includes(moment.tz(name).hour()),
+    hours.includes(moment.tz(name).hour()),
   );
   if (timeZone === undefined) {
     throw new Error(
-      `no zone has a local hour of 18 to 20 at ${new Date().toISOString()}`,
+      `no zone has a local hour in [${hours}] at ${new Date().toISOString()}`,
     );
   }
   return timeZone;

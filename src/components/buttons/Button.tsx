@@ -60,6 +60,7 @@ export function Button({
         variant={isCompact ? 'label' : 'button'}
         color={text}
         align="center"
+        maxFontSizeMultiplier={isCompact ? 1.5 : 2}
         style={styles.label}
       >
         {label}

@@ -52,6 +52,7 @@ export function Chip({
           variant="label"
           color={contentColor}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}
@@ -87,7 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minWidth: sizes.touchTarget,
-    maxWidth: 240,
+    maxWidth: 280,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,

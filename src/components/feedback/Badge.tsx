@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
 });

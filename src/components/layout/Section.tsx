@@ -34,6 +34,11 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -26,7 +26,7 @@ export function TitleBar({
       {onBack && (
         <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, !actions && styles.titlesAtEdge]}>
         {title ? (
           <Typography
             role="heading"
@@ -37,7 +37,12 @@ export function TitleBar({
           </Typography>
         ) : null}
         {subtitle ? (
-          <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+          <Typography
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+          >
             {subtitle}
           </Typography>
         ) : null}
@@ -62,4 +67,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
+  titlesAtEdge: { paddingRight: spacing.md },
 });

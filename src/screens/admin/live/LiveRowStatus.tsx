@@ -11,6 +11,9 @@ import { spacing } from '../../../themes';
 import { liveStatusColors } from './liveStatuses';
 import { getShiftState, shiftStateIntervalMs } from './shiftState';
 
+/** Leaves room for the name with large text. */
+const maxFontScale = 1.3;
+
 /** The end of a Live row: the last mark and the status, or what the shift says instead. */
 export function LiveRowStatus({ entry }: { entry: LiveEntry }): ReactElement {
   return entry.shift ? (
@@ -30,7 +33,11 @@ function MarkStatus({
   return (
     <View style={styles.line}>
       {lastMarkAt && (
-        <Typography variant="caption" color="textSecondary">
+        <Typography
+          maxFontSizeMultiplier={maxFontScale}
+          variant="caption"
+          color="textSecondary"
+        >
           {formatTime(lastMarkAt)}
         </Typography>
       )}
@@ -60,7 +67,11 @@ function ShiftStatus({
       return (
         <View style={styles.column}>
           <MarkStatus entry={entry} />
-          <Typography variant="small" color="warning">
+          <Typography
+            maxFontSizeMultiplier={maxFontScale}
+            variant="small"
+            color="warning"
+          >
             {formatMinutesLate(shift.minutesLate)}
           </Typography>
         </View>
@@ -69,7 +80,11 @@ function ShiftStatus({
       return (
         <View style={styles.column}>
           <Badge label={t('live.notArrived')} tone="danger" />
-          <Typography variant="small" color="textSecondary">
+          <Typography
+            maxFontSizeMultiplier={maxFontScale}
+            variant="small"
+            color="textSecondary"
+          >
             {dueText}
           </Typography>
         </View>

@@ -10,6 +10,8 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { TitleBar } from '../../../components/layout/TitleBar';
 import { ListRow } from '../../../components/lists/ListRow';
+import { PullToRefresh } from '../../../components/lists/PullToRefresh';
+import { NameSheet } from '../../../components/sheets/NameSheet';
 import { Typography } from '../../../components/text/Typography';
 import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../navigation/types';
@@ -18,13 +20,13 @@ import {
   useRenameSiteMutation,
   type Site,
 } from '../../../redux/api';
-import { NameSheet } from '../../../components/sheets/NameSheet';
 
 export function SitesScreen({
   navigation,
 }: ScreenProps<'Sites'>): ReactElement {
   const { t } = useTranslation('settings');
   const { sites } = useAccount();
+  const [loadAccount] = useLazyGetMeQuery();
   const [createSite] = useCreateSiteMutation();
   const [renameSite] = useRenameSiteMutation();
   const [isAdding, setIsAdding] = useState(false);
@@ -41,7 +43,7 @@ export function SitesScreen({
       }
     >
       <TitleBar title={t('sites.title')} onBack={navigation.goBack} />
-      <ScrollContent>
+      <ScrollContent refreshControl={<PullToRefresh onRefresh={loadAccount} />}>
         <Typography color="textSecondary">{t('sites.description')}</Typography>
         <Card isList>
           {sites.map(site => (

@@ -11,7 +11,7 @@ import { useRefetchOnReturn } from '../../../../hooks/useRefetchOnReturn';
 import { useToday } from '../../../../hooks/useToday';
 import type { Mark } from '../../../../redux/api';
 import { useListMarkPagesInfiniteQuery } from '../../../../redux/api/pagedApi';
-import { sizes, spacing } from '../../../../themes';
+import { sizes } from '../../../../themes';
 import { addDays } from '../../../../utils/dateRange';
 import { MarkActionsSheet } from '../MarkActionsSheet';
 import { EnrolledPhotoRow } from './EnrolledPhotoRow';
@@ -72,5 +72,5 @@ export function PhotoGrid(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  switcher: { paddingHorizontal: spacing.xs },
+  switcher: { paddingHorizontal: sizes.gutter },
 });
