@@ -65,6 +65,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CorrectionPreview'
+  /corrections/preview-voids:
+    post:
+      operationId: previewVoids
+      tags: [corrections]
+      summary: Show the hours that voiding up to 200 marks would leave
+      description: Saves nothing. A mark that cannot be voided changes no day.
+      security:
+        - admin: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoidsPreviewRequest'
+      responses:
+        '200':
+          description: The changed days, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoidsPreview'
 components:
   schemas:
     CorrectionAction:
@@ -117,6 +138,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Mark'
+    VoidsPreviewRequest:
+      type: object
+      required: [markIds]
+      properties:
+        markIds:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items: { type: string, format: uuid }
+    VoidsPreview:
+      type: object
+      required: [days]
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursChange'
+    HoursChange:
+      type: object
+      required: [employeeId, employeeName, workDate, previousWorkedHours, workedHours]
+      properties:
+        employeeId: { type: string, format: uuid }
+        employeeName: { type: string }
+        workDate: { type: string, format: date }
+        previousWorkedHours: { type: number, format: double }
+        workedHours: { type: number, format: double }
     CorrectionKind:
       type: string
       description: '`accept` is a review decision that made a pending mark count.'

@@ -14,7 +14,7 @@ func createMark(org *testutil.Org) gen.Mark {
 
 func init() {
 	clientGeneratedIDs["createMark.id"] = true
-	registerResource(func(org *testutil.Org) any { return createMark(org).ID }, "markId")
+	registerResource(func(org *testutil.Org) any { return createMark(org).ID }, "markId", "markIds")
 	registerResource(func(org *testutil.Org) any { return *createMark(org).PhotoRef }, "/photos/{photoRef}")
 	overrides["createMark"] = func(org *testutil.Org) testutil.Object {
 		return testutil.Object{"employeeId": org.CreateEmployee().ID, "pinProof": strings.Repeat("0", 64)}

@@ -29,12 +29,24 @@ type PreviewDay struct {
 
 // Preview makes a correction, reads the days that it changed and rolls it back.
 func (s *Service) Preview(ctx context.Context, admin access.Caller, request Request) (preview Preview, err error) {
-	tx, now := s.db.WithContext(ctx).Begin(), s.clock.Now()
+	err = s.runAndRollBack(ctx, func(tx *gorm.DB) (err error) {
+		preview, err = applyForPreview(tx, admin, request, s.clock.Now())
+		return err
+	})
+	return preview, err
+}
+
+func (s *Service) runAndRollBack(ctx context.Context, run func(tx *gorm.DB) error) (err error) {
+	tx := s.db.WithContext(ctx).Begin()
 	if tx.Error != nil {
-		return Preview{}, fmt.Errorf("begin preview: %w", tx.Error)
+		return fmt.Errorf("begin preview: %w", tx.Error)
 	}
 	defer func() { err = errors.Join(err, tx.Rollback().Error) }()
+	return run(tx)
+}
 
+// applyForPreview changes the marks in tx, which the caller rolls back, and reads the changed days.
+func applyForPreview(tx *gorm.DB, admin access.Caller, request Request, now time.Time) (Preview, error) {
 	editor, record, err := editMarks(tx, admin, request, now)
 	if err != nil {
 		return Preview{}, err
@@ -52,7 +64,7 @@ func (s *Service) Preview(ctx context.Context, admin access.Caller, request Requ
 		return Preview{}, err
 	}
 
-	preview = Preview{MarkID: record.MarkID}
+	preview := Preview{MarkID: record.MarkID}
 	for _, date := range dates {
 		day := PreviewDay{WorkDate: date, Day: days[date], PreviousWorkedHundredths: previousDays[date].WorkedHundredths}
 		filter := mark.Filter{EmployeeID: &record.EmployeeID, From: &date, To: &date}

@@ -31,6 +31,14 @@ func (s *Server) PreviewCorrection(ctx context.Context, request gen.PreviewCorre
 	return gen.PreviewCorrection200JSONResponse{MarkID: preview.MarkID, Days: mapSlice(preview.Days, toPreviewDayResponse)}, nil
 }
 
+func (s *Server) PreviewVoids(ctx context.Context, request gen.PreviewVoidsRequestObject) (gen.PreviewVoidsResponseObject, error) {
+	changes, err := s.Corrections.PreviewVoids(ctx, getCaller(ctx), request.Body.MarkIds)
+	if err != nil {
+		return nil, err
+	}
+	return gen.PreviewVoids200JSONResponse{Days: mapSlice(changes, toHoursChangeResponse)}, nil
+}
+
 func (s *Server) ListCorrections(ctx context.Context, request gen.ListCorrectionsRequestObject) (gen.ListCorrectionsResponseObject, error) {
 	params := request.Params
 	filter := correction.Filter{EmployeeID: params.EmployeeID}
@@ -67,6 +75,16 @@ func toPreviewDayResponse(preview correction.PreviewDay) gen.PreviewDay {
 		StillIn:             preview.Day.StillIn,
 		Intervals:           mapSlice(preview.Day.Intervals, toIntervalResponse),
 		Marks:               mapSlice(preview.Marks, toMarkResponse),
+	}
+}
+
+func toHoursChangeResponse(change correction.HoursChange) gen.HoursChange {
+	return gen.HoursChange{
+		EmployeeID:          change.EmployeeID,
+		EmployeeName:        change.EmployeeName,
+		WorkDate:            types.Date{Time: change.WorkDate},
+		PreviousWorkedHours: timesheet.ConvertToHours(change.PreviousWorkedHundredths),
+		WorkedHours:         timesheet.ConvertToHours(change.WorkedHundredths),
 	}
 }
 

@@ -249,6 +249,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["corrections"],
       }),
+      previewVoids: build.mutation<PreviewVoidsApiResponse, PreviewVoidsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/corrections/preview-voids`,
+            method: "POST",
+            body: queryArg.voidsPreviewRequest,
+          }),
+          invalidatesTags: ["corrections"],
+        },
+      ),
       createPairingCode: build.mutation<
         CreatePairingCodeApiResponse,
         CreatePairingCodeApiArg
@@ -1247,6 +1257,11 @@ export type PreviewCorrectionApiResponse =
 export type PreviewCorrectionApiArg = {
   correctionRequest: CorrectionRequest;
 };
+export type PreviewVoidsApiResponse =
+  /** status 200 The changed days, newest first. */ VoidsPreview;
+export type PreviewVoidsApiArg = {
+  voidsPreviewRequest: VoidsPreviewRequest;
+};
 export type CreatePairingCodeApiResponse =
   /** status 201 The code to enter on the phone. */ PairingCode;
 export type CreatePairingCodeApiArg = {
@@ -2066,6 +2081,19 @@ export type CorrectionPreview = {
   markId: string;
   days: PreviewDay[];
 };
+export type HoursChange = {
+  employeeId: string;
+  employeeName: string;
+  workDate: string;
+  previousWorkedHours: number;
+  workedHours: number;
+};
+export type VoidsPreview = {
+  days: HoursChange[];
+};
+export type VoidsPreviewRequest = {
+  markIds: string[];
+};
 export type PairingCode = {
   id: string;
   code: string;
@@ -2780,6 +2808,7 @@ export const {
   useListCorrectionsQuery,
   useLazyListCorrectionsQuery,
   usePreviewCorrectionMutation,
+  usePreviewVoidsMutation,
   useCreatePairingCodeMutation,
   useCancelPairingCodeMutation,
   usePairDeviceMutation,

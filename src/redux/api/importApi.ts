@@ -1,3 +1,4 @@
+import type { HttpRequest } from '../../services/http';
 import { api, type ImportResult } from '.';
 import type { PickedImport } from '../../services/employees/import-files';
 
@@ -18,11 +19,15 @@ export const { useGetImportPreviewQuery, useCommitImportFileMutation } =
         providesTags: ['org'],
         keepUnusedDataFor: 0,
       }),
-      commitImportFile: build.mutation<ImportResult, PickedImport>({
-        query: ({ batchId, file }) => ({
+      commitImportFile: build.mutation<
+        ImportResult,
+        PickedImport & Pick<HttpRequest, 'onUploadProgress'>
+      >({
+        query: ({ batchId, file, onUploadProgress }) => ({
           url: '/employees/import/commit',
           method: 'POST',
           form: { fields: { batchId }, files: { file } },
+          onUploadProgress,
           timeoutMs: uploadTimeoutMs,
         }),
         invalidatesTags: ['employees', 'employeeDirectory', 'imports'],

@@ -11,6 +11,7 @@ import {
   type RegisterOrgRequest,
   type ResetPasswordRequest,
 } from '../api';
+import { employeeApi } from '../api/employeeApi';
 import type { AppThunk } from '../thunks';
 
 export interface SessionState {
@@ -42,6 +43,15 @@ const sessionSlice = createSlice({
         state.account = action.payload;
       }
     });
+    // The form gives way at once, so it cannot be sent again before `GET /me` answers.
+    builder.addMatcher(
+      employeeApi.endpoints.submitEnrollment.matchFulfilled,
+      (state, { payload }) => {
+        if (state.account) {
+          state.account.enrollment = payload;
+        }
+      },
+    );
     builder.addMatcher(
       api.endpoints.updateOrg.matchFulfilled,
       (state, { payload }) => {

@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useAccount } from '../../hooks/useAccount';
+import { useMarkEvents } from '../../hooks/useMarkEvents';
 import { useNow } from '../../hooks/useNow';
 import { useRealtimeEvent } from '../../hooks/useRealtimeEvent';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -81,8 +82,7 @@ export function AttendanceProvider({
   function invalidateMarks(): void {
     dispatch(api.util.invalidateTags(['marks']));
   }
-  useRealtimeEvent('mark:created', invalidateMarks);
-  useRealtimeEvent('mark:voided', invalidateMarks);
+  useMarkEvents(invalidateMarks);
   useRealtimeEvent('employee:changed', () =>
     dispatch(api.util.invalidateTags(['auth'])),
   );

@@ -3,12 +3,16 @@ import { proposeNextMark } from './propose-next-mark';
 const toInstant = (time: string | null) => time && `2027-01-13T${time}:00.000Z`;
 const nextDay = new Date('2027-01-14T12:00:00Z');
 
-function propose(pairs, now = nextDay) {
+function propose(pairs, now = nextDay, overnightEnabled = false) {
   const intervals = pairs.map(([start, end]) => ({
     in: toInstant(start),
     out: toInstant(end),
   }));
-  return proposeNextMark({ workDate: '2027-01-13', intervals }, 'UTC', now);
+  return proposeNextMark(
+    { workDate: '2027-01-13', intervals },
+    { timeZone: 'UTC', overnightEnabled },
+    now,
+  );
 }
 
 it.each([
@@ -25,4 +29,10 @@ it('proposes no future time', () => {
   const now = new Date('2027-01-13T10:15:40Z');
 
   expect(propose([['09:00', null]], now).at).toBe(toInstant('10:15'));
+});
+
+it('proposes an OUT after midnight when shifts can run past it', () => {
+  expect(propose([['22:00', null]], nextDay, true).at).toBe(
+    '2027-01-14T06:00:00.000Z',
+  );
 });

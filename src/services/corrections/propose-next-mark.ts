@@ -1,13 +1,17 @@
 import type { MarkType, ReportRow } from '../../redux/api';
 import { moment, type Moment } from '../../utils/moment';
+import type { WorkdayRules } from '../marks/mark-rules';
 
 const defaultShiftHours = 8;
 const defaultStartTime = '09:00';
 
-/** The starting values of "Add mark" on a day: within that day, and never in the future. */
+/**
+ * The starting values of "Add mark" on a day: never in the future, and within that
+ * day unless the mark can pair across midnight.
+ */
 export function proposeNextMark(
   { workDate, intervals }: Pick<ReportRow, 'workDate' | 'intervals'>,
-  timeZone: string,
+  { timeZone, overnightEnabled }: WorkdayRules,
   now: Date,
 ): { type: MarkType; at: string } {
   const date = moment.tz(workDate, timeZone);
@@ -17,7 +21,10 @@ export function proposeNextMark(
     at: Moment,
   ): { type: MarkType; at: string } {
     const earliest = date.clone().startOf('day');
-    const latest = moment.min(date.clone().endOf('day'), moment(now));
+    const latest =
+      overnightEnabled && type === 'out'
+        ? moment(now)
+        : moment.min(date.clone().endOf('day'), moment(now));
     const boundedAt = moment.max(earliest, moment.min(at, latest));
     return { type, at: boundedAt.startOf('minute').toISOString() };
   }

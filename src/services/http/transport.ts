@@ -22,6 +22,8 @@ export interface RequestOptions {
   responseType?: 'json' | 'text' | 'blob';
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** Reports the share of the body that has been sent, from 0 to 1. */
+  onUploadProgress?(fraction: number): void;
 }
 
 export interface HttpResponse<Data> {
@@ -46,7 +48,8 @@ export function createTransport(
   });
 
   return async <Data>(options: RequestOptions, token?: string) => {
-    const { url, method, params, body, form, signal } = options;
+    const { url, method, params, body, form, signal, onUploadProgress } =
+      options;
     const { responseType = 'json', timeoutMs = requestTimeoutMs } = options;
     const { status, data } = await client
       .request<Data>({
@@ -55,6 +58,9 @@ export function createTransport(
         params,
         signal,
         timeout: timeoutMs,
+        onUploadProgress:
+          onUploadProgress &&
+          (({ progress = 0 }) => onUploadProgress(progress)),
         // Without a responseType axios parses JSON, including the error of a text request.
         responseType: responseType === 'blob' ? 'blob' : undefined,
         data: form ? await createFormData(form, fileStorage) : body,

@@ -144,6 +144,26 @@ describe('to review', () => {
     ]);
   });
 
+  it('shows the resulting hours before a bulk void', async () => {
+    const day = {
+      employeeId: 'amara',
+      employeeName: 'Amara Okafor',
+      workDate: '2027-01-13',
+      previousWorkedHours: 7,
+      workedHours: 3,
+    };
+    renderCorrections([missingOut, lateMark], {
+      'POST /corrections/preview-voids': { days: [day] },
+    });
+    await pressButton('Select');
+    await pressButton('Select all');
+
+    await pressButton('Void');
+
+    expect(await screen.findByText('3.00 h')).toBeVisible();
+    expect(screen.getByText('13 Jan · Was 7.00 h')).toBeVisible();
+  });
+
   it('voids once a mark that is listed twice', async () => {
     const { api } = renderCorrections([
       lateMark,

@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 import { useStore } from 'react-redux';
-import { useRealtimeEvent } from '../../../hooks/useRealtimeEvent';
+import { useMarkEvents } from '../../../hooks/useMarkEvents';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { api, type LiveEntry, type MarkEvent } from '../../../redux/api';
@@ -105,8 +105,7 @@ export function useLiveBoard(): LiveBoardState {
       sortEntries();
     }, sortIntervalMs);
   }
-  useRealtimeEvent('mark:created', handleMarkEvent);
-  useRealtimeEvent('mark:voided', handleMarkEvent);
+  useMarkEvents(handleMarkEvent);
 
   return { date: date ?? today, sortedEntries, error, refetch };
 }

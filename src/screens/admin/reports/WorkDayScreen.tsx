@@ -24,7 +24,7 @@ import { proposeNextMark } from '../../../services/corrections/propose-next-mark
 import { CorrectionRow } from '../corrections/history/CorrectionRow';
 import { MarkActionsSheet } from '../corrections/MarkActionsSheet';
 import { OvernightRow } from '../settings/OvernightRow';
-import { DayCard } from './DayCard';
+import { DayHoursCard } from './DayHoursCard';
 import { getDayFaults } from './dayFaults';
 import { useWorkDay, type WorkDayDetails } from './useWorkDay';
 
@@ -36,14 +36,15 @@ export function WorkDayScreen({
   const { employeeId, employeeName, workDate } = route.params;
   const { t } = useTranslation(['reports', 'corrections']);
   const getErrorMessage = useErrorMessage();
-  const { timeZone, formatLongDate } = useDateFormat();
+  const { formatLongDate } = useDateFormat();
+  const { org } = useAccount();
   const { details, error, refetch } = useWorkDay(employeeId, workDate);
 
   function addMark({ day }: WorkDayDetails): void {
     navigation.navigate('CorrectMark', {
       action: 'add',
       employee: { id: employeeId, name: employeeName },
-      ...proposeNextMark(day, timeZone, new Date()),
+      ...proposeNextMark(day, org, new Date()),
     });
   }
 
@@ -108,7 +109,7 @@ function DaySections({
 
   return (
     <>
-      <DayCard day={day} />
+      <DayHoursCard day={day} />
       {faults.map(fault => (
         <Banner
           key={fault}

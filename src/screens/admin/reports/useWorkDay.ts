@@ -1,4 +1,4 @@
-import { useRealtimeEvent } from '../../../hooks/useRealtimeEvent';
+import { useMarkEvents } from '../../../hooks/useMarkEvents';
 import {
   useListCorrectionsQuery,
   useListMarksQuery,
@@ -47,8 +47,7 @@ export function useWorkDay(employeeId: string, workDate: string): WorkDayState {
       refetch();
     }
   }
-  useRealtimeEvent('mark:created', handleMarkEvent);
-  useRealtimeEvent('mark:voided', handleMarkEvent);
+  useMarkEvents(handleMarkEvent);
 
   const rows = rowsQuery.currentData?.items;
   const marks = marksQuery.currentData?.items;

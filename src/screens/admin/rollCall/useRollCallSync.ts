@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useRealtimeEvent } from '../../../hooks/useRealtimeEvent';
+import { useMarkEvents } from '../../../hooks/useMarkEvents';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useGetRollCallQuery, type MarkEvent } from '../../../redux/api';
 import { applyRollCallEvents } from '../../../redux/api/applyRollCallEvents';
@@ -27,6 +27,5 @@ export function useRollCallSync(): void {
       dispatch(applyRollCallEvents(pendingEvents.current.splice(0)));
     }, batchIntervalMs);
   }
-  useRealtimeEvent('mark:created', handleMarkEvent);
-  useRealtimeEvent('mark:voided', handleMarkEvent);
+  useMarkEvents(handleMarkEvent);
 }

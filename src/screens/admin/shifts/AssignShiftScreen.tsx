@@ -4,12 +4,10 @@ import { Button } from '../../../components/buttons/Button';
 import { useToast } from '../../../components/feedback/Toast';
 import { Screen } from '../../../components/layout/Screen';
 import { TitleBar } from '../../../components/layout/TitleBar';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useShiftText } from '../../../hooks/useShiftText';
 import type { ScreenProps } from '../../../navigation/types';
+import { AssignmentSheet } from './AssignmentSheet';
 import { EmployeeChecklist } from './EmployeeChecklist';
-import { FromDateField } from './FromDateField';
-import { useShiftAssignment } from './useShiftAssignment';
 
 export function AssignShiftScreen({
   navigation,
@@ -22,18 +20,15 @@ export function AssignShiftScreen({
     new Set(),
   );
   const [isConfirming, setIsConfirming] = useState(false);
-  const assignment = useShiftAssignment();
   const shift = route.params?.shift;
   const actionLabel = t(shift ? 'assign.submit' : 'assign.clearSubmit', {
     count: selectedIds.size,
   });
 
-  async function saveAndLeave(): Promise<void> {
-    if (await assignment.saveAssignment(shift?.id, [...selectedIds])) {
-      setIsConfirming(false);
-      showToast(t('common:saved'));
-      navigation.goBack();
-    }
+  function leaveScreen(): void {
+    setIsConfirming(false);
+    showToast(t('common:saved'));
+    navigation.goBack();
   }
 
   return (
@@ -57,21 +52,18 @@ export function AssignShiftScreen({
       />
       <EmployeeChecklist selectedIds={selectedIds} onChange={setSelectedIds} />
       {isConfirming && (
-        <ConfirmSheet
+        <AssignmentSheet
           title={actionLabel}
           description={
             shift
               ? t('assign.description', { name: shift.name })
               : t('assign.clearDescription')
           }
-          confirmLabel={t('common:save')}
-          isBusy={assignment.isSaving}
-          errorMessage={assignment.errorMessage}
-          onConfirm={saveAndLeave}
+          employeeIds={[...selectedIds]}
+          initialShift={shift}
+          onSaved={leaveScreen}
           onClose={() => setIsConfirming(false)}
-        >
-          <FromDateField date={assignment.from} onChange={assignment.setFrom} />
-        </ConfirmSheet>
+        />
       )}
     </Screen>
   );

@@ -114,3 +114,14 @@ it('opens the home screen on approval', async () => {
 
   expect(screen.getByRole('button', { name: 'Clock in' })).toBeVisible();
 });
+
+it('shows a sent enrollment as pending although the account cannot be refreshed', async () => {
+  const { api } = await renderEnrollment(null, {
+    'POST /enrollments': createUnlinkedAccount('pending').enrollment,
+  });
+  api.routes['GET /me'] = createNetworkError();
+
+  await enroll();
+
+  expect(screen.getByText('Pending approval')).toBeVisible();
+});

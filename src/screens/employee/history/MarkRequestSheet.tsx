@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components/feedback/Toast';
 import { ReasonField } from '../../../components/inputs/ReasonField';
 import { FormSheet } from '../../../components/sheets/FormSheet';
+import { useAccount } from '../../../hooks/useAccount';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import {
@@ -39,7 +40,8 @@ export function MarkRequestSheet({
 }: MarkRequestSheetProps): ReactElement {
   const { t } = useTranslation('markRequests');
   const showToast = useToast();
-  const { formatLongDate, timeZone } = useDateFormat();
+  const { formatLongDate } = useDateFormat();
+  const { org } = useAccount();
   const { employee } = useAttendance();
   const [createRequest] = useCreateMarkRequestMutation();
   const draft: CorrectionDraft = {
@@ -47,7 +49,7 @@ export function MarkRequestSheet({
     employee,
     ...proposeNextMark(
       { workDate, intervals: day?.intervals ?? [] },
-      timeZone,
+      org,
       new Date(),
     ),
   };

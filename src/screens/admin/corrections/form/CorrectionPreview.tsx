@@ -13,7 +13,7 @@ import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import type { CorrectionRequest, PreviewDay } from '../../../../redux/api';
 import { useGetCorrectionPreviewQuery } from '../../../../redux/api/correctionApi';
 import { useThemeColors } from '../../../../themes';
-import { DayCard } from '../../reports/DayCard';
+import { DayHoursCard } from '../../reports/DayHoursCard';
 
 interface CorrectionPreviewProps {
   /** Undefined while the form is incomplete. */
@@ -72,7 +72,7 @@ function ChangedDay({ day }: { day: PreviewDay }): ReactElement {
 
   return (
     <Section title={t('preview.title')} detail={formatLongDate(day.workDate)}>
-      <DayCard day={day} badge={<Badge label={change} />} />
+      <DayHoursCard day={day} badge={<Badge label={change} />} />
       {validMarks.length > 0 && (
         <Card isList>
           {validMarks.map(mark => (

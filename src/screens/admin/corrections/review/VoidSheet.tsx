@@ -8,6 +8,7 @@ import { reasonSchema } from '../../../../utils/fieldSchemas';
 import { useReasonSuggestions } from '../form/useReasonSuggestions';
 import type { DecisionSheetProps } from './AcceptSheet';
 import { useReviewDecision } from './useReviewDecision';
+import { VoidsPreview } from './VoidsPreview';
 
 const schema = Joi.object<{ reason: string }>({ reason: reasonSchema });
 
@@ -48,6 +49,7 @@ export function VoidSheet({
         name="reason"
         suggestions={suggestions}
       />
+      <VoidsPreview markIds={distinctItems.map(({ mark }) => mark.id)} />
     </FormSheet>
   );
 }

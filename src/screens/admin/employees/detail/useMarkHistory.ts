@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useRealtimeEvent } from '../../../../hooks/useRealtimeEvent';
+import { useMarkEvents } from '../../../../hooks/useMarkEvents';
 import {
   useListMarksQuery,
   useListReportRowsQuery,
@@ -64,8 +64,7 @@ export function useMarkHistory(
     }
   }
 
-  useRealtimeEvent('mark:created', handleMarkEvent);
-  useRealtimeEvent('mark:voided', handleMarkEvent);
+  useMarkEvents(handleMarkEvent);
 
   return { days, error: marksQuery.error ?? hoursQuery.error, refetch };
 }

@@ -22,6 +22,7 @@ import type { ImportRow } from '../../../../redux/api';
 import { useGetImportPreviewQuery } from '../../../../redux/api/importApi';
 import type { PickedImport } from '../../../../services/employees/import-files';
 import { sizes, spacing } from '../../../../themes';
+import { ImportProgress } from './ImportProgress';
 import { ImportRowList } from './ImportRowList';
 import { useFileErrorMessage } from './useFileErrorMessage';
 import { useImportCommit } from './useImportCommit';
@@ -44,6 +45,7 @@ export function ImportPreview({
   const {
     commit,
     isCommitting,
+    uploadedFraction,
     error: commitError,
   } = useImportCommit(pickedImport, onPinsIssued);
   const {
@@ -57,6 +59,9 @@ export function ImportPreview({
     preview?.rows.length ?? (fileErrorMessage ? undefined : estimatedRowCount);
 
   function renderBody(): ReactElement {
+    if (isCommitting) {
+      return <ImportProgress uploadedFraction={uploadedFraction} />;
+    }
     if (commitError) {
       return (
         <ScrollContent>

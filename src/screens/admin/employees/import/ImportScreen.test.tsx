@@ -175,3 +175,20 @@ it('issues the PINs of a recent import again', async () => {
 
   expect(await screen.findByText('481907')).toBeVisible();
 });
+
+it.each([
+  [0.4, 'Sending the file: 40%'],
+  [1, 'Adding everyone and issuing PINs'],
+])(
+  'shows the progress of a commit that is %d uploaded',
+  async (fraction, text) => {
+    const { api } = await renderPickedFile({
+      [commitRoute]: () => new Promise(() => {}),
+    });
+    await pressButton('Import 1 employee');
+
+    act(() => api.getRequests(commitRoute)[0].onUploadProgress(fraction));
+
+    expect(screen.getByText(text)).toBeVisible();
+  },
+);

@@ -10,6 +10,7 @@ import { isApiError } from '../../../../services/http';
 interface ImportCommit {
   commit(): Promise<void>;
   isCommitting: boolean;
+  uploadedFraction: number;
   error: unknown;
 }
 
@@ -21,11 +22,16 @@ export function useImportCommit(
   const [commitFile] = useCommitImportFileMutation();
   const [reissuePins] = useReissueImportPinsMutation();
   const [isCommitting, setIsCommitting] = useState(false);
+  const [uploadedFraction, setUploadedFraction] = useState(0);
   const [error, setError] = useState<unknown>();
 
   async function requestRows(): Promise<ImportRow[]> {
     try {
-      return (await commitFile(pickedImport).unwrap()).rows;
+      const request = {
+        ...pickedImport,
+        onUploadProgress: setUploadedFraction,
+      };
+      return (await commitFile(request).unwrap()).rows;
     } catch (commitError) {
       if (
         isApiError(commitError) &&
@@ -38,6 +44,7 @@ export function useImportCommit(
   }
 
   async function commit(): Promise<void> {
+    setUploadedFraction(0);
     setIsCommitting(true);
     try {
       onPinsIssued(await requestRows());
@@ -48,5 +55,5 @@ export function useImportCommit(
     }
   }
 
-  return { commit, isCommitting, error };
+  return { commit, isCommitting, uploadedFraction, error };
 }

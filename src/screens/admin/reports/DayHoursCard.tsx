@@ -5,13 +5,13 @@ import type { WorkDay } from './dayFaults';
 import { DaySpan } from './DaySpan';
 import { HoursFigure } from './HoursFigure';
 
-interface DayCardProps {
+interface DayHoursCardProps {
   day: WorkDay;
   badge?: ReactNode;
 }
 
 /** One day's hours, timeline, first in and last out. */
-export function DayCard({ day, badge }: DayCardProps): ReactElement {
+export function DayHoursCard({ day, badge }: DayHoursCardProps): ReactElement {
   return (
     <Card>
       <HoursFigure hours={day.workedHours}>{badge}</HoursFigure>
