@@ -1,5 +1,5 @@
-import { openTab, recordDay } from './support/attendance';
-import { pressButton } from './support/buttons';
+import { recordDay } from './support/attendance';
+import { pressButton, openTab } from './support/buttons';
 import { expect, test } from './support/fixtures';
 
 test('a changed time is previewed, saved and kept on the day', async ({

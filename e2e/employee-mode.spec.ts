@@ -1,10 +1,9 @@
-import { pressButton } from './support/buttons';
+import { pressButton, openTab } from './support/buttons';
 import {
   createEmployeeLogin,
   createLogin,
   fillEnrollmentForm,
   openJoinForm,
-  openTab,
   shiftClock,
   submitJoinForm,
 } from './support/employeeMode';
@@ -36,8 +35,8 @@ test('check 8: an employee enrolls, is pending, and gets the clock button on app
   await expect(getButton(phone, 'Clock in')).toBeHidden();
 
   const adminPhone = await openPhone({ signedInAs: org.admin });
-  await openTab(adminPhone, 'Employees');
-  await openTab(adminPhone, 'Pending approval');
+  await openTab(adminPhone.page, 'Employees');
+  await openTab(adminPhone.page, 'Pending approval');
   await pressButton(adminPhone.page, 'Approve');
 
   await expect(getButton(phone, 'Clock in')).toBeVisible();
@@ -142,7 +141,7 @@ test('an approved request closes a forgotten OUT', async ({
   await phone.page.getByText('No clock-out on').click();
   await phone.page.getByText('I forgot').click();
   await pressButton(phone.page, 'Send request');
-  await openTab(phone, 'History');
+  await openTab(phone.page, 'History');
   if (new Date(org.getDate()).getUTCDay() === 1) {
     // Yesterday was the Sunday of the previous week.
     await pressButton(phone.page, 'Earlier');
@@ -150,7 +149,7 @@ test('an approved request closes a forgotten OUT', async ({
   await expectText(phone, 'Request pending');
 
   const adminPhone = await openPhone({ signedInAs: org.admin });
-  await openTab(adminPhone, 'Corrections');
+  await openTab(adminPhone.page, 'Corrections');
   await pressButton(adminPhone.page, 'Approve');
 
   await expectText(phone, 'Request approved');

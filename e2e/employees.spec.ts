@@ -1,5 +1,4 @@
-import { pressButton, pressSheetButton } from './support/buttons';
-import { openEmployeesTab } from './support/employees';
+import { pressButton, pressSheetButton, openTab } from './support/buttons';
 import { expect, test } from './support/fixtures';
 
 test('an added employee appears in the list after the PIN is shown', async ({
@@ -7,7 +6,7 @@ test('an added employee appears in the list after the PIN is shown', async ({
   openPhone,
 }) => {
   const { page } = await openPhone({ signedInAs: org.admin });
-  await openEmployeesTab(page);
+  await openTab(page, 'Employees');
   await pressButton(page, 'Add employee');
   await page.getByLabel('Full name').fill('Amara Okafor');
   await page.getByLabel('Employee code').fill('0042');
@@ -23,7 +22,7 @@ test('an added employee appears in the list after the PIN is shown', async ({
 
 test('leaving a changed form asks first', async ({ org, openPhone }) => {
   const { page } = await openPhone({ signedInAs: org.admin });
-  await openEmployeesTab(page);
+  await openTab(page, 'Employees');
   await pressButton(page, 'Add employee');
   await page.getByLabel('Full name').fill('Amara');
 
@@ -36,7 +35,7 @@ test('leaving a changed form asks first', async ({ org, openPhone }) => {
 test('an edit shows in the detail', async ({ org, openPhone }) => {
   await org.createEmployee({ name: 'Amara Okafor' });
   const { page } = await openPhone({ signedInAs: org.admin });
-  await openEmployeesTab(page);
+  await openTab(page, 'Employees');
   await page.getByRole('button', { name: 'Amara Okafor 1001' }).click();
   await pressButton(page, 'Edit');
 
@@ -51,7 +50,7 @@ test("another administrator's change appears without a refresh", async ({
   openPhone,
 }) => {
   const { page } = await openPhone({ signedInAs: org.admin });
-  await openEmployeesTab(page);
+  await openTab(page, 'Employees');
   await expect(
     page.getByRole('button', { name: 'Import from CSV' }),
   ).toBeVisible();

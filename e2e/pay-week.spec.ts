@@ -1,10 +1,6 @@
 import { recordDay } from './support/attendance';
-import { pressButton } from './support/buttons';
-import {
-  createEmployeeLogin,
-  fillField,
-  openTab,
-} from './support/employeeMode';
+import { pressButton, openTab } from './support/buttons';
+import { createEmployeeLogin, fillField } from './support/employeeMode';
 import { expect, test } from './support/fixtures';
 import { addWorkedDays, startWeekToday } from './support/shifts';
 import { expectText } from './support/station';
@@ -48,7 +44,7 @@ test('a week runs from shifts to a locked export', async ({
     await recordDay(org, station, amara, ['09:00'], 1);
     await recordDay(org, station, jonas, ['09:04', '17:04'], 2);
 
-    await openTab(admin, 'Reports');
+    await openTab(admin.page, 'Reports');
     await expectText(admin, '09:20 – 18:00 · 20 min late');
     await expectText(admin, '09:04 – 17:04');
   });
@@ -59,17 +55,17 @@ test('a week runs from shifts to a locked export', async ({
     await fillField(phone, 'Time', '17:30');
     await phone.page.getByText('I forgot').click();
     await pressButton(phone.page, 'Send request');
-    await openTab(phone, 'History');
+    await openTab(phone.page, 'History');
     await pressButton(phone.page, 'Earlier');
     await expectText(phone, 'Day · 09:00 – 17:00 · 20 min late');
 
-    await openTab(admin, 'Corrections');
+    await openTab(admin.page, 'Corrections');
     await pressButton(admin.page, 'Approve');
     await expectText(phone, 'Request approved');
   });
 
   await test.step('the week is locked and a late mark waits', async () => {
-    await openTab(admin, 'Reports');
+    await openTab(admin.page, 'Reports');
     await pressButton(admin.page, 'Pay period');
     await expectText(admin, '5 days · 40.00 + 4.17 overtime');
     await pressButton(admin.page, 'Lock');

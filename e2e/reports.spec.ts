@@ -1,5 +1,5 @@
-import { openTab, recordDay } from './support/attendance';
-import { pressButton } from './support/buttons';
+import { recordDay } from './support/attendance';
+import { pressButton, openTab } from './support/buttons';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 9: the export shows 8.50 hours and is shared', async ({

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { OrgClient } from '../../dev/api/OrgClient';
-import { openTab, recordDay } from '../support/attendance';
-import { pressButton } from '../support/buttons';
+import { recordDay } from '../support/attendance';
+import { pressButton, openTab } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 
 const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Castellanos';

@@ -1,11 +1,10 @@
 import type { OrgClient } from '../../dev/api/OrgClient';
-import { pressButton } from '../support/buttons';
+import { pressButton, openTab } from '../support/buttons';
 import {
   captureText,
   createEmployeeLogin,
   fillField,
   LONG_NAME,
-  openTab,
   shiftClock,
 } from '../support/employeeMode';
 import { test } from '../support/fixtures';
@@ -39,7 +38,7 @@ async function addWeek(org: OrgClient, employee: { id: string }) {
 
 /** Opens History at the week that holds the day `daysAgo`. */
 async function openWeek(phone: Phone, org: OrgClient, daysAgo: number) {
-  await openTab(phone, 'History');
+  await openTab(phone.page, 'History');
   const daysSinceMonday = (new Date(org.getDate()).getUTCDay() + 6) % 7;
   if (daysAgo > daysSinceMonday) {
     await pressButton(phone.page, 'Earlier');
@@ -63,7 +62,7 @@ test('a week with a correction request', async ({ org, openPhone }) => {
   await captureText(phone, 'Request pending', 'request-pending');
 
   const adminPhone = await openPhone({ signedInAs: org.admin });
-  await openTab(adminPhone, 'Corrections');
+  await openTab(adminPhone.page, 'Corrections');
   await captureText(adminPhone, 'The day goes from', 'request-review');
   await pressButton(adminPhone.page, 'Decline');
   await adminPhone.page.getByText('The time is wrong').click();
@@ -98,7 +97,7 @@ test('loading and errors', async ({ org, openPhone }) => {
   await captureText(phone, 'History', 'today-loading');
   await releaseRequests();
   await expectText(phone, 'Not clocked in yet');
-  await openTab(phone, 'History');
+  await openTab(phone.page, 'History');
   await phone.failRequests('GET /marks');
   await pressButton(phone.page, 'Earlier');
   await pressButton(phone.page, 'Earlier');

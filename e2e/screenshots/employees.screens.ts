@@ -1,6 +1,5 @@
 import type { OrgClient } from '../../dev/api/OrgClient';
-import { pressButton, pressSheetButton } from '../support/buttons';
-import { openEmployeesTab } from '../support/employees';
+import { pressButton, pressSheetButton, openTab } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 
 const longName = 'María de los Ángeles Fernández-Montgomery y Villaverde';
@@ -35,14 +34,14 @@ async function createDirectory(org: OrgClient) {
 test('empty, loading and failed list', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   const releaseRequests = await phone.holdRequests('GET /employees');
-  await openEmployeesTab(phone.page);
+  await openTab(phone.page, 'Employees');
   await phone.captureScreen('list-loading');
   await releaseRequests();
   await expect(phone.page.getByText(/^Bring everyone in/)).toBeVisible();
   await phone.captureScreen('list-empty');
   await phone.failRequests('GET /employees');
   await phone.restart();
-  await openEmployeesTab(phone.page);
+  await openTab(phone.page, 'Employees');
   await expect(phone.page.getByText('Couldn’t load this')).toBeVisible();
   await phone.captureScreen('list-error');
 });
@@ -51,7 +50,7 @@ test('list', async ({ org, openPhone }) => {
   await createDirectory(org);
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
-  await openEmployeesTab(page);
+  await openTab(page, 'Employees');
   await expect(page.getByText('6 active')).toBeVisible();
   await phone.captureScreen('list');
   await pressButton(page, 'All sites');
@@ -65,7 +64,7 @@ test('form', async ({ org, openPhone }) => {
   await createDirectory(org);
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
-  await openEmployeesTab(page);
+  await openTab(page, 'Employees');
   await pressButton(page, 'Add employee');
   await phone.captureScreen('form');
   await pressButton(page, 'Add employee');
@@ -96,7 +95,7 @@ test('detail with history', async ({ org, openPhone }) => {
   await station.recordMark(amara);
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
-  await openEmployeesTab(page);
+  await openTab(page, 'Employees');
   await page.getByRole('button', { name: 'Amara Okafor 1001' }).click();
   await expect(page.getByText('8.50 h')).toBeVisible();
   await phone.captureScreen('detail');
@@ -115,7 +114,7 @@ test('detail of an inactive employee without marks', async ({
 }) => {
   await createDirectory(org);
   const phone = await openPhone({ signedInAs: org.admin });
-  await openEmployeesTab(phone.page);
+  await openTab(phone.page, 'Employees');
   await phone.page.getByRole('button', { name: longName }).click();
   await expect(phone.page.getByText('No marks in this range')).toBeVisible();
   await phone.captureScreen('detail-inactive');
@@ -131,7 +130,7 @@ test('edit form', async ({ org, openPhone }) => {
   await createDirectory(org);
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
-  await openEmployeesTab(page);
+  await openTab(page, 'Employees');
   await page.getByRole('button', { name: 'Amara Okafor 1001' }).click();
   await pressButton(page, 'Edit');
   await phone.captureScreen('edit', { includeTablet: true });

@@ -1,11 +1,10 @@
-import { pressButton } from '../support/buttons';
+import { pressButton, openTab } from '../support/buttons';
 import {
   captureText,
   createLogin,
   fillEnrollmentForm,
   LONG_NAME,
   openJoinForm,
-  openTab,
   submitJoinForm,
 } from '../support/employeeMode';
 import { test } from '../support/fixtures';
@@ -36,8 +35,8 @@ test('joining and enrolling', async ({ org, openPhone }) => {
 
 test('approving', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
-  await openTab(phone, 'Employees');
-  await openTab(phone, 'Pending approval');
+  await openTab(phone.page, 'Employees');
+  await openTab(phone.page, 'Pending approval');
   await captureText(phone, 'Nobody is waiting', 'approval-empty');
   const employee = await org.createEmployee({ name: 'Amara Okafor' });
   await org.enroll(createLogin(), { ...employee, pin: '9753' });

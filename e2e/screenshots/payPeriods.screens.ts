@@ -1,5 +1,5 @@
-import { pressButton } from '../support/buttons';
-import { captureText, LONG_NAME, openTab } from '../support/employeeMode';
+import { pressButton, openTab } from '../support/buttons';
+import { captureText, LONG_NAME } from '../support/employeeMode';
 import { expect, test } from '../support/fixtures';
 import { addWorkedDays, startWeekToday, waitForSheet } from '../support/shifts';
 
@@ -24,7 +24,7 @@ test('a pay period', async ({ org, openPhone }) => {
   );
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
-  await openTab(phone, 'Reports');
+  await openTab(phone.page, 'Reports');
   await pressButton(phone.page, 'Pay period');
   await captureText(phone, 'Not locked', 'without-overtime');
   await pressButton(phone.page, 'Overtime off');
@@ -57,7 +57,7 @@ test('a pay period', async ({ org, openPhone }) => {
 
 test('a pay period without data', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
-  await openTab(phone, 'Reports');
+  await openTab(phone.page, 'Reports');
   const releaseRows = await phone.holdRequests('GET /pay-periods');
   await pressButton(phone.page, 'Pay period');
   await phone.captureScreen('loading');
@@ -70,7 +70,7 @@ test('a pay period without data', async ({ org, openPhone }) => {
 test('a pay period that fails to load', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   await phone.failRequests('GET /pay-periods');
-  await openTab(phone, 'Reports');
+  await openTab(phone.page, 'Reports');
   await pressButton(phone.page, 'Pay period');
   await captureText(phone, 'Try again', 'error');
 });

@@ -1,11 +1,10 @@
 import type { AuthSession } from '../../src/redux/api/endpoints.gen';
-import { pressButton } from '../support/buttons';
+import { pressButton, openTab } from '../support/buttons';
 import {
   captureText,
   createEmployeeLogin,
   fillField,
   openJoinForm,
-  openTab,
   submitJoinForm,
 } from '../support/employeeMode';
 import { test } from '../support/fixtures';
@@ -109,7 +108,7 @@ test('marks whose photos are deleted', async ({ api, org, openPhone }) => {
     .withToken(accessToken)
     .post('/auth/delete-account', { currentPassword: login.password });
   const phone = await openPhone({ signedInAs: org.admin });
-  await openTab(phone, 'Corrections');
+  await openTab(phone.page, 'Corrections');
   await captureText(phone, 'Photo deleted', 'photo-deleted-review');
   await phone.page.getByRole('tab', { name: 'Photos' }).click();
   await captureText(phone, 'Ravi Menon', 'photo-deleted-grid');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createDemoOrg } from '../../dev/demo/createDemoOrg';
-import { openTab, recordDay } from '../support/attendance';
-import { pressButton } from '../support/buttons';
+import { recordDay } from '../support/attendance';
+import { pressButton, openTab } from '../support/buttons';
 import { getServiceUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 

@@ -1,12 +1,11 @@
 import moment from 'moment-timezone';
 import { recordDay } from '../support/attendance';
-import { pressButton } from '../support/buttons';
+import { pressButton, openTab } from '../support/buttons';
 import {
   captureText,
   createEmployeeLogin,
   fillField,
   LONG_NAME,
-  openTab,
 } from '../support/employeeMode';
 import { test } from '../support/fixtures';
 import { addWorkedDays, startWeekToday, waitForSheet } from '../support/shifts';
@@ -96,9 +95,9 @@ test('shifts on Live, reports and the employee detail', async ({
   }
   const phone = await openPhone({ signedInAs: org.admin });
   await captureText(phone, 'Not arrived', 'live');
-  await openTab(phone, 'Reports');
+  await openTab(phone.page, 'Reports');
   await captureText(phone, 'still in', 'report');
-  await openTab(phone, 'Live');
+  await openTab(phone.page, 'Live');
   await phone.page.getByText('1 not arrived').click();
   await phone.captureScreen('live-filtered');
   await phone.page.getByRole('button', { name: 'Jonas Berg' }).click();
@@ -126,7 +125,7 @@ test('shifts on the employee’s day cards', async ({ org, openPhone }) => {
   await addWorkedDays(org, employee, ['08:57', '17:03'], [7, 5, 4]);
   await addWorkedDays(org, employee, ['09:18', '17:00'], [6]);
   const phone = await openPhone({ signedInAs: login });
-  await openTab(phone, 'History');
+  await openTab(phone.page, 'History');
   await pressButton(phone.page, 'Earlier');
   await captureText(phone, '18 min late', 'day-cards');
 });

@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
 import type { EmployeeWithPin, OrgClient } from '../../dev/api/OrgClient';
 import type { StationClient } from '../../dev/api/StationClient';
-
-export function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
-}
 
 /** Uploads a station's marks at the local `times` (HH:mm) of one day. */
 export async function recordDay(

@@ -11,3 +11,7 @@ export function pressButton(
 export function pressSheetButton(page: Page, name: string): Promise<void> {
   return pressButton(page.getByRole('dialog'), name);
 }
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}

@@ -37,10 +37,6 @@ export function fillField(
     .fill(value);
 }
 
-export function openTab(phone: Phone, name: string): Promise<void> {
-  return phone.page.getByRole('tab', { name }).click();
-}
-
 export async function openJoinForm(phone: Phone): Promise<void> {
   await pressButton(phone.page, 'Sign in');
   await pressButton(phone.page, 'Join your organisation');

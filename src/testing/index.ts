@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './buttons';
 export * from './createTestStore';
 export * from './employees';
 export * from './fakeAdapters';

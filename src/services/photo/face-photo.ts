@@ -4,7 +4,7 @@ import type {
   PlatformAdapters,
 } from '../../platform/types';
 
-export const photoWidth = 480;
+const photoWidth = 480;
 /** How long the camera must show exactly one face before the photo is taken. */
 export const steadyFaceDurationMs = 300;
 

@@ -1,5 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createNetworkError, mockApi, renderScreen } from '../../../testing';
+import {
+  createNetworkError,
+  mockApi,
+  renderScreen,
+  pressButton,
+} from '../../../testing';
 import { ApiKeysScreen } from './ApiKeysScreen';
 
 const payrollKey = {
@@ -20,10 +25,6 @@ function renderKeys(keys, routes = {}) {
     ...routes,
   });
   return renderScreen(ApiKeysScreen, { api });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function createKey() {

@@ -5,6 +5,7 @@ import {
   createPage,
   mockApi,
   renderScreen,
+  pressButton,
 } from '../../../testing';
 import { CorrectionsScreen } from './CorrectionsScreen';
 
@@ -40,11 +41,6 @@ function renderCorrections(items, routes = {}) {
     ...routes,
   });
   return { api, ...renderScreen(CorrectionsScreen, { api }) };
-}
-
-/** Presses the last match, which is the one in an open sheet. */
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 function getDecisions(api) {

@@ -4,6 +4,7 @@ import {
   createNetworkError,
   mockApi,
   renderScreen,
+  pressButton,
 } from '../../../testing';
 import { createDevice } from '../../../testing/devices';
 import { DevicesScreen } from './DevicesScreen';
@@ -27,10 +28,6 @@ function renderDevices(
   act(() => realtime.connect(async () => 'token'));
   act(() => api.emitEvent('ready'));
   return api;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function requestPairingCode() {

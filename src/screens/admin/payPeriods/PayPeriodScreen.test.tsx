@@ -5,6 +5,7 @@ import {
   createPage,
   mockApi,
   renderScreen,
+  pressButton,
 } from '../../../testing';
 import { LockHistoryScreen } from './LockHistoryScreen';
 import { PayPeriodScreen } from './PayPeriodScreen';
@@ -53,10 +54,6 @@ function renderPayPeriod(routes = {}, orgSettings = {}) {
   });
   renderScreen(PayPeriodScreen, { api, account });
   return api;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function waitForBody(api, route) {

@@ -5,6 +5,7 @@ import {
   createNetworkError,
   mockApi,
   renderScreen,
+  pressButton,
 } from '../../../testing';
 import { LiveScreen } from '../live/LiveScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -25,10 +26,6 @@ function renderAsAdmin(component, orgFields = {}, routes = {}) {
     api,
     account: createAccount({ org: { ...org } }),
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function chooseRetention(label) {

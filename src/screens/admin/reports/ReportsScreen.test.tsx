@@ -5,6 +5,7 @@ import {
   createPage,
   mockApi,
   renderScreen,
+  pressButton,
 } from '../../../testing';
 import { createReportRow } from '../../../testing/reports';
 import { ReportsScreen } from './ReportsScreen';
@@ -32,10 +33,6 @@ function renderReports(rows = [createReportRow()], routes = {}) {
   const adapters = createFakeAdapters();
   const { onNavigate } = renderScreen(ReportsScreen, { api, adapters });
   return { api, adapters, onNavigate };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function pickRange(from: string, to: string) {

@@ -5,6 +5,7 @@ import {
   createNetworkError,
   mockApi,
   renderScreen,
+  pressButton,
 } from '../../../testing';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -17,10 +18,6 @@ function renderSettings(routes = {}) {
     ...routes,
   });
   return renderScreen(SettingsScreen, { api });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 const overnightSwitch = { name: /Shifts can run past midnight/ };

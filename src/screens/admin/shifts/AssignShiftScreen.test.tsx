@@ -6,6 +6,7 @@ import {
   createShift,
   mockApi,
   renderScreen,
+  pressButton,
 } from '../../../testing';
 import { AssignShiftScreen } from './AssignShiftScreen';
 import { EmployeeShiftRow } from './EmployeeShiftRow';
@@ -33,10 +34,6 @@ function createApi(routes = {}) {
     'POST /shift-assignments': '',
     ...routes,
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function waitForAssignment(api) {

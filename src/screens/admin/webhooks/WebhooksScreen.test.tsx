@@ -4,6 +4,7 @@ import {
   createNetworkError,
   mockApi,
   renderScreen,
+  pressButton,
 } from '../../../testing';
 import { WebhookDetailScreen } from './WebhookDetailScreen';
 import { WebhookFormScreen } from './WebhookFormScreen';
@@ -35,10 +36,6 @@ function renderWithApi(component, routes = {}, params = undefined) {
     ...routes,
   });
   return renderScreen(component, { api, params });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitUrl(text: string) {

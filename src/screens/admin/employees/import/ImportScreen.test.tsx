@@ -5,6 +5,7 @@ import {
   createPage,
   mockApi,
   renderScreen,
+  pressButton,
 } from '../../../../testing';
 import { ImportScreen } from './ImportScreen';
 
@@ -28,11 +29,6 @@ const airportRow = {
 const rejectedRow = { ...airportRow, errorCode: 'unknown_site' };
 const preview = { accepted: 1, rejected: 1, rows: [validRow, rejectedRow] };
 const issuedRow = { ...validRow, temporaryPin: '481907' };
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function renderPickedFile(routes = {}, sizeBytes = 100) {
   const api = mockApi({

@@ -1,0 +1,12 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for an enabled button and presses it. Of several, the last is the one in an open sheet. */
+export async function pressButton(name: string | RegExp) {
+  const buttons = await screen.findAllByRole('button', {
+    name,
+    disabled: false,
+  });
+  await act(async () => {
+    fireEvent.press(buttons.at(-1));
+  });
+}
