@@ -17,6 +17,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../navigation/types';
 import {
   useCreateSiteMutation,
+  useLazyGetMeQuery,
   useRenameSiteMutation,
   type Site,
 } from '../../../redux/api';
