@@ -53,7 +53,6 @@ export function PagedList<Item>({
   emptyState,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
-  const { t } = useTranslation('common');
   const getErrorMessage = useErrorMessage();
   const errorMessage =
     query.error && !query.isFetching ? getErrorMessage(query.error) : undefined;
