@@ -36,25 +36,31 @@ export function ListRow({
       {icon && <Icon icon={icon} color={color} />}
       {leading}
       <View style={styles.titles}>
-        <Typography variant="bodyStrong" color={color} numberOfLines={2}>
-          {title}
-        </Typography>
+        <View style={styles.line}>
+          <Typography
+            variant="bodyStrong"
+            color={color}
+            numberOfLines={2}
+            style={styles.text}
+          >
+            {title}
+          </Typography>
+          {value ? (
+            <Typography
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.text}
+            >
+              {value}
+            </Typography>
+          ) : null}
+        </View>
         {subtitle ? (
           <Typography variant="caption" color="textSecondary">
             {subtitle}
           </Typography>
         ) : null}
       </View>
-      {value ? (
-        <Typography
-          color="textSecondary"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Typography>
-      ) : null}
       {trailing}
       {onPress && trailing === undefined && (
         <Icon icon={ChevronRight} color="textSecondary" />
@@ -81,5 +87,12 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   titles: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the title moves below it.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  text: { flexShrink: 1 },
 });

@@ -49,10 +49,20 @@ export function EmployeeHeader(): ReactElement {
         />
       </Touchable>
       <View style={styles.texts}>
-        <Typography role="heading" variant="bodyStrong" numberOfLines={2}>
+        <Typography
+          role="heading"
+          variant="bodyStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {formatLongDate(today)}
         </Typography>
-        <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+        <Typography
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
           {describeStatus()}
         </Typography>
       </View>
