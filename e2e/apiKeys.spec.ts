@@ -28,3 +28,23 @@ test('acceptance check 11: a key reads attendance until it is revoked', async ({
   await expectText(phone, 'Key revoked');
   expect((await payroll.send('GET', '/api/v1/attendance')).status).toBe(401);
 });
+
+test('a tap beside the sheet keeps a new key on screen', async ({
+  org,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ signedInAs: org.admin });
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'API keys');
+  await pressButton(page, 'New API key');
+  await page.getByLabel('Label').fill('Payroll');
+  await pressButton(page, 'Create key');
+  const shareButton = page.getByRole('button', { name: 'Copy or share' });
+  await shareButton.click({ trial: true });
+
+  await page.mouse.click(10, 10);
+
+  // The click waits for the sheet to stop moving, and fails if it has closed.
+  await shareButton.click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
