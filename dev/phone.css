@@ -33,9 +33,8 @@ textarea {
   outline: none;
 }
 
-/* A phone never lays text out wider than its parent, and avoids a last line of one word. */
+/* A phone avoids a last line of one word. */
 :where([dir='auto']) {
-  max-width: 100%;
   text-wrap-style: pretty;
 }
 
