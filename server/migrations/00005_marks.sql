@@ -70,6 +70,8 @@ CREATE TABLE work_days (
     ends_with_in      boolean NOT NULL,
     closable_until    timestamptz,
     needs_review      boolean NOT NULL,
+    -- Hides the day from review only until its open IN becomes a missing OUT.
+    accepted_while_in boolean NOT NULL DEFAULT false,
     PRIMARY KEY (employee_id, work_date),
     FOREIGN KEY (org_id, employee_id) REFERENCES employees (org_id, id)
 );

@@ -33,6 +33,10 @@ var replaceDay = clause.OnConflict{
 			Column: clause.Column{Name: "needs_review"},
 			Value:  gorm.Expr("excluded.needs_review AND (work_days.needs_review OR work_days.intervals <> excluded.intervals)"),
 		},
+		clause.Assignment{
+			Column: clause.Column{Name: "accepted_while_in"},
+			Value:  gorm.Expr("work_days.accepted_while_in AND work_days.intervals = excluded.intervals"),
+		},
 	),
 }
 

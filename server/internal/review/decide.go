@@ -50,7 +50,7 @@ func (s *Service) Accept(ctx context.Context, admin access.Caller, targets []Tar
 			return nil, err
 		}
 		if target.Kind != FlaggedMark {
-			return nil, acceptDay(tx, accepted.EmployeeID, accepted.WorkDate)
+			return nil, acceptDay(tx, editor, accepted.WorkDate, s.clock.Now())
 		}
 		return acceptMark(tx, admin, editor, accepted, s.clock.Now())
 	})
@@ -129,9 +129,14 @@ func acceptMark(tx *gorm.DB, admin access.Caller, editor *mark.Editor, accepted 
 	return editor.Save(now)
 }
 
-func acceptDay(tx *gorm.DB, employeeID uuid.UUID, workDate time.Time) error {
-	result := tx.Exec("UPDATE work_days SET needs_review = false WHERE employee_id = ? AND work_date = ? AND needs_review",
-		employeeID, workDate)
+// acceptDay accepts the faults that the day has now. An IN that is still open is not yet one of them.
+func acceptDay(tx *gorm.DB, editor *mark.Editor, workDate, now time.Time) error {
+	employeeID := editor.Employee.ID
+	unaccepted := mark.QueryDays(tx, editor.Org.ID, editor.Rules, now).
+		Where("employee_id = ? AND work_date = ?", employeeID, workDate).Where(isUnacceptedSQL)
+	result := tx.Exec(`
+		UPDATE work_days SET needs_review = day.still_in, accepted_while_in = day.still_in
+		FROM (?) AS day WHERE work_days.employee_id = day.employee_id AND work_days.work_date = day.work_date`, unaccepted)
 	if result.Error != nil {
 		return fmt.Errorf("accept work day %s of employee %s: %w", workDate.Format(time.DateOnly), employeeID, result.Error)
 	}

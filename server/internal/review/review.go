@@ -26,6 +26,9 @@ const (
 	LongInterval Kind = "long_interval"
 )
 
+// isUnacceptedSQL is a condition on the rows of mark.QueryDays.
+const isUnacceptedSQL = "needs_review AND NOT (accepted_while_in AND still_in)"
+
 // Service lists and decides review items.
 type Service struct {
 	db    *gorm.DB
@@ -49,7 +52,7 @@ func QueryItems(db *gorm.DB, orgID uuid.UUID, filter mark.Filter, rules timeshee
 				WHEN missing_in THEN 'missing_in'
 				WHEN long_interval THEN 'long_interval'
 			END AS kind, work_date, employee_id, employee_id AS id`).
-		Where("needs_review")
+		Where(isUnacceptedSQL)
 	return db.Table("(? UNION ALL ?) AS items", flaggedMarks, faultyDays).Where("kind IS NOT NULL")
 }
 

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"daymark/server/internal/httpapi/gen"
 	"daymark/server/internal/testutil"
@@ -145,6 +146,34 @@ func TestDecideReviewItems_AcceptedDayReturnsWhenItsMarksChange(t *testing.T) {
 	decideAll(marker, "accept")
 
 	marker.MarkAt("03 22:00")
+
+	assert.Len(t, listItems(marker), 1)
+}
+
+// acceptLongIntervalWhileIn leaves the employee clocked in since 21:00 on 2 March.
+func acceptLongIntervalWhileIn(t *testing.T) *testutil.Marker {
+	t.Helper()
+	marker := testutil.NewMarker(t)
+	marker.MarkAt("02 05:00", "02 20:00", "02 21:00")
+	require.Equal(t, 1, decideAll(marker, "accept").DecidedCount)
+	require.Empty(t, listItems(marker))
+	return marker
+}
+
+func TestDecideReviewItems_DayAcceptedWhileInReturnsWithItsMissingOut(t *testing.T) {
+	marker := acceptLongIntervalWhileIn(t)
+
+	marker.SetClock("03 09:00")
+
+	items := listItems(marker)
+	require.Len(t, items, 1)
+	assert.EqualValues(t, "missing_out", items[0].Kind)
+}
+
+func TestDecideReviewItems_DayAcceptedWhileInReturnsWhenItsMarksChange(t *testing.T) {
+	marker := acceptLongIntervalWhileIn(t)
+
+	marker.MarkAt("02 22:00", "02 23:00")
 
 	assert.Len(t, listItems(marker), 1)
 }
