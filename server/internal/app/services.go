@@ -53,7 +53,10 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	}
 
 	s.Orgs = org.NewService(db, s.Hub, func(tx *gorm.DB, updated model.Organisation) error {
-		return mark.ResolveRecentMarks(tx, updated, s.Clock.Now())
+		if err := mark.ResolveRecentMarks(tx, updated, s.Clock.Now()); err != nil {
+			return err
+		}
+		return markrequest.ResolvePendingDates(tx, updated.ID)
 	})
 	s.Auth, err = auth.NewService(db, s.Clock, s.Limiter, s.Hub, s.Mail, auth.Options{
 		TokenSecret:      options.Config.TokenSecret,

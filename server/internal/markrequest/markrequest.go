@@ -4,12 +4,10 @@ package markrequest
 import (
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"daymark/server/internal/access"
 	"daymark/server/internal/apperror"
@@ -72,13 +70,18 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, markType mod
 		ID: uuid.New(), OrgID: caller.OrgID, EmployeeID: requester.ID, Type: markType, At: at, Reason: reason,
 		Approval: model.Approval{Status: model.ApprovalPending},
 	}
-	if created.WorkDate, err = s.resolveWorkDate(ctx, caller, created); err != nil {
+	if _, err := s.corrections.Preview(ctx, caller, toCorrection(created)); err != nil {
 		return Detail{}, err
 	}
 	if _, err := s.limiter.Take(ctx, requestRule, caller.UserID.String()); err != nil {
 		return Detail{}, err
 	}
-	err = db.Create(&created).Error
+	err = db.Transaction(func(tx *gorm.DB) (err error) {
+		if created.WorkDate, err = resolveWorkDate(tx, created); err != nil {
+			return err
+		}
+		return tx.Create(&created).Error
+	})
 	if database.IsUniqueViolation(err, "mark_requests_pending_key") {
 		return Detail{}, errAlreadyRequested
 	}
@@ -110,8 +113,15 @@ func (s *Service) Reject(ctx context.Context, admin access.Caller, requestID uui
 
 func (s *Service) saveDecision(tx *gorm.DB, admin access.Caller, requestID uuid.UUID, status model.ApprovalStatus, rejectionReason *string) (Detail, error) {
 	var request model.MarkRequest
-	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&request, "org_id = ? AND id = ?", admin.OrgID, requestID).Error
+	if err := tx.Take(&request, "org_id = ? AND id = ?", admin.OrgID, requestID).Error; err != nil {
+		return Detail{}, database.TranslateNotFound(err, "request")
+	}
+	// The employee's lock guards their requests, so the request is read again under it.
+	requester, err := employee.Lock(tx, admin.OrgID, request.EmployeeID)
 	if err != nil {
+		return Detail{}, err
+	}
+	if err := tx.Take(&request).Error; err != nil {
 		return Detail{}, database.TranslateNotFound(err, "request")
 	}
 	if request.Status != model.ApprovalPending {
@@ -122,22 +132,7 @@ func (s *Service) saveDecision(tx *gorm.DB, admin access.Caller, requestID uuid.
 	if err := tx.Select("status", "decided_by", "decided_at", "rejection_reason").Updates(&request).Error; err != nil {
 		return Detail{}, fmt.Errorf("update mark request %s: %w", requestID, err)
 	}
-	requester, err := employee.Find(tx, admin.OrgID, request.EmployeeID)
-	return Detail{MarkRequest: request, Employee: requester}, err
-}
-
-// resolveWorkDate previews the correction, which also validates it.
-func (s *Service) resolveWorkDate(ctx context.Context, caller access.Caller, request model.MarkRequest) (time.Time, error) {
-	preview, err := s.corrections.Preview(ctx, caller, toCorrection(request))
-	if err != nil {
-		return time.Time{}, err
-	}
-	for _, day := range preview.Days {
-		if slices.ContainsFunc(day.Marks, func(detail mark.Detail) bool { return detail.ID == preview.MarkID }) {
-			return day.WorkDate, nil
-		}
-	}
-	return time.Time{}, fmt.Errorf("preview holds no day with mark %s", preview.MarkID)
+	return Detail{MarkRequest: request, Employee: requester}, nil
 }
 
 func toCorrection(request model.MarkRequest) correction.Request {

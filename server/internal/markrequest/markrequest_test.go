@@ -187,3 +187,21 @@ func TestApprove_LeavesRequestPendingWhenItsDayIsLocked(t *testing.T) {
 
 	assert.Len(t, listRequests(r.account, "?status=pending"), 1)
 }
+
+func TestUpdateOrg_TimeZoneMovesPendingRequestToItsNewWorkDate(t *testing.T) {
+	r := newRequester(t)
+	r.requestOut("03 17:30")
+
+	r.Org.UpdateSettings(testutil.Object{"timeZone": "Asia/Tokyo"})
+
+	assert.Equal(t, "2026-03-04", listRequests(r.account, "")[0].WorkDate.String())
+}
+
+func TestUpdateOrg_OvernightSwitchMovesPendingRequestToWorkDateOfItsShift(t *testing.T) {
+	r := newRequester(t)
+	r.requestOut("04 00:30")
+
+	r.Org.UpdateSettings(testutil.Object{"overnightEnabled": true})
+
+	assert.Equal(t, "2026-03-03", listRequests(r.account, "")[0].WorkDate.String())
+}
