@@ -33,8 +33,13 @@ func (s *Service) PrepareExport(ctx context.Context, caller access.Caller, reque
 	return Export{scope: scope}, err
 }
 
-// WriteCSV streams the rows to output, oldest date first and then by name.
+// WriteCSV streams the rows to output, oldest date first and then by name. A slow output does not
+// keep the query's database connection.
 func (e Export) WriteCSV(output io.Writer) error {
+	return writeThroughSpool(output, e.writeRows)
+}
+
+func (e Export) writeRows(output io.Writer) error {
 	rows, err := e.scope.queryDaysWithEmployees().
 		Joins("JOIN sites ON sites.id = days.site_id").
 		Select(`days.work_date, employees.code, employees.name, sites.name, first_in, last_out, worked_hundredths,
