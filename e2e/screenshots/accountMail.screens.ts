@@ -41,6 +41,13 @@ test("an employee's account", async ({ org, openPhone }) => {
   await pressButton(phone.page, 'Reset password');
   await expectText(phone, 'Temporary password');
   await phone.captureScreen('temporary-password');
+  await pressButton(phone.page, 'Done');
+
+  await phone.captureScreen('linked-account');
+  await phone.page.getByText('Unlink account').click();
+  await phone.captureScreen('unlink-account');
+  await pressButton(phone.page, 'Unlink account');
+  await expectText(phone, 'Temporary PIN');
 });
 
 test('without a mail server', async ({ org, openPhone }) => {

@@ -85,6 +85,23 @@ paths:
       responses:
         '204':
           description: The PIN is changed.
+  /employees/{id}/unlink-account:
+    post:
+      operationId: unlinkEmployeeAccount
+      tags: [employees]
+      summary: Undo the approval that linked an account to an employee
+      description: >-
+        The account's enrollment becomes rejected. The employee keeps their marks and status, loses the
+        enrolled photo and gets a temporary PIN. Answers 409 `employee_has_no_account`.
+      security: [{admin: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The new PIN, which cannot be read again.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ResetPin'}
 components:
   schemas:
     ApprovalStatus:

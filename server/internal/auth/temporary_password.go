@@ -11,7 +11,8 @@ import (
 	"daymark/server/internal/model"
 )
 
-var errEmployeeHasNoAccount = apperror.New(apperror.Conflict, "employee_has_no_account", "The employee has no account")
+// ErrEmployeeHasNoAccount refuses an action on the account of an employee who has none.
+var ErrEmployeeHasNoAccount = apperror.New(apperror.Conflict, "employee_has_no_account", "The employee has no account")
 
 // ResetEmployeePassword gives the employee's account a random password and ends its sessions.
 func (s *Service) ResetEmployeePassword(ctx context.Context, orgID, employeeID uuid.UUID) (Credentials, error) {
@@ -20,7 +21,7 @@ func (s *Service) ResetEmployeePassword(ctx context.Context, orgID, employeeID u
 		return Credentials{}, err
 	}
 	if user == nil {
-		return Credentials{}, errEmployeeHasNoAccount
+		return Credentials{}, ErrEmployeeHasNoAccount
 	}
 	return s.issueTemporaryPassword(ctx, *user)
 }

@@ -50,6 +50,14 @@ func (s *Server) RejectEnrollment(ctx context.Context, request gen.RejectEnrollm
 	return gen.RejectEnrollment200JSONResponse(toOwnEnrollmentResponse(rejected)), nil
 }
 
+func (s *Server) UnlinkEmployeeAccount(ctx context.Context, request gen.UnlinkEmployeeAccountRequestObject) (gen.UnlinkEmployeeAccountResponseObject, error) {
+	temporaryPIN, err := s.Enrollments.UnlinkAccount(ctx, getCaller(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return gen.UnlinkEmployeeAccount200JSONResponse{TemporaryPin: temporaryPIN}, nil
+}
+
 func (s *Server) ChangeOwnPin(ctx context.Context, request gen.ChangeOwnPinRequestObject) (gen.ChangeOwnPinResponseObject, error) {
 	if err := s.Enrollments.ChangePIN(ctx, getCaller(ctx), request.Body.CurrentPin, request.Body.NewPin); err != nil {
 		return nil, err

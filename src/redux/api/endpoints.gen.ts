@@ -476,6 +476,16 @@ const injectedRtkApi = api
           invalidatesTags: ["enrollments"],
         },
       ),
+      unlinkEmployeeAccount: build.mutation<
+        UnlinkEmployeeAccountApiResponse,
+        UnlinkEmployeeAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/unlink-account`,
+          method: "POST",
+        }),
+        invalidatesTags: ["employees"],
+      }),
       previewImport: build.mutation<
         PreviewImportApiResponse,
         PreviewImportApiArg
@@ -1380,6 +1390,11 @@ export type RejectEnrollmentApiArg = {
 export type ChangeOwnPinApiResponse = unknown;
 export type ChangeOwnPinApiArg = {
   changeOwnPinRequest: ChangeOwnPinRequest;
+};
+export type UnlinkEmployeeAccountApiResponse =
+  /** status 200 The new PIN, which cannot be read again. */ ResetPin;
+export type UnlinkEmployeeAccountApiArg = {
+  id: string;
 };
 export type PreviewImportApiResponse =
   /** status 200 The result that a commit would have. */ ImportResult;
@@ -2837,6 +2852,7 @@ export const {
   useApproveEnrollmentMutation,
   useRejectEnrollmentMutation,
   useChangeOwnPinMutation,
+  useUnlinkEmployeeAccountMutation,
   usePreviewImportMutation,
   useCommitImportMutation,
   useListImportBatchesQuery,

@@ -41,6 +41,23 @@ it('shows the temporary password after a confirmation', async () => {
   expect(await screen.findByText('abcd-efgh-2345')).toBeVisible();
 });
 
+it('shows the temporary PIN after unlinking the account', async () => {
+  let accountEmail = email;
+  renderAction({
+    [`GET ${employeePath}/account`]: () => ({ email: accountEmail }),
+    [`POST ${employeePath}/unlink-account`]: () => {
+      accountEmail = null;
+      return { temporaryPin: '482913' };
+    },
+  });
+
+  fireEvent.press(await screen.findByText('Unlink account'));
+  fireEvent.press(screen.getAllByText('Unlink account').at(-1));
+
+  await screen.findByText('Invite to the app');
+  expect(screen.getByText('Temporary PIN')).toBeVisible();
+});
+
 it('invites an employee without an account', async () => {
   const api = renderAction({ [`POST ${employeePath}/invite`]: '' });
 

@@ -1,5 +1,6 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/layout/Card';
@@ -10,39 +11,69 @@ import {
 } from '../../../../redux/api';
 import { InviteSheet } from './InviteSheet';
 import { ResetPasswordSheet } from './ResetPasswordSheet';
+import { UnlinkAccountSheet } from './UnlinkAccountSheet';
 
-/** "Reset password" for an employee with an account, or "Invite" for one who can be e-mailed. */
+/** "Reset password" and "Unlink account" for an employee with an account, or "Invite" for one who can be e-mailed. */
 export function AccountAction({
   employee,
 }: {
   employee: Employee;
-}): ReactElement | null {
+}): ReactElement {
   const { t } = useTranslation('accountMail');
   const { currentData: account } = useGetEmployeeAccountQuery({
     id: employee.id,
   });
   const [openSheet, setOpenSheet] = useState<'resetPassword' | 'invite'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const canInvite = employee.email !== null && employee.status === 'active';
+  const [emailToUnlink, setEmailToUnlink] = useState<string>();
+  const accountEmail = account?.email;
+  const canInvite =
+    accountEmail === null &&
+    employee.email !== null &&
+    employee.status === 'active';
 
-  if (!account || (account.email === null && !canInvite)) {
-    return null;
-  }
-  const action = account.email === null ? 'invite' : 'resetPassword';
+  // The sheets are outside the cards, so the temporary PIN outlasts the account's card.
   return (
-    <Card isList>
-      <ListRow
-        icon={action === 'invite' ? Mail : LockKeyhole}
-        title={t(`${action}.action`)}
-        subtitle={account.email ?? t('invite.noAccount')}
-        onPress={() => setOpenSheet(action)}
-      />
+    <>
+      {canInvite && (
+        <Card isList>
+          <ListRow
+            icon={Mail}
+            title={t('invite.action')}
+            subtitle={t('invite.noAccount')}
+            onPress={() => setOpenSheet('invite')}
+          />
+        </Card>
+      )}
+      {accountEmail && (
+        <Card isList>
+          <ListRow
+            icon={LockKeyhole}
+            title={t('resetPassword.action')}
+            subtitle={accountEmail}
+            onPress={() => setOpenSheet('resetPassword')}
+          />
+          <ListRow
+            icon={Unlink}
+            title={t('unlink.action')}
+            subtitle={t('unlink.hint')}
+            onPress={() => setEmailToUnlink(accountEmail)}
+          />
+        </Card>
+      )}
       {openSheet === 'invite' && (
         <InviteSheet employee={employee} onClose={closeSheet} />
       )}
       {openSheet === 'resetPassword' && (
         <ResetPasswordSheet employee={employee} onClose={closeSheet} />
       )}
-    </Card>
+      {emailToUnlink && (
+        <UnlinkAccountSheet
+          employee={employee}
+          accountEmail={emailToUnlink}
+          onClose={() => setEmailToUnlink(undefined)}
+        />
+      )}
+    </>
   );
 }
