@@ -99,7 +99,7 @@ test('a day that is loading or failed', async ({ org, openPhone }) => {
   await openTab(page, 'Reports');
   const restoreRequests = await phone.failRequests('GET /marks');
   const releaseRequests = await phone.holdRequests('GET /marks');
-  await pressButton(page, '09:00 – 17:30');
+  await pressButton(page, /09:00 – 17:30/);
   await phone.captureScreen('day-loading');
 
   await releaseRequests();

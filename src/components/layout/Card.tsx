@@ -13,7 +13,6 @@ export function Card({ isList, style, ...viewProps }: CardProps): ReactElement {
   const cardTheme = useMemo(() => createCardTheme(theme), [theme]);
   return (
     <ThemeProvider value={cardTheme}>
-      
       <View
         style={[
           styles.card,
