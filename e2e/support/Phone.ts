@@ -17,6 +17,10 @@ const PICTURE_PATHS = {
   twoDrawnFaces: 'dev/assets/two-drawn-faces.jpg',
 };
 
+/** bottom-sheet's `useAnimatedLayout` causes this when a rotation changes an open sheet's inset. */
+const SHEET_ROTATION_WARNING =
+  /^\[Reanimated\] Reading from `value` during component render/;
+
 type Picture = keyof typeof PICTURE_PATHS;
 
 /** A method and an API path in which `*` matches one segment: `GET /employees/*`. */
@@ -150,8 +154,15 @@ export class Phone {
     }, delayMs);
   }
 
-  captureScreen(name: string, options?: CaptureOptions): Promise<void> {
-    return captureScreen(this.page, name, options);
+  async captureScreen(name: string, options?: CaptureOptions): Promise<void> {
+    const earlierProblemCount = this.consoleProblems.length;
+    await captureScreen(this.page, name, options);
+    if (options?.includeTablet) {
+      const problems = this.consoleProblems.splice(earlierProblemCount);
+      this.consoleProblems.push(
+        ...problems.filter(problem => !SHEET_ROTATION_WARNING.test(problem)),
+      );
+    }
   }
 
   private async updateSettings(changes: Partial<PhoneSettings>): Promise<void> {

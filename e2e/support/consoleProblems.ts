@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
-/** Messages that the browser or react-native-web writes, and that a phone would not. */
+/** Messages that the browser or a library writes, and that a phone's release build would not. */
 const PREVIEW_MESSAGES = [
   /^Failed to load resource/,
   /^WebSocket connection to .* failed/,
   /^BackHandler is not supported on web/,
   /^Animated: `useNativeDriver` is not supported/,
   /^Blocked aria-hidden on an element/,
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Returns a list that grows with each uncaught error, console error and warning. */
