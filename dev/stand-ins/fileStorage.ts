@@ -16,6 +16,7 @@ export async function openFileStorage(
   const urisByPath = new Map(
     storedFiles.map(([path, blob]) => [path, registerFile(blob)]),
   );
+  const cacheUris: string[] = [];
 
   return {
     async moveToDocuments(sourceUri, relativePath) {
@@ -35,7 +36,12 @@ export async function openFileStorage(
     },
     async writeCacheFile(_fileName, text) {
       assertFreeSpace();
-      return registerFile(new Blob([text]));
+      const uri = registerFile(new Blob([text]));
+      cacheUris.push(uri);
+      return uri;
+    },
+    async deleteCacheFiles() {
+      cacheUris.splice(0).forEach(unregisterFile);
     },
     readText: async uri => readFile(uri).text(),
     hasFile: async uri => isFileRegistered(uri),

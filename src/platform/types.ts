@@ -88,6 +88,8 @@ export interface FileStorage {
   listDocuments(relativeDirectory: string): Promise<string[]>;
   /** Writes UTF-8 text to the cache directory and returns its URI. */
   writeCacheFile(fileName: string, text: string): Promise<string>;
+  /** Deletes every file that `writeCacheFile` wrote. */
+  deleteCacheFiles(): Promise<void>;
   readText(uri: string): Promise<string>;
   hasFile(uri: string): Promise<boolean>;
   /** Resolves when the file does not exist. */

@@ -78,9 +78,14 @@ export function createFakeFileStorage(
         .map(uri => uri.slice(prefix.length));
     },
     writeCacheFile: async (fileName, text) => {
-      const uri = `file:///cache/${fileName}`;
+      const uri = `file:///cache/exports/${fileName}`;
       contents.set(uri, text);
       return uri;
+    },
+    deleteCacheFiles: async () => {
+      [...contents.keys()]
+        .filter(uri => uri.startsWith('file:///cache/exports/'))
+        .forEach(uri => contents.delete(uri));
     },
     readText: async uri => {
       if (!contents.has(uri)) {

@@ -41,11 +41,19 @@ it('writes a cache file as UTF-8 and returns its URI', async () => {
   const uri = await files.writeCacheFile('report.csv', 'Zoë');
 
   expect(fs.writeFile).toHaveBeenCalledWith(
-    '/app data/cache/report.csv',
+    '/app data/cache/exports/report.csv',
     'Zoë',
     'utf8',
   );
-  expect(uri).toBe('file:///app%20data/cache/report.csv');
+  expect(uri).toBe('file:///app%20data/cache/exports/report.csv');
+});
+
+it('deletes the directory of the cache files', async () => {
+  jest.mocked(fs.exists).mockResolvedValue(true);
+
+  await files.deleteCacheFiles();
+
+  expect(fs.unlink).toHaveBeenCalledWith('/app data/cache/exports');
 });
 
 it('lists a missing directory as empty', async () => {

@@ -12,8 +12,17 @@ import {
 import type { FileStorage } from '../types';
 import { convertPathToUri, convertUriToPath } from './fileUri';
 
+// The cache directory itself also holds the libraries' files.
+const cacheFilesPath = `${CachesDirectoryPath}/exports`;
+
 function getDocumentPath(relativePath: string): string {
   return `${DocumentDirectoryPath}/${relativePath}`;
+}
+
+async function deletePath(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
 }
 
 export const files: FileStorage = {
@@ -32,21 +41,19 @@ export const files: FileStorage = {
   },
 
   async writeCacheFile(fileName, text) {
-    const path = `${CachesDirectoryPath}/${fileName}`;
+    const path = `${cacheFilesPath}/${fileName}`;
+    await mkdir(cacheFilesPath);
     await writeFile(path, text, 'utf8');
     return convertPathToUri(path);
   },
+
+  deleteCacheFiles: () => deletePath(cacheFilesPath),
 
   readText: uri => readFile(convertUriToPath(uri), 'utf8'),
 
   hasFile: uri => exists(convertUriToPath(uri)),
 
-  async deleteFile(uri) {
-    const path = convertUriToPath(uri);
-    if (await exists(path)) {
-      await unlink(path);
-    }
-  },
+  deleteFile: uri => deletePath(convertUriToPath(uri)),
 
   createFormPart: async ({ uri, name, type }) => ({ uri, name, type }),
 };

@@ -94,3 +94,12 @@ it('empties the query cache on sign-out', async () => {
 
   expect(getMe.select()(store.getState()).data).toBeUndefined();
 });
+
+it('deletes exported files on sign-out', async () => {
+  const { store, adapters } = await startSignedInStore();
+  const uri = await adapters.files.writeCacheFile('report.csv', 'date,code');
+
+  await store.dispatch(signOut());
+
+  expect(await adapters.files.hasFile(uri)).toBe(false);
+});

@@ -134,9 +134,12 @@ export function joinOrg(request: JoinOrgRequest): AppThunk<Promise<void>> {
 }
 
 function clearUserData(reason: { hasExpired: boolean }): AppThunk {
-  return dispatch => {
+  return (dispatch, _getState, { platform }) => {
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
+    platform.files
+      .deleteCacheFiles()
+      .catch(platform.crashReporter.captureError);
   };
 }
 
