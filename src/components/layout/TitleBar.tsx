@@ -59,9 +59,8 @@ const styles = StyleSheet.create({
     minHeight: 56,
     padding: spacing.xs,
   },
-  // Has room for a subtitle, so that nothing moves when one arrives.
+  // Has room for a subtitle, so that the content does not move when one arrives.
   tabBar: {
-    alignItems: 'flex-start',
     minHeight: 64,
     paddingLeft: sizes.gutter,
     paddingBottom: spacing.sm,
