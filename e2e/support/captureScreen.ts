@@ -94,7 +94,9 @@ export async function waitForStableLayout(page: Page): Promise<void> {
     let stableFrameCount = 0;
     const observer = new MutationObserver(records => {
       // A skeleton pulses without moving anything.
-      if (records.some(({ target }) => (target as Element).role !== 'progressbar')) {
+      if (
+        records.some(({ target }) => (target as Element).role !== 'progressbar')
+      ) {
         stableFrameCount = 0;
       }
     });

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { sizes, spacing, type ColorName } from '../../themes';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../images/Icon';
@@ -31,6 +31,8 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  // Larger text gets more lines, so that it shows about as many words.
+  const maxLineCount = Math.round(2 * Math.max(1, PixelRatio.getFontScale()));
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
@@ -40,7 +42,7 @@ export function ListRow({
           <Typography
             variant="bodyStrong"
             color={color}
-            numberOfLines={2}
+            numberOfLines={maxLineCount}
             style={styles.text}
           >
             {title}
@@ -48,7 +50,7 @@ export function ListRow({
           {value ? (
             <Typography
               color="textSecondary"
-              numberOfLines={2}
+              numberOfLines={maxLineCount}
               style={styles.text}
             >
               {value}
