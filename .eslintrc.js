@@ -65,7 +65,12 @@ module.exports = {
     {
       files: ['App.tsx', 'src/**/*.{ts,tsx}'],
       excludedFiles: TEST_FILES,
-      rules: { 'no-console': 'error', ...restrictImports([]) },
+      rules: {
+        'no-console': 'error',
+        // Text outside a text component crashes on a phone, but not in the preview.
+        'react-native/no-raw-text': ['error', { skip: ['Typography'] }],
+        ...restrictImports([]),
+      },
     },
     {
       files: ['src/{components,hooks}/**/*.{ts,tsx}'],

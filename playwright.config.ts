@@ -25,6 +25,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The tests share one server, and the pairing confirmation test affects every organisation.
   workers: 1,
   reporter: 'list',
   use: {
