@@ -25,6 +25,18 @@ func Lock(tx *gorm.DB, orgID, employeeID uuid.UUID) (model.Employee, error) {
 	return Find(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), orgID, employeeID)
 }
 
+// LockAll holds every employee of the organisation until tx ends, and makes the creation of another
+// wait as long. Each mark therefore either commits before LockAll returns, or sees what tx commits.
+func LockAll(tx *gorm.DB, orgID uuid.UUID) error {
+	if err := LockCodes(tx, orgID); err != nil {
+		return err
+	}
+	if err := tx.Exec("SELECT FROM employees WHERE org_id = ? ORDER BY id FOR NO KEY UPDATE", orgID).Error; err != nil {
+		return fmt.Errorf("lock employees of organisation %s: %w", orgID, err)
+	}
+	return nil
+}
+
 // FindStateAt returns the status and PIN in force at the instant `at`. For an instant before the
 // employee was created, it returns the first state.
 func FindStateAt(tx *gorm.DB, current model.Employee, at time.Time) (model.EmployeeState, error) {

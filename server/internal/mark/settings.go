@@ -7,8 +7,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
+	"daymark/server/internal/employee"
 	"daymark/server/internal/model"
 	"daymark/server/internal/org"
 	"daymark/server/internal/timesheet"
@@ -55,7 +55,10 @@ func ResolveRecentMarks(tx *gorm.DB, organisation model.Organisation, now time.T
 	if err != nil {
 		return err
 	}
-	locked, err := listVersions(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), organisation.ID)
+	if err := employee.LockAll(tx, organisation.ID); err != nil {
+		return err
+	}
+	locked, err := listVersions(tx, organisation.ID)
 	if err != nil {
 		return err
 	}

@@ -103,3 +103,26 @@ func TestUpdateOrg_ResolvesAMarkThatCommitsDuringTheChange(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, []string{"02 4.00 [missing_out]"}, summarizeDays(marker))
 }
+
+func TestUpdateOrg_AppliesToAnEmployeeCreatedDuringTheChange(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+	station := org.PairStation()
+	// The request stops at this table, after it has locked the employees.
+	blocker := org.Server.DB.Begin()
+	defer blocker.Rollback()
+	require.NoError(t, blocker.Exec("LOCK TABLE mark_requests").Error)
+	var requests sync.WaitGroup
+	var created *testutil.Marker
+
+	requests.Go(func() { org.UpdateSettings(testutil.Object{"timeZone": "America/New_York"}) })
+	org.Server.WaitForBlockedQueries(1)
+	requests.Go(func() {
+		created = org.AddMarker(station, "1042", "Amara Okafor")
+		created.AddMark("in", testutil.ParseTime(t, "02 02:00"))
+	})
+	org.Server.WaitForBlockedQueries(2)
+	require.NoError(t, blocker.Commit().Error)
+	requests.Wait()
+
+	assert.Equal(t, []string{"01 0.00 [missing_out]"}, summarizeDays(created))
+}

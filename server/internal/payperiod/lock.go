@@ -12,6 +12,7 @@ import (
 	"daymark/server/internal/access"
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/database"
+	"daymark/server/internal/employee"
 	"daymark/server/internal/model"
 	"daymark/server/internal/org"
 	"daymark/server/internal/realtime"
@@ -47,10 +48,8 @@ func (s *Service) Lock(ctx context.Context, admin access.Caller, from, to time.T
 		if err != nil {
 			return err
 		}
-		// A mark.Editor reads the locks after it has locked its employee. Each one therefore either
-		// commits before this statement returns, or sees the new lock.
-		if err := tx.Exec("SELECT FROM employees WHERE org_id = ? ORDER BY id FOR NO KEY UPDATE", admin.OrgID).Error; err != nil {
-			return fmt.Errorf("lock employees of organisation %s: %w", admin.OrgID, err)
+		if err := employee.LockAll(tx, admin.OrgID); err != nil {
+			return err
 		}
 		if err := opened.checkLockable(); err != nil {
 			return err
