@@ -52,43 +52,44 @@ const (
 	CausePeriodLocked         ReviewCause = "period_locked"
 )
 
-// Mark is one clock-in or clock-out. A mark is never deleted and its At never changes.
+// Mark is one clock-in or clock-out. A mark is never deleted and its At never changes. Its JSON
+// names are its column names, because PostgreSQL receives its rows as JSON.
 type Mark struct {
-	ID         uuid.UUID
-	OrgID      uuid.UUID
-	EmployeeID uuid.UUID
-	SiteID     uuid.UUID
-	Type       MarkType
+	ID         uuid.UUID `json:"id"`
+	OrgID      uuid.UUID `json:"org_id"`
+	EmployeeID uuid.UUID `json:"employee_id"`
+	SiteID     uuid.UUID `json:"site_id"`
+	Type       MarkType  `json:"type"`
 	// ReportedType is the type that the phone showed or the administrator chose.
-	ReportedType MarkType
+	ReportedType MarkType `json:"reported_type"`
 	// TypeFixed makes resolving keep ReportedType.
-	TypeFixed  bool
-	At         time.Time
-	ReceivedAt time.Time
+	TypeFixed  bool      `json:"type_fixed"`
+	At         time.Time `json:"at"`
+	ReceivedAt time.Time `json:"received_at"`
 	// WorkDate is a calendar date, held as midnight UTC.
-	WorkDate       time.Time
-	ShiftStartedAt time.Time
-	Source         MarkSource
-	DeviceID       *uuid.UUID
-	PhotoRef       *string
-	FaceCount      int
-	Offline        bool
-	Voided         bool
+	WorkDate       time.Time  `json:"work_date"`
+	ShiftStartedAt time.Time  `json:"shift_started_at"`
+	Source         MarkSource `json:"source"`
+	DeviceID       *uuid.UUID `json:"device_id"`
+	PhotoRef       *string    `json:"photo_ref"`
+	FaceCount      int        `json:"face_count"`
+	Offline        bool       `json:"offline"`
+	Voided         bool       `json:"voided"`
 	// CreatedBy is a device id for a station's mark, otherwise a user id.
-	CreatedBy uuid.UUID
+	CreatedBy uuid.UUID `json:"created_by"`
 	// Reason, CorrectedBy and CorrectedAt describe the latest correction that added or voided the mark.
-	Reason      *string
-	CorrectedBy *uuid.UUID
-	CorrectedAt *time.Time
+	Reason      *string    `json:"reason"`
+	CorrectedBy *uuid.UUID `json:"corrected_by"`
+	CorrectedAt *time.Time `json:"corrected_at"`
 
-	LateSync       bool
-	UnverifiedTime bool
-	TypeChanged    bool
+	LateSync       bool `json:"late_sync"`
+	UnverifiedTime bool `json:"unverified_time"`
+	TypeChanged    bool `json:"type_changed"`
 	// ClockSkewSeconds is the phone's clock minus the server's; nil within the tolerance.
-	ClockSkewSeconds *int64
-	ReviewCause      *ReviewCause
+	ClockSkewSeconds *int64       `json:"clock_skew_seconds"`
+	ReviewCause      *ReviewCause `json:"review_cause"`
 	// NeedsReview is true from the arrival of a flagged mark until it is accepted or voided.
-	NeedsReview bool
+	NeedsReview bool `json:"needs_review"`
 }
 
 // IsPendingReview reports whether the mark is voided only until an administrator accepts it.

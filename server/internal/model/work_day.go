@@ -23,33 +23,34 @@ type Interval struct {
 	Out *time.Time `json:"out"`
 }
 
-// WorkDay is the result of one employee's non-voided marks on one work date.
+// WorkDay is the result of one employee's non-voided marks on one work date. Its JSON names are
+// its column names, as in Mark.
 type WorkDay struct {
-	OrgID      uuid.UUID
-	EmployeeID uuid.UUID `gorm:"primaryKey"`
+	OrgID      uuid.UUID `json:"org_id"`
+	EmployeeID uuid.UUID `json:"employee_id" gorm:"primaryKey"`
 	// WorkDate is a calendar date, held as midnight UTC.
-	WorkDate time.Time `gorm:"primaryKey"`
+	WorkDate time.Time `json:"work_date" gorm:"primaryKey"`
 	// SiteID is the site of the day's first mark.
-	SiteID        uuid.UUID
-	FirstIn       *time.Time
-	LastOut       *time.Time
-	FirstMarkAt   time.Time
-	LastMarkAt    time.Time
-	WorkedSeconds int
+	SiteID        uuid.UUID  `json:"site_id"`
+	FirstIn       *time.Time `json:"first_in"`
+	LastOut       *time.Time `json:"last_out"`
+	FirstMarkAt   time.Time  `json:"first_mark_at"`
+	LastMarkAt    time.Time  `json:"last_mark_at"`
+	WorkedSeconds int        `json:"worked_seconds"`
 	// WorkedHundredths is WorkedSeconds rounded to hundredths of an hour.
-	WorkedHundredths int
-	Intervals        []Interval `gorm:"serializer:json"`
+	WorkedHundredths int        `json:"worked_hundredths"`
+	Intervals        []Interval `json:"intervals" gorm:"serializer:json"`
 	// MissingOutCount counts the INs without an OUT, including an IN that is still open.
-	MissingOutCount int
-	MissingIn       bool
-	LongInterval    bool
-	AmbiguousPairs  bool
-	EndsWithIn      bool
+	MissingOutCount int  `json:"missing_out_count"`
+	MissingIn       bool `json:"missing_in"`
+	LongInterval    bool `json:"long_interval"`
+	AmbiguousPairs  bool `json:"ambiguous_pairs"`
+	EndsWithIn      bool `json:"ends_with_in"`
 	// ClosableUntil is the last instant at which a mark closes the final IN of an overnight shift.
 	// It is nil when the day ends with an OUT or overnight shifts are off.
-	ClosableUntil *time.Time
+	ClosableUntil *time.Time `json:"closable_until"`
 	// NeedsReview is true while the day has a fault that no administrator has accepted.
-	NeedsReview bool
+	NeedsReview bool `json:"needs_review"`
 }
 
 // Flags returns the day's flags in alphabetical order. The result is never nil.
