@@ -72,6 +72,7 @@ export async function captureScreen(
   await changeLanguage(page, language);
 
   await page.setViewportSize(PHONE_VIEWPORT);
+  await page.evaluate(() => window.reportFontScale(2));
   await waitForStableLayout(page);
   const resetFontScale = await emulateFontScale(page, 2);
   await saveScreenshot('large-text', {
@@ -79,6 +80,7 @@ export async function captureScreen(
     colorScheme: 'dark',
   });
   await resetFontScale();
+  await page.evaluate(() => window.reportFontScale(1));
 }
 
 async function changeLanguage(page: Page, language: string): Promise<void> {

@@ -60,7 +60,6 @@ export function Button({
         variant={isCompact ? 'label' : 'button'}
         color={text}
         align="center"
-        maxFontSizeMultiplier={isCompact ? 1.5 : 2}
         style={styles.label}
       >
         {label}

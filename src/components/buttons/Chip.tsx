@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   radii,
   sizes,
@@ -34,6 +35,7 @@ export function Chip({
   color = 'text',
 }: ChipProps): ReactElement {
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const contentColor = isSelected ? 'background' : color;
   const backgroundColor = isSelected ? colors.text : colors.input;
   return (
@@ -51,8 +53,7 @@ export function Chip({
         <Typography
           variant="label"
           color={contentColor}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          numberOfLines={isLargeText ? 2 : 1}
           style={styles.label}
         >
           {label}

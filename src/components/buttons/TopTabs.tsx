@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, spacing, useThemeColors } from '../../themes';
 import { Badge } from '../feedback/Badge';
 import { Typography } from '../text/Typography';
@@ -12,7 +12,7 @@ interface TopTabsProps<Value extends string> {
   onSelect(value: Value): void;
 }
 
-/** Underlined tabs below a title bar. */
+/** Underlined tabs below a title bar; they scroll when their labels do not fit. */
 export function TopTabs<Value extends string>({
   tabs,
   selectedValue,
@@ -20,54 +20,58 @@ export function TopTabs<Value extends string>({
 }: TopTabsProps<Value>): ReactElement {
   const colors = useThemeColors();
   return (
-    <View role="tablist" style={[styles.row, { borderColor: colors.border }]}>
-      {tabs.map(({ value, label, count }) => {
-        const isSelected = value === selectedValue;
-        return (
-          <Touchable
-            key={value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onSelect(value)}
-            style={styles.tab}
-          >
-            <Typography
-              variant="label"
-              color={isSelected ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={1.5}
-              style={styles.label}
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View role="tablist" style={[styles.row, { borderColor: colors.border }]}>
+        {tabs.map(({ value, label, count }) => {
+          const isSelected = value === selectedValue;
+          return (
+            <Touchable
+              key={value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onSelect(value)}
+              style={styles.tab}
             >
-              {label}
-            </Typography>
-            {count ? <Badge label={String(count)} tone="warning" /> : null}
-            {isSelected && (
-              <View
-                style={[styles.underline, { backgroundColor: colors.primary }]}
-              />
-            )}
-          </Touchable>
-        );
-      })}
-    </View>
+              <Typography
+                variant="label"
+                color={isSelected ? 'text' : 'textSecondary'}
+              >
+                {label}
+              </Typography>
+              {count ? <Badge label={String(count)} tone="warning" /> : null}
+              {isSelected && (
+                <View
+                  style={[
+                    styles.underline,
+                    { backgroundColor: colors.primary },
+                  ]}
+                />
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    marginHorizontal: sizes.gutter,
-    marginBottom: spacing.sm,
-    borderBottomWidth: 1,
-  },
+  scroll: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.sm },
+  scrollContent: { flexGrow: 1, paddingHorizontal: sizes.gutter },
+  row: { flexGrow: 1, flexDirection: 'row', borderBottomWidth: 1 },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
   },
-  label: { flexShrink: 1 },
   underline: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 2 },
 });

@@ -26,12 +26,7 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: colors[surface] }]}>
       {icon && <Icon icon={icon} size={14} color={text} />}
-      <Typography
-        variant="small"
-        color={text}
-        maxFontSizeMultiplier={1.5}
-        style={styles.label}
-      >
+      <Typography variant="small" color={text} style={styles.label}>
         {label}
       </Typography>
     </View>
@@ -43,6 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,

@@ -6,6 +6,9 @@ import { sizes, spacing } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
 import { Typography } from '../text/Typography';
 
+/** The bar stays on screen above the content, so it grows less, as the system's own bars do. */
+const maxFontScale = 1.4;
+
 export interface TitleBarProps {
   title?: string;
   subtitle?: string;
@@ -32,6 +35,7 @@ export function TitleBar({
             role="heading"
             variant={onBack ? 'heading' : 'title'}
             numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {title}
           </Typography>
@@ -41,7 +45,7 @@ export function TitleBar({
             variant="caption"
             color="textSecondary"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {subtitle}
           </Typography>

@@ -48,13 +48,15 @@ export const EmployeeRow = memo(function EmployeeRowContent({
       title={employee.name}
       subtitle={joinDetails(employee.code, siteName)}
       leading={<Avatar name={employee.name} photo={photo} />}
+      status={
+        employee.status !== 'active' && (
+          <EmployeeStatusBadge status={employee.status} />
+        )
+      }
       trailing={
-        <>
-          {employee.status !== 'active' && (
-            <EmployeeStatusBadge status={employee.status} />
-          )}
-          {isSelected && <Icon icon={CircleCheck} size={22} color="success" />}
-        </>
+        isSelected ? (
+          <Icon icon={CircleCheck} size={22} color="success" />
+        ) : null
       }
       onPress={() => onPress(employee)}
     />

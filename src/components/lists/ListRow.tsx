@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing, type ColorName } from '../../themes';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../images/Icon';
@@ -15,6 +16,8 @@ export interface ListRowProps
   icon?: IconComponent;
   color?: ColorName;
   leading?: ReactNode;
+  /** A badge in place of the chevron; it moves below the titles with large text. */
+  status?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -27,12 +30,14 @@ export function ListRow({
   icon,
   color = 'text',
   leading,
+  status,
   trailing,
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   // Larger text gets more lines, so that it shows about as many words.
-  const maxLineCount = Math.round(2 * Math.max(1, PixelRatio.getFontScale()));
+  const maxLineCount = isLargeText ? 4 : 2;
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
@@ -62,9 +67,11 @@ export function ListRow({
             {subtitle}
           </Typography>
         ) : null}
+        {isLargeText && status && <View style={styles.status}>{status}</View>}
       </View>
+      {!isLargeText && status}
       {trailing}
-      {onPress && trailing === undefined && (
+      {onPress && !status && trailing === undefined && (
         <Icon icon={ChevronRight} color="textSecondary" />
       )}
     </>
@@ -97,4 +104,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   text: { flexShrink: 1 },
+  status: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

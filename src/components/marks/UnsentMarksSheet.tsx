@@ -67,7 +67,7 @@ export function UnsentMarksSheet({
               subtitle={`${t(`type.${mark.type}`)} · ${formatDateTime(
                 mark.at,
               )}`}
-              trailing={
+              status={
                 mark.rejectionCode ? (
                   <Badge tone="danger" label={t('sync.notAccepted')} />
                 ) : (

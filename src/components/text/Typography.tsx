@@ -7,12 +7,9 @@ import {
   type TextVariant,
 } from '../../themes';
 
-/** Text that is already large grows less, as the system's own titles do. */
-const maxFontScales: Partial<Record<TextVariant, number>> = {
-  display: 1.3,
-  title: 1.4,
-  heading: 1.7,
-};
+const maxFontScale = 2;
+/** A figure cannot wrap, and the system's own largest text style grows as little. */
+const maxDisplayFontScale = 1.5;
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -30,7 +27,9 @@ export function Typography({
   const colors = useThemeColors();
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      maxFontSizeMultiplier={
+        variant === 'display' ? maxDisplayFontScale : maxFontScale
+      }
       // Both keep a single word from standing alone on the last line.
       lineBreakStrategyIOS="push-out"
       textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}

@@ -11,6 +11,7 @@ import { Touchable } from '../../../components/buttons/Touchable';
 import { Icon } from '../../../components/images/Icon';
 import { IconCircle } from '../../../components/images/IconCircle';
 import { Typography } from '../../../components/text/Typography';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Device } from '../../../redux/api';
 import { radii, spacing, useThemeColors } from '../../../themes';
 import { getDeviceState, listDeviceWarnings } from './deviceState';
@@ -39,6 +40,7 @@ export function DeviceCard({
   const { t } = useTranslation('devices');
   const colors = useThemeColors();
   const formatLastSeen = useFormatLastSeen();
+  const isLargeText = useIsLargeText();
   const warningTexts = {
     setAside: t('warning.setAside', { count: device.setAsideMarkCount }),
     wrongClock: t('warning.wrongClock'),
@@ -47,6 +49,7 @@ export function DeviceCard({
     lockout: t('warning.lockout'),
   };
   const warnings = listDeviceWarnings(device, nowMs);
+  const badge = <DeviceStateBadge state={getDeviceState(device, nowMs)} />;
 
   return (
     <Touchable
@@ -59,15 +62,16 @@ export function DeviceCard({
           <Typography
             variant="bodyStrong"
             color={device.status === 'revoked' ? 'textSecondary' : 'text'}
-            numberOfLines={2}
+            numberOfLines={isLargeText ? 4 : 2}
           >
             {device.name}
           </Typography>
           <Typography variant="caption" color="textSecondary">
             {device.siteName} · {formatLastSeen(device, nowMs)}
           </Typography>
+          {isLargeText && <View style={styles.badge}>{badge}</View>}
         </View>
-        <DeviceStateBadge state={getDeviceState(device, nowMs)} />
+        {!isLargeText && badge}
       </View>
       {warnings.length > 0 && (
         <View style={[styles.warnings, { borderColor: colors.border }]}>
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  badge: { alignItems: 'flex-start', marginTop: spacing.xs },
   warnings: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,7 +5,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionTile } from '../../../components/buttons/ActionTile';
+import {
+  ActionTile,
+  ActionTileRow,
+} from '../../../components/buttons/ActionTile';
 import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { Sheet } from '../../../components/sheets/Sheet';
@@ -54,7 +57,7 @@ export function DeviceSheet({
         <DeviceStateBadge state={state} />
       </View>
       {state !== 'revoked' && (
-        <View style={styles.actions}>
+        <ActionTileRow>
           <ActionTile
             icon={Pencil}
             label={t('rename.action')}
@@ -70,7 +73,7 @@ export function DeviceSheet({
             label={t('revoke.action')}
             onPress={() => setAction('revoke')}
           />
-        </View>
+        </ActionTileRow>
       )}
       {state !== 'active' && (
         <Banner
@@ -87,5 +90,4 @@ export function DeviceSheet({
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', marginTop: -spacing.sm },
-  actions: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -30,7 +30,7 @@ export const LiveRow = memo(function LiveRowContent({
       title={name}
       subtitle={siteName}
       leading={<Avatar name={name} photo={photo} status={dotStatus} />}
-      trailing={<LiveRowStatus entry={entry} />}
+      status={<LiveRowStatus entry={entry} />}
       onPress={() => navigation.navigate('EmployeeDetail', { employeeId })}
     />
   );

@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/feedback/Badge';
 import { Typography } from '../../../components/text/Typography';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useNow } from '../../../hooks/useNow';
 import { useShiftText } from '../../../hooks/useShiftText';
 import type { LiveEntry, ShiftDay } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import { liveStatusColors } from './liveStatuses';
 import { getShiftState, shiftStateIntervalMs } from './shiftState';
-
-/** Leaves room for the name with large text. */
-const maxFontScale = 1.3;
 
 /** The end of a Live row: the last mark and the status, or what the shift says instead. */
 export function LiveRowStatus({ entry }: { entry: LiveEntry }): ReactElement {
@@ -33,11 +31,7 @@ function MarkStatus({
   return (
     <View style={styles.line}>
       {lastMarkAt && (
-        <Typography
-          maxFontSizeMultiplier={maxFontScale}
-          variant="caption"
-          color="textSecondary"
-        >
+        <Typography variant="caption" color="textSecondary">
           {formatTime(lastMarkAt)}
         </Typography>
       )}
@@ -60,31 +54,24 @@ function ShiftStatus({
   const { formatTime } = useDateFormat();
   const { formatMinutesLate } = useShiftText();
   const nowMs = useNow(shiftStateIntervalMs);
+  const columnStyle = useIsLargeText() ? styles.startColumn : styles.endColumn;
   const dueText = t('live.due', { time: formatTime(shift.startsAt) });
 
   switch (getShiftState(entry, nowMs)) {
     case 'late':
       return (
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <MarkStatus entry={entry} />
-          <Typography
-            maxFontSizeMultiplier={maxFontScale}
-            variant="small"
-            color="warning"
-          >
+          <Typography variant="small" color="warning">
             {formatMinutesLate(shift.minutesLate)}
           </Typography>
         </View>
       );
     case 'notArrived':
       return (
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <Badge label={t('live.notArrived')} tone="danger" />
-          <Typography
-            maxFontSizeMultiplier={maxFontScale}
-            variant="small"
-            color="textSecondary"
-          >
+          <Typography variant="small" color="textSecondary">
             {dueText}
           </Typography>
         </View>
@@ -100,5 +87,6 @@ function ShiftStatus({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  column: { alignItems: 'flex-end', gap: 2 },
+  startColumn: { alignItems: 'flex-start', gap: 2 },
+  endColumn: { alignItems: 'flex-end', gap: 2 },
 });

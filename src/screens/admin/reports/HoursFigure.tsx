@@ -19,9 +19,7 @@ export function HoursFigure({
   return (
     <View style={styles.row}>
       <View style={styles.figure}>
-        <Typography variant="display" maxFontSizeMultiplier={1.3}>
-          {t('hoursValue', { hours })}
-        </Typography>
+        <Typography variant="display">{t('hoursValue', { hours })}</Typography>
         <Typography variant="caption" color="textSecondary">
           {t('hoursUnit')}
         </Typography>
@@ -40,8 +38,10 @@ const styles = StyleSheet.create({
   },
   figure: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
   },
 });

@@ -36,7 +36,7 @@ export function DeliveryRow({
     <ListRow
       title={t(`events.${isWebhookEvent(event) ? eventKeys[event] : 'test'}`)}
       subtitle={lines.filter(Boolean).join('\n')}
-      trailing={<Badge label={t(`log.${state}`)} tone={stateTones[state]} />}
+      status={<Badge label={t(`log.${state}`)} tone={stateTones[state]} />}
     />
   );
 }

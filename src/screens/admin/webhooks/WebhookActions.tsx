@@ -5,8 +5,10 @@ import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActionTile } from '../../../components/buttons/ActionTile';
+import {
+  ActionTile,
+  ActionTileRow,
+} from '../../../components/buttons/ActionTile';
 import { useToast } from '../../../components/feedback/Toast';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
@@ -16,7 +18,6 @@ import {
   useUpdateWebhookMutation,
   type Webhook,
 } from '../../../redux/api';
-import { spacing } from '../../../themes';
 import { SigningSecretSheet } from './SigningSecretSheet';
 
 interface ActionSheetProps {
@@ -34,7 +35,7 @@ export function WebhookActions({
   const sheetProps = { webhook, onClose: () => setOpenSheet(undefined) };
 
   return (
-    <View style={styles.tiles}>
+    <ActionTileRow>
       <ActionTile
         icon={webhook.isEnabled ? Pause : Play}
         label={t(webhook.isEnabled ? 'pause.action' : 'resume.action')}
@@ -53,7 +54,7 @@ export function WebhookActions({
       {openSheet === 'pause' && <PauseSheet {...sheetProps} />}
       {openSheet === 'secret' && <ReplaceSecretSheet {...sheetProps} />}
       {openSheet === 'delete' && <DeleteSheet {...sheetProps} />}
-    </View>
+    </ActionTileRow>
   );
 }
 
@@ -144,7 +145,3 @@ function DeleteSheet({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.sm },
-});

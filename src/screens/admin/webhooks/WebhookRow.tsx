@@ -42,7 +42,7 @@ export function WebhookRow({
       leading={
         <IconCircle icon={WebhookIcon} size={40} tone={stateTones[state]} />
       }
-      trailing={<Badge label={t(`state.${state}`)} tone={stateTones[state]} />}
+      status={<Badge label={t(`state.${state}`)} tone={stateTones[state]} />}
       onPress={onPress}
     />
   );

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/buttons/Button';
+import { ButtonPair } from '../../../../components/buttons/ButtonPair';
 import { Touchable } from '../../../../components/buttons/Touchable';
 import { IntervalTimeline } from '../../../../components/charts/IntervalTimeline';
 import { Banner } from '../../../../components/feedback/Banner';
@@ -85,22 +86,20 @@ export function MarkRequestCard({
         </View>
       )}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-      <View style={styles.row}>
+      <ButtonPair>
         <Button
           label={t('review.decline')}
           variant="danger"
           isCompact
-          style={styles.fill}
           onPress={() => setIsRejectSheetOpen(true)}
         />
         <Button
           label={t('review.approve')}
           isCompact
           isBusy={isDecided}
-          style={styles.fill}
           onPress={approveRequest}
         />
-      </View>
+      </ButtonPair>
       {isRejectSheetOpen && (
         <RejectRequestSheet
           request={request}

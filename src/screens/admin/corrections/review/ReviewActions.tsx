@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/buttons/Button';
+import { ButtonPair } from '../../../../components/buttons/ButtonPair';
 import { useToast } from '../../../../components/feedback/Toast';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import type { ReviewItem } from '../../../../redux/api';
@@ -36,30 +37,29 @@ export function ReviewActions({ item }: { item: ReviewItem }): ReactElement {
         <Button
           isCompact
           label={fix.label}
-          style={styles.fix}
           onPress={() => navigation.navigate('CorrectMark', fix.draft)}
         />
       )}
-      <Button
-        isCompact
-        label={t('void')}
-        variant="danger"
-        style={styles.decision}
-        onPress={() =>
-          navigation.navigate('CorrectMark', {
-            action: 'void',
-            mark: item.mark,
-          })
-        }
-      />
-      <Button
-        isCompact
-        label={t('accept')}
-        variant={fix ? 'secondary' : 'primary'}
-        isBusy={isDeciding}
-        style={styles.decision}
-        onPress={acceptItem}
-      />
+      <ButtonPair>
+        <Button
+          isCompact
+          label={t('void')}
+          variant="danger"
+          onPress={() =>
+            navigation.navigate('CorrectMark', {
+              action: 'void',
+              mark: item.mark,
+            })
+          }
+        />
+        <Button
+          isCompact
+          label={t('accept')}
+          variant={fix ? 'secondary' : 'primary'}
+          isBusy={isDeciding}
+          onPress={acceptItem}
+        />
+      </ButtonPair>
       {isConfirming && (
         <AcceptSheet items={[item]} onClose={() => setIsConfirming(false)} />
       )}
@@ -68,7 +68,5 @@ export function ReviewActions({ item }: { item: ReviewItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  fix: { width: '100%' },
-  decision: { flex: 1 },
+  buttons: { gap: spacing.sm },
 });

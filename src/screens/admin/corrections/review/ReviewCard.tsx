@@ -11,6 +11,7 @@ import { Card } from '../../../../components/layout/Card';
 import { getMarkPlaceholderIcon } from '../../../../components/marks/markPlaceholderIcon';
 import { Typography } from '../../../../components/text/Typography';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import type { ReviewItem } from '../../../../redux/api';
 import { spacing } from '../../../../themes';
 import { joinDetails } from '../../../../utils/joinDetails';
@@ -101,15 +102,11 @@ function CaptionedPhoto({
   caption,
   ...photoProps
 }: CaptionedPhotoProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.photo}>
+    <View style={[styles.photo, isLargeText && styles.widePhoto]}>
       <FacePhoto {...photoProps} />
-      <Typography
-        variant="small"
-        color="textSecondary"
-        align="center"
-        maxFontSizeMultiplier={1.3}
-      >
+      <Typography variant="small" color="textSecondary" align="center">
         {caption}
       </Typography>
     </View>
@@ -124,5 +121,6 @@ const styles = StyleSheet.create({
   evidence: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   photos: { flexDirection: 'row', gap: spacing.xs },
   photo: { width: 76, gap: spacing.xs },
+  widePhoto: { width: 140 },
   cause: { flexGrow: 1, flexBasis: 140, alignItems: 'flex-start', gap: 6 },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/buttons/Button';
+import { ButtonPair } from '../../../../components/buttons/ButtonPair';
 import { Typography } from '../../../../components/text/Typography';
 import type { ReviewDecision, ReviewItem } from '../../../../redux/api';
 import { sizes, spacing, useThemeColors } from '../../../../themes';
@@ -39,7 +40,7 @@ export function SelectionBar({
         <Typography
           variant="label"
           color={isOverLimit ? 'danger' : 'text'}
-          style={styles.fill}
+          style={styles.count}
         >
           {isOverLimit
             ? t('review.selectionLimit', { limit: maxDecisionItemCount })
@@ -52,23 +53,21 @@ export function SelectionBar({
         />
         <Button label={t('common:cancel')} variant="link" onPress={onFinish} />
       </View>
-      <View style={[styles.row, styles.decisions]}>
+      <ButtonPair>
         <Button
           isCompact
           label={t('void')}
           variant="danger"
           isDisabled={isDisabled}
-          style={styles.fill}
           onPress={() => setDecision('void')}
         />
         <Button
           isCompact
           label={t('accept')}
           isDisabled={isDisabled}
-          style={styles.fill}
           onPress={() => setDecision('accept')}
         />
-      </View>
+      </ButtonPair>
       {decision === 'accept' && <AcceptSheet {...sheetProps} />}
       {decision === 'void' && <VoidSheet {...sheetProps} />}
     </View>
@@ -81,7 +80,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  decisions: { gap: spacing.sm },
-  fill: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  count: { flexGrow: 1, flexShrink: 1 },
 });

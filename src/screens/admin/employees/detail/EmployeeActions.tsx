@@ -5,8 +5,10 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActionTile } from '../../../../components/buttons/ActionTile';
+import {
+  ActionTile,
+  ActionTileRow,
+} from '../../../../components/buttons/ActionTile';
 import { ConfirmSheet } from '../../../../components/sheets/ConfirmSheet';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import {
@@ -14,7 +16,6 @@ import {
   useUpdateEmployeeMutation,
   type Employee,
 } from '../../../../redux/api';
-import { spacing } from '../../../../themes';
 import { TemporaryPinSheet } from '../TemporaryPinSheet';
 
 type StatusAction = 'deactivate' | 'reactivate';
@@ -41,7 +42,7 @@ export function EmployeeActions({
     return null;
   }
   return (
-    <View style={styles.row}>
+    <ActionTileRow>
       <ActionTile
         icon={KeyRound}
         label={t('resetPin.action')}
@@ -72,7 +73,7 @@ export function EmployeeActions({
           onClose={closeSheet}
         />
       )}
-    </View>
+    </ActionTileRow>
   );
 }
 
@@ -135,7 +136,3 @@ function StatusSheet({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-});

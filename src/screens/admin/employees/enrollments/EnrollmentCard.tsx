@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/buttons/Button';
+import { ButtonPair } from '../../../../components/buttons/ButtonPair';
 import { Banner } from '../../../../components/feedback/Banner';
 import { useToast } from '../../../../components/feedback/Toast';
 import { Avatar } from '../../../../components/images/Avatar';
@@ -71,22 +72,20 @@ export function EnrollmentCard({
       {approval.error && (
         <Banner tone="danger" message={getErrorMessage(approval.error)} />
       )}
-      <View style={styles.actions}>
+      <ButtonPair>
         <Button
           label={t('approval.reject')}
           variant="danger"
           isCompact
-          style={styles.fill}
           onPress={() => setIsRejectSheetOpen(true)}
         />
         <Button
           label={t('approval.approve')}
           isCompact
           isBusy={approval.isLoading}
-          style={styles.fill}
           onPress={approveEnrollment}
         />
-      </View>
+      </ButtonPair>
       {isRejectSheetOpen && (
         <ConfirmSheet
           title={t('approval.rejectTitle', { name })}
@@ -106,6 +105,5 @@ export function EnrollmentCard({
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
   person: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  actions: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },
 });
