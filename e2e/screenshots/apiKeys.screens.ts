@@ -1,5 +1,6 @@
 import type { CreatedApiKey } from '../../src/redux/api/endpoints.gen';
 import { pressButton } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { expect, test } from '../support/fixtures';
 import { expectText } from '../support/station';
 
@@ -26,4 +27,13 @@ test('API keys', async ({ api, org, openPhone }) => {
   await phone.captureScreen('list');
   await pressButton(phone.page, 'Revoke Payroll');
   await phone.captureScreen('revoke');
+});
+
+test('loading, failed and offline', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await pressButton(phone.page, 'Settings');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /api-keys',
+    openScreen: () => pressButton(phone.page, 'API keys'),
+  });
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { OrgClient } from '../../dev/api/OrgClient';
 import { recordDay } from '../support/attendance';
 import { pressButton, openTab } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { expect, test } from '../support/fixtures';
 
 const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Castellanos';
@@ -27,21 +28,45 @@ async function createReviewItems(org: OrgClient) {
   return { station, employees: [skewed, forgetful, held, late] };
 }
 
-test('loading, failed and empty', async ({ org, openPhone }) => {
+test('loading, failed and offline', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await expect(phone.page.getByText('No employees yet')).toBeVisible();
+  await captureLoadStates(phone, {
+    endpoint: 'GET /review',
+    openScreen: () => openTab(phone.page, 'Corrections'),
+  });
+});
+
+test('history that is loading, failed or offline', async ({
+  org,
+  openPhone,
+}) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await openTab(phone.page, 'Corrections');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /corrections',
+    openScreen: () => openTab(phone.page, 'History'),
+    namePrefix: 'history-',
+  });
+});
+
+test('photos that are loading, failed or offline', async ({
+  org,
+  openPhone,
+}) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await openTab(phone.page, 'Corrections');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /marks',
+    openScreen: () => openTab(phone.page, 'Photos'),
+    namePrefix: 'photos-',
+  });
+});
+
+test('empty', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
-  await expect(page.getByText('No employees yet')).toBeVisible();
-  const restoreRequests = await phone.failRequests('GET /review');
-  const releaseRequests = await phone.holdRequests('GET /review');
   await openTab(page, 'Corrections');
-  await phone.captureScreen('loading');
-
-  await releaseRequests();
-  await expect(page.getByLabel('Try again')).toBeVisible();
-  await phone.captureScreen('error');
-
-  await restoreRequests();
-  await pressButton(page, 'Try again');
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await phone.captureScreen('review-empty');
 

@@ -24,7 +24,12 @@ const SHEET_ROTATION_WARNING =
 type Picture = keyof typeof PICTURE_PATHS;
 
 /** A method and an API path in which `*` matches one segment: `GET /employees/*`. */
-type Endpoint = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+export type Endpoint = `${
+  | 'GET'
+  | 'POST'
+  | 'PUT'
+  | 'PATCH'
+  | 'DELETE'} /${string}`;
 
 /** A path relative to the repository, or a file's name and content. */
 type FileChoice = string | { name: string; content: string | Buffer };
