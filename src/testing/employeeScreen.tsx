@@ -4,10 +4,11 @@ import { selectRole } from '../redux/slices/sessionSlice';
 import { useAppSelector } from '../hooks/useStore';
 import { createAccount } from './accounts';
 import { createEmployee, createPage } from './employees';
+import { createFakeAdapters } from './fakeAdapters';
 import { createMarkServer } from './markServer';
 import { mockApi } from './mockApi';
 import { renderScreen } from './renderScreen';
-import { advanceTime } from './stationScreen';
+import { advanceTime, pressButton, showFaces } from './stationScreen';
 
 /** An employee's account, approved and with employee mode on unless overridden. */
 export function createEmployeeAccount({
@@ -50,4 +51,19 @@ export async function renderEmployeeApp({
 export async function emitServerEvent(api, event) {
   act(() => api.emitEvent(event));
   await advanceTime(100);
+}
+
+export async function clockIn() {
+  pressButton('Clock in');
+  await advanceTime();
+  await showFaces(1);
+}
+
+export async function renderWithUnsentMark() {
+  const adapters = createFakeAdapters();
+  adapters.network.setConnected(false);
+  const view = await renderEmployeeApp({ adapters });
+  await clockIn();
+  await advanceTime(4_000);
+  return view;
 }

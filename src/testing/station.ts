@@ -77,3 +77,26 @@ export async function pairAndLoadRoster(station) {
   await station.pairDevice('123456');
   await station.getSession().sync.synchronize();
 }
+
+/** Launches and pairs a station. Needs Jest's fake timers. */
+export async function startStation() {
+  const context = await launchStation();
+  await pairAndLoadRoster(context.station);
+  await jest.advanceTimersByTimeAsync(0);
+  return context;
+}
+
+export async function startStationWithQueuedMark() {
+  const context = await startStation();
+  context.adapters.network.setConnected(false);
+  const { clocking } = context.station.getSession();
+  const { employee } = await clocking.verifyPin('1042', testPin);
+  const choice = { type: 'in', typeOverridden: false };
+  await clocking.recordMark(employee, choice, 'file:///cache/photo.jpg');
+  return context;
+}
+
+export async function reconnectNetwork({ adapters }) {
+  adapters.network.setConnected(true);
+  await jest.advanceTimersByTimeAsync(0);
+}
