@@ -23,10 +23,20 @@ export const nameSchema = Joi.string().trim().max(100).required();
 /** Why a mark is corrected. */
 export const reasonSchema = Joi.string().trim().max(500).required();
 
+const asciiEmailSchema = Joi.string().email({ tlds: { allow: false } });
+
+/** The non-ASCII characters that the server allows wherever it allows a letter. */
+const internationalCharacters = /[\u00A0-\uD7FF\uF900-\uFDCF\uFDF0-\uFFEF]/g;
+
+// joi converts a domain to ASCII with `URL`, and a phone's `URL` has no IDNA support.
 export const emailSchema = Joi.string()
   .trim()
   .max(254)
-  .email({ tlds: { allow: false } })
+  .custom((value: string, helpers) =>
+    asciiEmailSchema.validate(value.replace(internationalCharacters, 'a')).error
+      ? helpers.error('string.email')
+      : value,
+  )
   .required();
 
 export const newPasswordSchema = Joi.string()
