@@ -2262,6 +2262,24 @@ components:
           type: object
           description: The reason for each rejected field, by field name.
           additionalProperties: {type: string}
+        violations:
+          type: object
+          description: |
+            With `validation_failed`, the rule that a field in `fields` broke, by field name, for a client
+            that words the reason itself. A field may have no entry.
+          additionalProperties: {$ref: '#/components/schemas/Violation'}
+    Violation:
+      type: object
+      required: [rule]
+      properties:
+        rule: {$ref: '#/components/schemas/ViolationRule'}
+        limit:
+          type: integer
+          description: Characters for `min_length` and `max_length`, the value for `minimum` and `maximum`, days for `max_age`.
+    ViolationRule:
+      type: string
+      description: A later release may add rules.
+      enum: [required, min_length, max_length, minimum, maximum, email, time_zone, readable_text, year_range, not_future, max_age]
     MailLanguage:
       type: string
       description: The language of an e-mail.

@@ -40,7 +40,7 @@ export function useValidatedForm<Values extends FieldValues>({
   onSubmit,
   errorFields = {},
 }: ValidatedFormOptions<Values>): ValidatedForm<Values> {
-  const { t, i18n } = useTranslation('errors');
+  const { i18n } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { crashReporter } = useServices().platform;
   const [failure, setFailure] = useState<unknown>();
@@ -65,10 +65,7 @@ export function useValidatedForm<Values extends FieldValues>({
         : Object.keys(error.fields ?? {}).filter(name => name in defaultValues)
     ) as Path<Values>[];
     for (const name of fieldNames) {
-      const message =
-        error.code === 'validation_failed'
-          ? t('field_rejected')
-          : getErrorMessage(error);
+      const message = getErrorMessage(error, name);
       form.setError(name, { message }, { shouldFocus: true });
     }
     return fieldNames.length > 0;

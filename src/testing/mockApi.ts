@@ -29,6 +29,15 @@ export function createApiError(
   return new ApiError({ kind: 'refused', status, code, message: code, fields });
 }
 
+/** A `validation_failed` answer with the `violations` of each rejected field. */
+export function createValidationError(violations: ApiError['violations']) {
+  const fields = Object.fromEntries(
+    Object.keys(violations).map(name => [name, 'is invalid']),
+  );
+  const error = createApiError(422, 'validation_failed', fields);
+  return new ApiError({ ...error.toDetails(), violations });
+}
+
 export function createNetworkError(
   kind: 'timeout' | 'no_connection' = 'no_connection',
 ) {

@@ -38,6 +38,8 @@ type Error struct {
 	Message string
 	// Fields maps the name of each rejected request field to the reason.
 	Fields map[string]string
+	// Violations holds the rule that a field in Fields broke, where a Rule describes it.
+	Violations map[string]Violation
 	// RetryAfter becomes the Retry-After header when it is positive.
 	RetryAfter time.Duration
 }
@@ -64,7 +66,7 @@ func NewNotFound(resource string) *Error {
 }
 
 // NewInvalidField returns ErrValidation for one field. The reason reads as a continuation of the
-// field's name, such as "must be an IANA time zone".
+// field's name, such as "must be an IANA time zone". Add WithRule when a form can cause the error.
 func NewInvalidField(field, reason string) *Error {
 	return ErrValidation.WithMessage("%s %s", field, reason).WithField(field, reason)
 }

@@ -131,7 +131,7 @@ func validateRequest(request Request, now time.Time) (Request, error) {
 	case request.At == nil:
 		return request, apperror.NewInvalidField("at", requiredReason)
 	case request.At.After(now):
-		return request, apperror.NewInvalidField("at", "must not be in the future")
+		return request, apperror.NewInvalidField("at", "must not be in the future").WithRule(apperror.RuleNotFuture)
 	}
 	at, err := mark.NormalizeTime("at", *request.At)
 	request.At = &at

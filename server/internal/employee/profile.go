@@ -3,6 +3,7 @@ package employee
 import (
 	"fmt"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -94,10 +95,12 @@ func ValidateProfile(candidate *model.Employee) error {
 	switch {
 	case !IsValidCode(candidate.Code):
 		return apperror.NewInvalidField("code", "must be 1–20 letters and digits")
+	case utf8.RuneCountInString(candidate.Name) > maxNameLength:
+		return apperror.NewInvalidField("name", NameRule).WithLimit(apperror.RuleMaxLength, maxNameLength)
 	case !IsValidName(candidate.Name):
-		return apperror.NewInvalidField("name", NameRule)
+		return apperror.NewInvalidField("name", NameRule).WithRule(apperror.RuleReadableText)
 	case candidate.Email != nil && !IsValidEmail(*candidate.Email):
-		return apperror.NewInvalidField("email", "must be an e-mail address")
+		return apperror.NewInvalidField("email", "must be an e-mail address").WithRule(apperror.RuleEmail)
 	default:
 		return nil
 	}

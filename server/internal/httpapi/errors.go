@@ -46,6 +46,9 @@ func writeError(err error, c echo.Context) {
 	if len(appError.Fields) > 0 {
 		body.Fields = &appError.Fields
 	}
+	if len(appError.Violations) > 0 {
+		body.Violations = new(toViolations(appError.Violations))
+	}
 	header := c.Response().Header()
 	if appError.RetryAfter > 0 {
 		header.Set(echo.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(appError.RetryAfter.Seconds()))))
@@ -55,6 +58,14 @@ func writeError(err error, c echo.Context) {
 	}
 	header.Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
 	_ = c.JSON(statusByKind[appError.Kind], body) // A write fails only when the client has gone.
+}
+
+func toViolations(violations map[string]apperror.Violation) map[string]gen.Violation {
+	converted := make(map[string]gen.Violation, len(violations))
+	for field, violation := range violations {
+		converted[field] = gen.Violation{Rule: gen.ViolationRule(violation.Rule), Limit: violation.Limit}
+	}
+	return converted
 }
 
 func toAppError(err error) *apperror.Error {

@@ -84,8 +84,12 @@ func validateStruct(pointer any) error {
 		return err
 	}
 	invalid := apperror.NewInvalidField(fieldErrors[0].Field(), describeFailure(fieldErrors[0]))
-	for _, fieldError := range fieldErrors[1:] {
+	invalid.Violations = map[string]apperror.Violation{}
+	for _, fieldError := range fieldErrors {
 		invalid.Fields[fieldError.Field()] = describeFailure(fieldError)
+		if violation, ok := findViolation(fieldError); ok {
+			invalid.Violations[fieldError.Field()] = violation
+		}
 	}
 	return invalid
 }
@@ -97,7 +101,7 @@ func sanitizeValue(value reflect.Value, field reflect.StructField) error {
 	case reflect.String:
 		text := value.String()
 		if strings.ContainsRune(text, 0) || !utf8.ValidString(text) {
-			return apperror.NewInvalidField(getFieldName(field), "must be UTF-8 text without NUL characters")
+			return apperror.NewInvalidField(getFieldName(field), "must be UTF-8 text without NUL characters").WithRule(apperror.RuleReadableText)
 		}
 		if field.Tag.Get("trim") != "false" {
 			value.SetString(strings.TrimSpace(text))
@@ -111,7 +115,8 @@ func sanitizeValue(value reflect.Value, field reflect.StructField) error {
 		}
 		// Both time.Time and the generated date type have this method.
 		if date, ok := value.Interface().(interface{ Year() int }); ok && (date.Year() < minYear || date.Year() > maxYear) {
-			return apperror.NewInvalidField(getFieldName(field), fmt.Sprintf("must be in the years %d to %d", minYear, maxYear))
+			return apperror.NewInvalidField(getFieldName(field), fmt.Sprintf("must be in the years %d to %d", minYear, maxYear)).
+				WithRule(apperror.RuleYearRange)
 		}
 		for definition, child := range value.Fields() {
 			if !definition.IsExported() {
@@ -138,27 +143,4 @@ func sanitizeValue(value reflect.Value, field reflect.StructField) error {
 		}
 	}
 	return nil
-}
-
-func describeFailure(failure validator.FieldError) string {
-	unit := map[reflect.Kind]string{reflect.String: " characters", reflect.Slice: " items"}[failure.Kind()]
-	switch failure.Tag() {
-	case "min":
-		if unit != "" && failure.Param() == "1" {
-			return "must not be empty"
-		}
-		return fmt.Sprintf("must be at least %s%s", failure.Param(), unit)
-	case "max":
-		return fmt.Sprintf("must be at most %s%s", failure.Param(), unit)
-	case "oneof":
-		return "must be one of: " + strings.ReplaceAll(failure.Param(), " ", ", ")
-	case "pattern":
-		return "must match " + failure.Param()
-	case "email":
-		return "must be an e-mail address"
-	case "time_zone":
-		return "must be an IANA time zone name"
-	default:
-		return "is invalid"
-	}
 }

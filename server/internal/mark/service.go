@@ -39,7 +39,7 @@ func NewService(db *gorm.DB, clk clock.Clock, photos *photo.Store, limiter *rate
 func NormalizeTime(field string, instant time.Time) (time.Time, error) {
 	instant = instant.UTC().Truncate(time.Microsecond)
 	if instant.Year() < minYear || instant.Year() > maxYear {
-		return instant, apperror.NewInvalidField(field, fmt.Sprintf("must be in the years %d to %d", minYear, maxYear))
+		return instant, apperror.NewInvalidField(field, fmt.Sprintf("must be in the years %d to %d", minYear, maxYear)).WithRule(apperror.RuleYearRange)
 	}
 	return instant, nil
 }

@@ -64,7 +64,8 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, markType mod
 		return Detail{}, employee.ErrNotAllowed
 	}
 	if at.Before(s.clock.Now().AddDate(0, 0, -maxAgeDays)) {
-		return Detail{}, apperror.NewInvalidField("at", fmt.Sprintf("must be in the last %d days", maxAgeDays))
+		return Detail{}, apperror.NewInvalidField("at", fmt.Sprintf("must be in the last %d days", maxAgeDays)).
+			WithLimit(apperror.RuleMaxAge, maxAgeDays)
 	}
 	created := model.MarkRequest{
 		ID: uuid.New(), OrgID: caller.OrgID, EmployeeID: requester.ID, Type: markType, At: at, Reason: reason,

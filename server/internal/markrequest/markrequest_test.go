@@ -87,8 +87,8 @@ func TestCreate_AssignsOvernightOutToWorkDateOfItsShift(t *testing.T) {
 func TestCreate_RefusesTimeOutsideLast90Days(t *testing.T) {
 	r := newRequester(t)
 
-	r.sendRequest(r.Clock.Now().Add(time.Minute)).AssertInvalidField("at")
-	r.sendRequest(r.Clock.Now().AddDate(0, 0, -91)).AssertInvalidField("at")
+	r.sendRequest(r.Clock.Now().Add(time.Minute)).AssertViolation("at", gen.Violation{Rule: gen.ViolationRuleNotFuture})
+	r.sendRequest(r.Clock.Now().AddDate(0, 0, -91)).AssertViolation("at", gen.Violation{Rule: gen.ViolationRuleMaxAge, Limit: new(90)})
 }
 
 func TestCreate_RefusesDuplicatePendingRequest(t *testing.T) {

@@ -164,6 +164,13 @@ func (r *Response) AssertInvalidField(field string) {
 	assert.Contains(r.t, *body.Fields, field)
 }
 
+// AssertViolation checks that the response is a 422 which gives expected as the reason for field alone.
+func (r *Response) AssertViolation(field string, expected gen.Violation) {
+	r.t.Helper()
+	body := r.AssertError(http.StatusUnprocessableEntity, "validation_failed")
+	assert.Equal(r.t, &map[string]gen.Violation{field: expected}, body.Violations, "body: %s", r.Body)
+}
+
 // Decode requires the expected status and returns the JSON body as T.
 func Decode[T any](response *Response, expectedStatus int) T {
 	response.t.Helper()

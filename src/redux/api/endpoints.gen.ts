@@ -1813,6 +1813,23 @@ export type ListWebhookDeliveriesApiArg = {
 export type MailStatus = {
   isConfigured: boolean;
 };
+export type ViolationRule =
+  | "required"
+  | "min_length"
+  | "max_length"
+  | "minimum"
+  | "maximum"
+  | "email"
+  | "time_zone"
+  | "readable_text"
+  | "year_range"
+  | "not_future"
+  | "max_age";
+export type Violation = {
+  rule: ViolationRule;
+  /** Characters for `min_length` and `max_length`, the value for `minimum` and `maximum`, days for `max_age`. */
+  limit?: number;
+};
 export type Error = {
   /** A stable identifier. Any operation may answer `malformed_request` (400), `unauthenticated` (401),
     `forbidden` (403), `not_found` (404), `body_too_large` (413), `validation_failed` (422),
@@ -1823,6 +1840,12 @@ export type Error = {
   /** The reason for each rejected field, by field name. */
   fields?: {
     [key: string]: string;
+  };
+  /** With `validation_failed`, the rule that a field in `fields` broke, by field name, for a client
+    that words the reason itself. A field may have no entry.
+     */
+  violations?: {
+    [key: string]: Violation;
   };
 };
 export type MailLanguage = "en" | "es";

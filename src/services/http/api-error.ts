@@ -1,3 +1,5 @@
+import type { Violation } from '../../redux/api';
+
 /**
  * Why a request failed:
  * - `timeout`: the server did not answer in time, and may have applied the request.
@@ -15,6 +17,8 @@ export interface ApiErrorDetails {
   status?: number;
   /** Messages by request field name. */
   fields?: Record<string, string>;
+  /** The broken rules by request field name. */
+  violations?: Record<string, Violation>;
 }
 
 export class ApiError extends Error implements ApiErrorDetails {
@@ -22,6 +26,7 @@ export class ApiError extends Error implements ApiErrorDetails {
   readonly code: string;
   readonly status?: number;
   readonly fields?: Record<string, string>;
+  readonly violations?: Record<string, Violation>;
 
   constructor(details: ApiErrorDetails) {
     super(details.message);
@@ -30,11 +35,12 @@ export class ApiError extends Error implements ApiErrorDetails {
     this.code = details.code;
     this.status = details.status;
     this.fields = details.fields;
+    this.violations = details.violations;
   }
 
   toDetails(): ApiErrorDetails {
-    const { kind, code, message, status, fields } = this;
-    return { kind, code, message, status, fields };
+    const { kind, code, message, status, fields, violations } = this;
+    return { kind, code, message, status, fields, violations };
   }
 }
 

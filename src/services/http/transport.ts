@@ -101,7 +101,9 @@ async function createFormData(
   return formData;
 }
 
-type ErrorBody = Partial<Pick<ApiError, 'code' | 'message' | 'fields'>>;
+type ErrorBody = Partial<
+  Pick<ApiError, 'code' | 'message' | 'fields' | 'violations'>
+>;
 
 function convertAxiosError(error: unknown): unknown {
   if (!isAxiosError<ErrorBody | null>(error)) {
@@ -119,5 +121,6 @@ function convertAxiosError(error: unknown): unknown {
     code: data?.code ?? 'unexpected_response',
     message: data?.message ?? error.message,
     fields: data?.fields,
+    violations: data?.violations,
   });
 }

@@ -24,6 +24,7 @@ import station from './station.json';
 import live from './live.json';
 import rollCall from './rollCall.json';
 import validation from './validation.json';
+import violations from './violations.json';
 import webhooks from './webhooks.json';
 
 export const es = {
@@ -53,5 +54,6 @@ export const es = {
   live,
   rollCall,
   validation,
+  violations,
   webhooks,
 };
