@@ -24,14 +24,16 @@ type RollCallEntry struct {
 }
 
 // rollCallSQL counts a mark from its arrival when a wrong phone clock has dated it later. Such a mark
-// would otherwise stay the employee's latest.
+// would otherwise stay the employee's latest. Only the marks dated since the last mark was made can
+// have been made after it, which usually leaves the last mark alone.
 const rollCallSQL = `
 SELECT e.id AS employee_id, e.code, e.name, latest.site_id, latest.made_at AS clocked_in_at
-FROM employees e, LATERAL (
+FROM employees e JOIN marks last ON last.id = e.last_mark_id AND last.employee_id = e.id, LATERAL (
 	SELECT type, site_id, work_date, least(at, received_at) AS made_at FROM marks
-	WHERE employee_id = e.id AND at >= @scanStart AND NOT voided
+	WHERE employee_id = e.id AND at >= greatest(@scanStart, least(last.at, last.received_at)) AND NOT voided
 	ORDER BY made_at DESC, at DESC LIMIT 1) latest
-WHERE e.org_id = @orgID AND e.last_mark_at >= @scanStart
+WHERE e.org_id = @orgID AND last.org_id = @orgID AND last.at >= @scanStart
+	AND (last.type = 'in' OR last.at > last.received_at)
 	AND latest.type = 'in' AND (latest.work_date = @today OR latest.made_at >= @windowStart)
 ORDER BY e.name, e.id`
 
