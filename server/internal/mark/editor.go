@@ -27,8 +27,6 @@ type Editor struct {
 	tx *gorm.DB
 	// storedByID holds the loaded marks as they are in the database.
 	storedByID map[uuid.UUID]model.Mark
-	// staleDates are work dates to build again although none of their marks changed.
-	staleDates []time.Time
 }
 
 // OpenEditor locks the employee and loads the marks that a change at or after earliest can affect.
@@ -126,7 +124,7 @@ func (e *Editor) SetVoided(mark *model.Mark, voided bool) {
 
 // ListChangedDates returns, in order, the work dates that Save builds again.
 func (e *Editor) ListChangedDates() []time.Time {
-	dates := slices.Clone(e.staleDates)
+	var dates []time.Time
 	for _, mark := range e.Marks {
 		stored, isStored := e.storedByID[mark.ID]
 		switch {

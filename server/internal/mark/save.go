@@ -1,8 +1,9 @@
 package mark
 
 import (
-	"fmt"
 	"time"
+
+	"github.com/google/uuid"
 
 	"daymark/server/internal/model"
 	"daymark/server/internal/timesheet"
@@ -46,7 +47,7 @@ func (e *Editor) Save(now time.Time) ([]Event, error) {
 		return nil, err
 	}
 	if e.Rules.OvernightEnabled {
-		if err := e.saveAmbiguousFlags(dates[0]); err != nil {
+		if err := saveAmbiguousFlags(e.tx, []uuid.UUID{e.Employee.ID}, dates[0]); err != nil {
 			return nil, err
 		}
 	}
@@ -100,23 +101,4 @@ func (e *Editor) findLastMark() (*model.Mark, error) {
 		return last, nil
 	}
 	return findLatestMark(e.tx.Where("employee_id = ?", e.Employee.ID))
-}
-
-func (e *Editor) saveAmbiguousFlags(firstChangedDate time.Time) error {
-	var days []*model.WorkDay
-	err := e.tx.Select("employee_id", "work_date", "first_mark_at", "last_mark_at", "missing_out_count", "ambiguous_pairs").
-		Where("employee_id = ? AND work_date >= ?", e.Employee.ID, firstChangedDate.AddDate(0, 0, -timesheet.MaxAmbiguousDays)).
-		Order("work_date").Find(&days).Error
-	if err != nil {
-		return fmt.Errorf("load work days of employee %s: %w", e.Employee.ID, err)
-	}
-	var changedDates []time.Time
-	for _, day := range timesheet.FlagAmbiguousDays(days) {
-		changedDates = append(changedDates, day.WorkDate)
-	}
-	if len(changedDates) == 0 {
-		return nil
-	}
-	return e.tx.Exec("UPDATE work_days SET ambiguous_pairs = NOT ambiguous_pairs WHERE employee_id = ? AND work_date IN ?",
-		e.Employee.ID, changedDates).Error
 }

@@ -58,94 +58,108 @@ func ResolveRecentMarks(tx *gorm.DB, organisation model.Organisation, now time.T
 	if err := employee.LockAll(tx, organisation.ID); err != nil {
 		return err
 	}
-	locked, err := listVersions(tx, organisation.ID)
+	locked, err := resolver.listVersions()
 	if err != nil {
 		return err
 	}
-	affected := slices.DeleteFunc(locked, func(version employeeVersion) bool { return isUnaffected[version] })
-	err = resolver.resolveEach(affected, func(_ employeeVersion, editor *Editor) error {
-		_, err := editor.Save(now)
-		return err
-	})
-	if err != nil || organisation.OvernightEnabled {
-		return err
+	var affectedIDs []uuid.UUID
+	for _, version := range locked {
+		if !isUnaffected[version] {
+			affectedIDs = append(affectedIDs, version.ID)
+		}
 	}
-	return tx.Exec("UPDATE work_days SET ambiguous_pairs = false WHERE org_id = ? AND work_date >= ? AND ambiguous_pairs",
-		organisation.ID, resolver.firstDate).Error
+	for employeeIDs := range slices.Chunk(affectedIDs, employeeBatchSize) {
+		if err := resolver.resolveAndSave(employeeIDs, now); err != nil {
+			return err
+		}
+	}
+	return refreshOvernightFields(tx, organisation.ID, rules, resolver.firstDate)
 }
 
-func listVersions(query *gorm.DB, orgID uuid.UUID) ([]employeeVersion, error) {
+func (r recentResolver) listVersions() ([]employeeVersion, error) {
 	var versions []employeeVersion
-	err := query.Table("employees").Select("id, change_xid::text").Where("org_id = ?", orgID).Order("id").Find(&versions).Error
+	err := r.tx.Table("employees").Select("id, change_xid::text").Where("org_id = ?", r.organisation.ID).Find(&versions).Error
 	if err != nil {
-		return nil, fmt.Errorf("list employees of organisation %s: %w", orgID, err)
+		return nil, fmt.Errorf("list employees of organisation %s: %w", r.organisation.ID, err)
 	}
 	return versions, nil
 }
 
-// findUnaffected reads each version before its marks, so a concurrent change outdates the version.
+// findUnaffected reads the versions before the marks, so a concurrent change outdates its version.
 func (r recentResolver) findUnaffected() (map[employeeVersion]bool, error) {
-	versions, err := listVersions(r.tx, r.organisation.ID)
+	versions, err := r.listVersions()
+	if err != nil {
+		return nil, err
+	}
+	hasChangedMark, err := r.findEmployeesWithChangedMarks()
 	if err != nil {
 		return nil, err
 	}
 	isUnaffected := make(map[employeeVersion]bool, len(versions))
-	err = r.resolveEach(versions, func(version employeeVersion, editor *Editor) error {
-		isUnaffected[version] = len(editor.ListChangedDates()) == 0
-		return nil
-	})
-	return isUnaffected, err
+	for _, version := range versions {
+		isUnaffected[version] = !hasChangedMark[version.ID]
+	}
+	return isUnaffected, nil
 }
 
-// resolveEach resolves each employee's marks in memory and passes the unsaved editor to visit.
-func (r recentResolver) resolveEach(versions []employeeVersion, visit func(employeeVersion, *Editor) error) error {
-	for batch := range slices.Chunk(versions, employeeBatchSize) {
-		marksByEmployee, err := r.loadMarksByEmployee(batch)
-		if err != nil {
-			return err
+// findEmployeesWithChangedMarks streams the whole organisation's marks in time order, which is the
+// order of the table. Reading them by employee would fetch a page for each mark.
+func (r recentResolver) findEmployeesWithChangedMarks() (map[uuid.UUID]bool, error) {
+	rows, err := filterByWorkDate(r.tx.Table("marks"), new(r.getFirstLoadedDate()), nil).
+		Select("employee_id, type, reported_type, type_fixed, at, work_date, shift_started_at, voided").
+		Where("org_id = ?", r.organisation.ID).Order("at, received_at, id").Rows()
+	if err != nil {
+		return nil, fmt.Errorf("query recent marks of organisation %s: %w", r.organisation.ID, err)
+	}
+	defer rows.Close()
+
+	historyByEmployee := map[uuid.UUID]*timesheet.HistoryResolver{}
+	hasChangedMark := map[uuid.UUID]bool{}
+	var m model.Mark
+	for rows.Next() {
+		if err := rows.Scan(&m.EmployeeID, &m.Type, &m.ReportedType, &m.TypeFixed, &m.At, &m.WorkDate, &m.ShiftStartedAt, &m.Voided); err != nil {
+			return nil, fmt.Errorf("scan recent mark: %w", err)
 		}
-		for _, version := range batch {
-			editor := newEditor(r.tx, r.organisation, r.rules, model.Employee{ID: version.ID}, marksByEmployee[version.ID])
-			editor.resolveFrom(r.firstDate, r.locks)
-			if err := visit(version, editor); err != nil {
-				return err
-			}
+		history := historyByEmployee[m.EmployeeID]
+		if history == nil {
+			history = r.newHistoryResolver()
+			historyByEmployee[m.EmployeeID] = history
+		}
+		stored := m
+		history.ResolveNext(&m)
+		if isChanged(stored, &m) {
+			hasChangedMark[m.EmployeeID] = true
+		}
+	}
+	return hasChangedMark, rows.Err()
+}
+
+func (r recentResolver) resolveAndSave(employeeIDs []uuid.UUID, now time.Time) error {
+	marks, err := loadMarks(r.tx.Where("employee_id IN ?", employeeIDs), r.getFirstLoadedDate())
+	if err != nil {
+		return err
+	}
+	marksByEmployee := map[uuid.UUID][]*model.Mark{}
+	for _, mark := range marks {
+		marksByEmployee[mark.EmployeeID] = append(marksByEmployee[mark.EmployeeID], mark)
+	}
+	for employeeID, employeeMarks := range marksByEmployee {
+		editor := newEditor(r.tx, r.organisation, r.rules, model.Employee{ID: employeeID}, employeeMarks)
+		history := r.newHistoryResolver()
+		for _, mark := range editor.Marks {
+			history.ResolveNext(mark)
+		}
+		if _, err := editor.Save(now); err != nil {
+			return err
 		}
 	}
 	return nil
 }
 
+func (r recentResolver) newHistoryResolver() *timesheet.HistoryResolver {
+	return &timesheet.HistoryResolver{Rules: r.rules, FirstDate: r.firstDate, Locks: r.locks}
+}
+
 func (r recentResolver) getFirstLoadedDate() time.Time {
 	return r.firstDate.AddDate(0, 0, -timesheet.MaxShiftDays-maxZoneShiftDays)
-}
-
-func (r recentResolver) loadMarksByEmployee(versions []employeeVersion) (map[uuid.UUID][]*model.Mark, error) {
-	employeeIDs := make([]uuid.UUID, len(versions))
-	for index, version := range versions {
-		employeeIDs[index] = version.ID
-	}
-	marks, err := loadMarks(r.tx.Where("employee_id IN ?", employeeIDs), r.getFirstLoadedDate())
-	marksByEmployee := map[uuid.UUID][]*model.Mark{}
-	for _, mark := range marks {
-		marksByEmployee[mark.EmployeeID] = append(marksByEmployee[mark.EmployeeID], mark)
-	}
-	return marksByEmployee, err
-}
-
-// resolveFrom resolves the marks of the shifts from firstDate on that locks leave free.
-func (e *Editor) resolveFrom(firstDate time.Time, locks model.PeriodLocks) {
-	firstIndex := slices.IndexFunc(e.Marks, func(mark *model.Mark) bool { return !mark.WorkDate.Before(firstDate) })
-	if firstIndex < 0 {
-		return
-	}
-	recent := e.Marks[firstIndex:]
-	e.Rules.ResolveUnlockedMarks(timesheet.FindLastMark(e.Marks[:firstIndex]), recent, locks)
-	// An open IN's deadline and the flags that it causes depend on the overnight switch.
-	for _, mark := range recent {
-		if mark.ShiftStartedAt.Equal(mark.At) {
-			if day := e.Rules.BuildDay(recent, mark.WorkDate); day != nil && day.MissingOutCount > 0 {
-				e.staleDates = append(e.staleDates, day.WorkDate)
-			}
-		}
-	}
 }

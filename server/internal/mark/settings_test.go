@@ -126,3 +126,37 @@ func TestUpdateOrg_AppliesToAnEmployeeCreatedDuringTheChange(t *testing.T) {
 
 	assert.Equal(t, []string{"01 0.00 [missing_out]"}, summarizeDays(created))
 }
+
+func TestUpdateOrg_SwitchingOvernightOffEndsAnOpenInAtMidnight(t *testing.T) {
+	marker := testutil.NewMarker(t)
+	marker.Org.UpdateSettings(testutil.Object{"overnightEnabled": true})
+	marker.MarkAt("02 22:00")
+	marker.SetClock("03 01:00")
+
+	marker.Org.UpdateSettings(testutil.Object{"overnightEnabled": false})
+
+	assert.False(t, marker.ListDays()[0].StillIn)
+}
+
+func TestUpdateOrg_SwitchingOvernightOnFlagsAmbiguousPairsWhereNoMarkChanges(t *testing.T) {
+	marker := testutil.NewMarker(t)
+	marker.MarkAt("02 09:00", "02 21:00", "03 09:00")
+
+	marker.Org.UpdateSettings(testutil.Object{"overnightEnabled": true})
+
+	assert.Equal(t, []string{"03 0.00 [missing_out]", "02 12.00 [ambiguous_pairs]"}, summarizeDays(marker))
+}
+
+func TestUpdateOrg_ResolvesInterleavedMarksByEmployee(t *testing.T) {
+	nightWorker := testutil.NewMarker(t)
+	dayWorker := nightWorker.Org.AddMarker(nightWorker.Station, "1043", "Ben Carter")
+	dayWorker.MarkAt("02 14:00")
+	nightWorker.MarkAt("02 22:00")
+	dayWorker.MarkAt("02 23:00")
+	nightWorker.MarkAt("03 06:00")
+
+	nightWorker.Org.UpdateSettings(testutil.Object{"overnightEnabled": true})
+
+	assert.Equal(t, []string{"02 8.00 []"}, summarizeDays(nightWorker))
+	assert.Equal(t, []string{"02 9.00 []"}, summarizeDays(dayWorker))
+}

@@ -42,10 +42,16 @@ func (r Rules) BuildDay(marks []*model.Mark, workDate time.Time) *model.WorkDay 
 	}
 	day.WorkedHundredths = (day.WorkedSeconds + secondsPerHundredth/2) / secondsPerHundredth
 	day.NeedsReview = day.MissingOutCount > 0 || day.MissingIn || day.LongInterval
-	if r.OvernightEnabled && day.EndsWithIn {
-		day.ClosableUntil = new(getShiftDeadline(last))
-	}
+	day.ClosableUntil = r.GetClosableUntil(last)
 	return day
+}
+
+// GetClosableUntil returns the ClosableUntil of the day whose last non-voided mark is last.
+func (r Rules) GetClosableUntil(last *model.Mark) *time.Time {
+	if !r.OvernightEnabled || last.Type != model.MarkIn {
+		return nil
+	}
+	return new(getShiftDeadline(last))
 }
 
 func pairMarks(marks []*model.Mark) []model.Interval {

@@ -35,26 +35,6 @@ func (r Rules) ResolveMarks(marks []*model.Mark, from, until time.Time) {
 	}
 }
 
-// ResolveUnlockedMarks resolves all of marks in place, except those that are on a locked work date or
-// would move to one. previous is the latest non-voided mark before them, or nil.
-func (r Rules) ResolveUnlockedMarks(previous *model.Mark, marks []*model.Mark, locks model.PeriodLocks) {
-	for _, mark := range marks {
-		resolved := *mark
-		applyResolution(&resolved, r.ResolveMark(previous, mark))
-		if !locks.ContainsDate(mark.WorkDate) && !locks.ContainsDate(resolved.WorkDate) {
-			*mark = resolved
-		}
-		switch {
-		case mark.Voided:
-		case r.OvernightEnabled:
-			// Continuing from a type that a lock has kept could invert every later shift.
-			previous = &resolved
-		default:
-			previous = mark
-		}
-	}
-}
-
 func applyResolution(mark *model.Mark, resolution Resolution) {
 	mark.WorkDate, mark.ShiftStartedAt = resolution.WorkDate, resolution.ShiftStartedAt
 	if !mark.Voided {
