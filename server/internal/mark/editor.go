@@ -82,7 +82,9 @@ func newEditor(tx *gorm.DB, organisation model.Organisation, rules timesheet.Rul
 // loadMarks reads only the columns that resolving and Save use. It scans them by hand because GORM's
 // reflection is most of the cost of resolving a whole organisation.
 func loadMarks(query *gorm.DB, firstDate time.Time) ([]*model.Mark, error) {
-	rows, err := filterByWorkDate(query.Table("marks"), &firstDate, nil).
+	rows, err := query.Table("marks").
+		// The subquery hides its value from the planner, which then reuses one plan for every mark.
+		Where("work_date >= ? AND at >= (SELECT ?::timestamptz)", firstDate, getEarliestInstant(firstDate)).
 		Select(`id, org_id, employee_id, site_id, type, reported_type, type_fixed, type_changed, at, work_date,
 			shift_started_at, voided, needs_review, review_cause, reason, corrected_by, corrected_at`).
 		Order("employee_id, at, received_at, id").Rows()

@@ -95,12 +95,17 @@ func (f Filter) applyIDs(query *gorm.DB, table string) *gorm.DB {
 // filterByWorkDate adds wider bounds on `at`, valid in any time zone, because the indexes are on `at`.
 func filterByWorkDate(query *gorm.DB, from, to *time.Time) *gorm.DB {
 	if from != nil {
-		query = query.Where("marks.work_date >= ? AND marks.at >= ?", *from, from.AddDate(0, 0, -1))
+		query = query.Where("marks.work_date >= ? AND marks.at >= ?", *from, getEarliestInstant(*from))
 	}
 	if to != nil {
 		query = query.Where("marks.work_date <= ? AND marks.at < ?", *to, to.AddDate(0, 0, timesheet.MaxShiftDays+2))
 	}
 	return query
+}
+
+// getEarliestInstant returns a time before every mark of workDate in every time zone.
+func getEarliestInstant(workDate time.Time) time.Time {
+	return workDate.AddDate(0, 0, -1)
 }
 
 // QueryDetails returns a query of the organisation's marks whose rows scan into Detail.

@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/singleflight"
 	"gorm.io/gorm"
 
 	"daymark/server/internal/apperror"
@@ -30,6 +31,7 @@ type Store struct {
 	directory string
 	// directoryMutex keeps a writer from using a new directory before that directory is synced.
 	directoryMutex sync.Mutex
+	directorySyncs singleflight.Group
 }
 
 // NewStore returns a store in directory, creating the directory when it is missing.
@@ -115,11 +117,26 @@ func (s *Store) writeFile(path string, content []byte) error {
 	if err != nil {
 		return err
 	}
+	createdAt := time.Now()
 	_, err = file.Write(content)
 	if err := errors.Join(err, file.Sync(), file.Close()); err != nil {
 		return err
 	}
-	return syncDirectory(filepath.Dir(path))
+	return s.syncDirectorySince(filepath.Dir(path), createdAt)
+}
+
+// syncDirectorySince returns after a sync of path that began later than changedAt. Concurrent
+// writers share one sync.
+func (s *Store) syncDirectorySince(path string, changedAt time.Time) error {
+	for {
+		startedAt, err, _ := s.directorySyncs.Do(path, func() (any, error) {
+			startedAt := time.Now()
+			return startedAt, syncDirectory(path)
+		})
+		if err != nil || startedAt.(time.Time).After(changedAt) {
+			return err
+		}
+	}
 }
 
 // createDirectory works like os.MkdirAll and also syncs the parent of each directory it creates.

@@ -35,9 +35,21 @@ func Validate(content []byte) error {
 		return apperror.NewInvalidField(fieldName, fmt.Sprintf("must be at most %d pixels on each side", MaxSidePixels))
 	}
 	// Compressed data never contains a marker, so a complete file has an end marker after its last scan.
-	scanIndex := bytes.LastIndex(content, startOfScanMarker)
-	if scanIndex < 0 || !bytes.Contains(content[scanIndex:], endOfImageMarker) {
+	if !bytes.Contains(findLastScan(content), endOfImageMarker) {
 		return apperror.NewInvalidField(fieldName, "must be a complete JPEG image")
 	}
 	return nil
+}
+
+// findLastScan returns what follows the last start-of-scan marker, or nil. It searches forwards
+// because bytes.LastIndex has no vectorised implementation.
+func findLastScan(content []byte) []byte {
+	var lastScan []byte
+	for {
+		_, after, isFound := bytes.Cut(content, startOfScanMarker)
+		if !isFound {
+			return lastScan
+		}
+		content, lastScan = after, after
+	}
 }
