@@ -36,13 +36,13 @@ func (s *Server) GetOwnStatus(ctx context.Context, _ gen.GetOwnStatusRequestObje
 
 func toLiveEntryResponse(entry mark.LiveEntry) gen.LiveEntry {
 	response := gen.LiveEntry{
-		EmployeeID: entry.Employee.ID,
-		Code:       entry.Employee.Code,
-		Name:       entry.Employee.Name,
-		SiteID:     entry.Employee.SiteID,
-		PhotoRef:   entry.Employee.PhotoRef,
-		Status:     gen.LiveStatus(entry.Presence.Status),
-		LastMarkAt: entry.Presence.StatusMarkAt,
+		EmployeeID: entry.EmployeeID,
+		Code:       entry.Code,
+		Name:       entry.Name,
+		SiteID:     entry.SiteID,
+		PhotoRef:   entry.PhotoRef,
+		Status:     gen.LiveStatus(entry.Status),
+		LastMarkAt: entry.StatusMarkAt,
 	}
 	if entry.Shift != nil {
 		response.Shift = new(toShiftDayResponse(*entry.Shift))

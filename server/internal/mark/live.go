@@ -2,6 +2,7 @@ package mark
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"time"
 
@@ -26,10 +27,16 @@ type Presence struct {
 	LastMark *model.Mark
 }
 
-// LiveEntry is an active employee, of whom only the fields that Live shows are set.
+// LiveEntry is the state of one active employee.
 type LiveEntry struct {
-	Employee *model.Employee
-	Presence Presence
+	EmployeeID uuid.UUID
+	Code       string
+	Name       string
+	SiteID     uuid.UUID
+	PhotoRef   *string
+	Status     model.LiveStatus
+	// StatusMarkAt is the time of the mark that gives Status; nil when absent.
+	StatusMarkAt *time.Time
 	// Shift is nil for an employee without a current shift.
 	Shift *shift.Day
 }
@@ -52,7 +59,7 @@ func (s *Service) GetLive(ctx context.Context, caller access.Caller, siteID *uui
 	if err != nil {
 		return Live{}, err
 	}
-	employees, err := loadActiveEmployees(filter.applyIDs(db, "employees"), caller.OrgID)
+	entries, futureMarkByEmployee, err := loadLiveEntries(filter.applyIDs(db, "employees"), caller.OrgID, rules, now)
 	if err != nil {
 		return Live{}, err
 	}
@@ -60,40 +67,55 @@ func (s *Service) GetLive(ctx context.Context, caller access.Caller, siteID *uui
 	if err != nil {
 		return Live{}, err
 	}
-	live := Live{Date: rules.GetLocalDate(now), Entries: make([]LiveEntry, len(employees)), CountByStatus: map[model.LiveStatus]int{}}
-	for index, active := range employees {
-		presence, err := findPresence(db, rules, active.ID, active.LastMark.ToMark(), now)
-		if err != nil {
-			return Live{}, err
+	live := Live{Date: rules.GetLocalDate(now), Entries: entries, CountByStatus: map[model.LiveStatus]int{}}
+	for index := range entries {
+		entry := &entries[index]
+		if last, isFuture := futureMarkByEmployee[entry.EmployeeID]; isFuture {
+			presence, err := findPresence(db, rules, entry.EmployeeID, &last, now)
+			if err != nil {
+				return Live{}, err
+			}
+			entry.Status, entry.StatusMarkAt = presence.Status, presence.StatusMarkAt
 		}
-		live.Entries[index] = LiveEntry{Employee: active, Presence: presence, Shift: shiftByEmployee[active.ID]}
-		live.CountByStatus[presence.Status]++
+		entry.Shift = shiftByEmployee[entry.EmployeeID]
+		live.CountByStatus[entry.Status]++
 	}
 	return live, nil
 }
 
-// loadActiveEmployees scans by hand, because GORM's reflection would be most of the cost of Live.
-func loadActiveEmployees(query *gorm.DB, orgID uuid.UUID) ([]*model.Employee, error) {
+// loadLiveEntries returns each active employee with the status that the last mark gives, and the
+// last marks that are on a future date. It scans by hand, because reflection would be most of the
+// cost of Live.
+func loadLiveEntries(query *gorm.DB, orgID uuid.UUID, rules timesheet.Rules, now time.Time) ([]LiveEntry, map[uuid.UUID]model.Mark, error) {
 	rows, err := query.Table("employees").
-		Select("id, code, name, site_id, photo_ref, last_mark_id, last_mark_at, last_mark_type, last_work_date, last_shift_started_at").
+		Select("id, code, name, site_id, photo_ref, last_mark_at, last_mark_type, last_work_date, last_shift_started_at").
 		Where("org_id = ? AND status = ?", orgID, model.EmployeeActive).Order("name, id").Rows()
 	if err != nil {
-		return nil, fmt.Errorf("list active employees: %w", err)
+		return nil, nil, fmt.Errorf("list active employees: %w", err)
 	}
 	defer rows.Close()
 
-	var employees []*model.Employee
+	var entries []LiveEntry
+	futureMarkByEmployee, today := map[uuid.UUID]model.Mark{}, rules.GetLocalDate(now)
+	var at, workDate, shiftStartedAt sql.NullTime
+	var markType sql.NullString
 	for rows.Next() {
-		e := &model.Employee{}
-		last := &e.LastMark
-		err := rows.Scan(&e.ID, &e.Code, &e.Name, &e.SiteID, &e.PhotoRef,
-			&last.LastMarkID, &last.LastMarkAt, &last.LastMarkType, &last.LastWorkDate, &last.LastShiftStartedAt)
-		if err != nil {
-			return nil, fmt.Errorf("scan active employee: %w", err)
+		entries = append(entries, LiveEntry{Status: model.LiveAbsent})
+		e := &entries[len(entries)-1]
+		if err := rows.Scan(&e.EmployeeID, &e.Code, &e.Name, &e.SiteID, &e.PhotoRef, &at, &markType, &workDate, &shiftStartedAt); err != nil {
+			return nil, nil, fmt.Errorf("scan active employee: %w", err)
 		}
-		employees = append(employees, e)
+		if !at.Valid {
+			continue
+		}
+		last := model.Mark{At: at.Time, Type: model.MarkType(markType.String), WorkDate: workDate.Time, ShiftStartedAt: shiftStartedAt.Time}
+		if last.WorkDate.After(today) {
+			futureMarkByEmployee[e.EmployeeID] = last
+		} else if e.Status = rules.GetLiveStatus(&last, now); e.Status != model.LiveAbsent {
+			e.StatusMarkAt = new(last.At)
+		}
 	}
-	return employees, rows.Err()
+	return entries, futureMarkByEmployee, rows.Err()
 }
 
 // GetOwnPresence returns the state of the calling employee.
