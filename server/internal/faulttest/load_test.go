@@ -36,12 +36,16 @@ func countMarkEvents(socket *testutil.Socket, eventCount *atomic.Int64) error {
 
 func TestSockets_5000GetEveryEventWhileOneNeverReads(t *testing.T) {
 	const readerCount = 5000
+	// These sockets exceed memoryTargetMiB. The bound is their measured peak plus its variation between runs.
+	const maxMemoryMiB = 110
 	_, server, org := startOrg(t, metricsSetting)
 	station := org.PairStation()
 	var eventCount atomic.Int64
 	readErrors := make(chan error, readerCount)
 	for range readerCount {
 		socket := station.OpenSocket()
+		// The app sends ping events, and decoding one can grow the stack of the socket's reader.
+		socket.ListPendingEvents()
 		go func() { readErrors <- countMarkEvents(socket, &eventCount) }()
 	}
 	org.Admin.OpenSocket()
@@ -61,7 +65,9 @@ func TestSockets_5000GetEveryEventWhileOneNeverReads(t *testing.T) {
 	})
 	assert.Equal(t, expectedCount, eventCount.Load())
 	assert.Empty(t, readErrors)
-	t.Logf("peak memory: %d MiB", server.readPeakMemoryMiB())
+	peakMemoryMiB := server.readPeakMemoryMiB()
+	t.Logf("peak memory: %d MiB", peakMemoryMiB)
+	assert.LessOrEqual(t, peakMemoryMiB, maxMemoryMiB)
 }
 
 func TestSignInFlood_DoesNotStarveMarking(t *testing.T) {

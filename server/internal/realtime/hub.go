@@ -44,6 +44,7 @@ type Hub struct {
 	outbound chan delivery
 	// hasLostDelivery is true from a failure to send a delivery until the other instances are told.
 	hasLostDelivery atomic.Bool
+	writers         writerPool
 
 	mutex         sync.RWMutex
 	socketsByRoom map[Room]map[*socket]struct{}
@@ -150,7 +151,7 @@ func (h *Hub) reconnectLocalSockets() {
 	defer h.mutex.RUnlock()
 	for _, sockets := range h.socketsByRoom {
 		for socket := range sockets {
-			socket.enqueue(&delivery{CloseCode: CloseReconnect})
+			socket.enqueue(reconnectOrder)
 		}
 	}
 }

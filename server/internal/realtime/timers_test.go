@@ -40,6 +40,11 @@ func authenticateAdmin(context.Context, string) (access.Caller, error) {
 
 func openPipeSocket(t *testing.T, authenticate access.Authenticator) (*realtime.Hub, *websocket.Conn) {
 	hub := realtime.NewHub(slog.New(slog.DiscardHandler))
+	return hub, connectPipeSocket(t, hub, authenticate)
+}
+
+// connectPipeSocket returns a connection without a buffer: the server's write blocks until the test reads.
+func connectPipeSocket(t *testing.T, hub *realtime.Hub, authenticate access.Authenticator) *websocket.Conn {
 	clientEnd, serverEnd := net.Pipe()
 	go func() {
 		request, err := http.ReadRequest(bufio.NewReader(serverEnd))
@@ -56,7 +61,7 @@ func openPipeSocket(t *testing.T, authenticate access.Authenticator) (*realtime.
 	require.NoError(t, connection.WriteJSON(testutil.Object{"token": "token"}))
 	var ready realtime.Event
 	require.NoError(t, connection.ReadJSON(&ready))
-	return hub, connection
+	return connection
 }
 
 // readFor handles control frames for duration, and returns the error that ends the read.
@@ -83,6 +88,64 @@ func TestSocket_ClosesWhenClientStopsAnsweringPings(t *testing.T) {
 		connection.SetPingHandler(func(string) error { return nil })
 
 		err := readFor(t, connection, 70*time.Second)
+
+		assert.True(t, websocket.IsCloseError(err, realtime.CloseReconnect), "error: %v", err)
+	})
+}
+
+func TestSocket_IsRemovedWhenClientDisconnects(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		hub, connection := openPipeSocket(t, authenticateAdmin)
+
+		require.NoError(t, connection.Close())
+		synctest.Wait()
+
+		assert.Zero(t, hub.CountSockets())
+	})
+}
+
+func TestPublish_IsNotDelayedBySocketsThatDoNotRead(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		const stalledCount = 500
+		hub, reading := openPipeSocket(t, authenticateAdmin)
+		for range stalledCount {
+			connectPipeSocket(t, hub, authenticateAdmin)
+		}
+
+		for range 10 {
+			hub.Publish(realtime.Event{Name: "org:updated"}, realtime.AdminRoom(uuid.Nil))
+
+			require.NoError(t, readFor(t, reading, 100*time.Millisecond))
+		}
+	})
+}
+
+// openLaggingSocket returns a socket with one event in a blocked write and queuedCount events behind it.
+func openLaggingSocket(t *testing.T, queuedCount int) *websocket.Conn {
+	hub, connection := openPipeSocket(t, authenticateAdmin)
+	for range 1 + queuedCount {
+		hub.Publish(realtime.Event{Name: "org:updated"}, realtime.AdminRoom(uuid.Nil))
+		synctest.Wait()
+	}
+	return connection
+}
+
+func TestSocket_GetsEveryEventWhen512Behind(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		connection := openLaggingSocket(t, 512)
+
+		for range 1 + 512 {
+			require.NoError(t, readFor(t, connection, time.Second))
+		}
+	})
+}
+
+func TestSocket_ClosesWithoutQueuedEventsWhen513Behind(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		connection := openLaggingSocket(t, 513)
+
+		require.NoError(t, readFor(t, connection, time.Second))
+		err := readFor(t, connection, time.Second)
 
 		assert.True(t, websocket.IsCloseError(err, realtime.CloseReconnect), "error: %v", err)
 	})
