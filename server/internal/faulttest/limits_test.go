@@ -57,6 +57,7 @@ func TestSizeLimits_RefuseConcurrentInputWithinMemoryTarget(t *testing.T) {
 	for expectedText, send := range map[string]func() *testutil.Response{
 		"1 MB":        sendPhoto(append(testutil.EncodeJPEG(t, 8, 8), make([]byte, photo.MaxSizeBytes)...)),
 		"2000 pixels": sendPhoto(testutil.EncodeJPEG(t, 6000, 6000)),
+		"JPEG":        sendPhoto(make([]byte, photo.MaxSizeBytes)),
 		"5 MB":        sendImport(bytes.Repeat([]byte("\n"), csvimport.MaxFileBytes+1)),
 		"2,000 rows":  sendImport(buildCSV(csvimport.MaxRowCount+1, 2590)),
 		"31 days":     func() *testutil.Response { return org.Admin.Get("/reports/export?from=1990-01-01&to=2090-01-01") },

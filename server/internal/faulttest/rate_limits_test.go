@@ -73,3 +73,15 @@ func TestRateLimits_HoldAcrossInstancesWithinMemoryTarget(t *testing.T) {
 	}
 	assert.LessOrEqual(t, first.readPeakMemoryMiB(), memoryTargetMiB)
 }
+
+func TestPairing_NeedsConfirmationPastFiftyFailuresAcrossInstances(t *testing.T) {
+	_, first, second, org := startTwoInstances(t)
+	clients := []*testutil.Client{first.api.NewClient(""), second.api.NewClient("")}
+
+	for index := range 51 {
+		client := clients[index%2].WithHeader("X-Forwarded-For", fmt.Sprintf("127.0.1.%d", index+1))
+		client.Pair("123456").RequireStatus(http.StatusUnprocessableEntity)
+	}
+
+	clients[0].Pair(org.CreatePairingCode(org.SiteID).Code).RequireStatus(http.StatusAccepted)
+}

@@ -78,7 +78,7 @@ func TestTwoInstances_ShareRateLimits(t *testing.T) {
 	}
 }
 
-func TestTwoInstances_ShareRevocation(t *testing.T) {
+func TestTwoInstances_ShareStationRevocation(t *testing.T) {
 	_, first, _, org := startTwoInstances(t)
 	marker := addMarker(org)
 	station := marker.Station.WithServer(first.api)
@@ -88,6 +88,29 @@ func TestTwoInstances_ShareRevocation(t *testing.T) {
 
 	station.PostForm("/marks", marker.BuildForm(nil)).AssertError(http.StatusForbidden, "station_disabled")
 	assert.Equal(t, realtime.CloseUnauthenticated, socket.WaitForClose())
+}
+
+func TestTwoInstances_ShareAdminRemoval(t *testing.T) {
+	_, first, _, org := startTwoInstances(t)
+	account := org.CreateAdmin()
+	admin := account.WithServer(first.api)
+	socket := admin.OpenSocket()
+
+	org.Admin.Delete("/admins/" + account.User.ID.String()).RequireStatus(http.StatusNoContent)
+
+	admin.Get("/live").RequireStatus(http.StatusUnauthorized)
+	assert.Equal(t, realtime.CloseUnauthenticated, socket.WaitForClose())
+}
+
+func TestTwoInstances_ShareAPIKeyRevocation(t *testing.T) {
+	_, first, _, org := startTwoInstances(t)
+	key := org.CreateAPIKey()
+	client := key.WithServer(first.api)
+	client.Get("/api/v1/employees").RequireStatus(http.StatusOK)
+
+	org.Admin.Delete("/api-keys/" + key.ID.String()).RequireStatus(http.StatusNoContent)
+
+	client.Get("/api/v1/employees").RequireStatus(http.StatusUnauthorized)
 }
 
 func TestRollingRestart_LosesNoMark(t *testing.T) {
