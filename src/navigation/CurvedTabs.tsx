@@ -1,6 +1,12 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { CurvedBottomBarExpo } from 'react-native-curved-bottom-bar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touchable } from '../components/buttons/Touchable';
@@ -25,6 +31,7 @@ const { Navigator, Screen } = CurvedBottomBarExpo as unknown as {
   Navigator: ComponentType<{
     initialRouteName: string;
     screenOptions: BottomTabNavigationOptions;
+    width: number;
     height: number;
     circleWidth: number;
     bgColor: string;
@@ -59,6 +66,7 @@ export function CurvedTabs({
 }: CurvedTabsProps): ReactElement {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
 
   function renderTab({ routeName, selectedTab }: TabRenderProps): ReactElement {
     const { label, icon } = routeName === leftTab.name ? leftTab : rightTab;
@@ -84,6 +92,7 @@ export function CurvedTabs({
       <Navigator
         initialRouteName={leftTab.name}
         screenOptions={{ headerShown: false }}
+        width={width}
         height={72}
         circleWidth={60}
         bgColor={colors.tabBar}
