@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../../services';
 import { addTagTypes, generatedApi } from './endpoints.gen';
+import { createUpdateOrgRequest } from './createUpdateOrgRequest';
 import { followDeviceEvents } from './followDeviceEvents';
 
 export * from './endpoints.gen';
@@ -51,7 +52,7 @@ export const api = taggedApi.enhanceEndpoints({
   endpoints: {
     getMe: { providesTags: ['auth', 'org'] },
     // The time zone and the overnight switch change work dates and hours.
-    updateOrg: { invalidatesTags: allCacheTags },
+    updateOrg: { query: createUpdateOrgRequest, invalidatesTags: allCacheTags },
     createCorrection: { invalidatesTags: markChangeTags },
     decideReviewItems: { invalidatesTags: markChangeTags },
     createEmployee: { onQueryStarted: refetchDirectoryWithoutSocket },
