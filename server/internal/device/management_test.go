@@ -60,8 +60,16 @@ func TestUpdateDevice_RefusesEvenHeartbeatOfRevokedStation(t *testing.T) {
 	assert.Equal(t, &map[string]string{"status": "revoked"}, refusal.Fields)
 }
 
-func TestAuthenticate_ReportsUnknownTokenAsRevoked(t *testing.T) {
+func TestAuthenticate_ReportsNoStatusOnEmptyDatabase(t *testing.T) {
 	client := testutil.NewServer(t).NewClient(access.GenerateToken(access.StationTokenPrefix))
+
+	refusal := sendHeartbeat(client).AssertError(http.StatusUnauthorized, "unauthenticated")
+
+	assert.Nil(t, refusal.Fields)
+}
+
+func TestAuthenticate_ReportsUnknownTokenAsRevoked(t *testing.T) {
+	client := testutil.NewServer(t).CreateOrg().Server.NewClient(access.GenerateToken(access.StationTokenPrefix))
 
 	refusal := sendHeartbeat(client).AssertError(http.StatusUnauthorized, "unauthenticated")
 

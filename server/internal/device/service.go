@@ -54,7 +54,7 @@ func (s *Service) authenticate(ctx context.Context, token string, isAllowed func
 	err := s.db.WithContext(ctx).Select("id, org_id, site_id, name, status").
 		Where("token_hash = ?", access.HashToken(token)).Take(&station).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return access.Caller{}, errUnknownToken
+		return access.Caller{}, s.refuseUnknownToken(ctx)
 	}
 	if err != nil {
 		return access.Caller{}, fmt.Errorf("find device by token: %w", err)
@@ -85,4 +85,18 @@ func updateColumns(tx *gorm.DB, orgID, deviceID uuid.UUID, changes model.Device,
 		return model.Device{}, fmt.Errorf("update %v of device %s: %w", columns, deviceID, err)
 	}
 	return Find(tx, orgID, deviceID)
+}
+
+// refuseUnknownToken returns errUnknownToken, unless the database has never held an organisation.
+// That is a wrong DATABASE_URL or a restore still to come, and must not unpair every station.
+func (s *Service) refuseUnknownToken(ctx context.Context) error {
+	var hasHeldOrg bool
+	err := s.db.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM organisations) OR EXISTS (SELECT FROM org_erasures)").Scan(&hasHeldOrg).Error
+	if err != nil {
+		return fmt.Errorf("check for an empty database: %w", err)
+	}
+	if !hasHeldOrg {
+		return apperror.ErrUnauthenticated.WithMessage("The server's database is empty")
+	}
+	return errUnknownToken
 }

@@ -44,6 +44,10 @@ WITH removed_users AS (
 )
 UPDATE organisations SET join_code = gen_random_uuid() WHERE id = @orgID`
 
+const deleteOrgSQL = `
+WITH deleted AS (DELETE FROM organisations WHERE id = ? RETURNING id)
+INSERT INTO org_erasures (erased_at) SELECT ? FROM deleted`
+
 func (s *Service) eraseOrg(db *gorm.DB, orgID uuid.UUID) error {
 	if err := db.Exec(revokeAccessSQL, map[string]any{"orgID": orgID, "now": s.clock.Now()}).Error; err != nil {
 		return fmt.Errorf("revoke access: %w", err)
@@ -60,5 +64,5 @@ func (s *Service) eraseOrg(db *gorm.DB, orgID uuid.UUID) error {
 	if err := s.photos.RemoveAll(orgID); err != nil {
 		return fmt.Errorf("remove photos: %w", err)
 	}
-	return db.Delete(&model.Organisation{ID: orgID}).Error
+	return db.Exec(deleteOrgSQL, orgID, s.clock.Now()).Error
 }

@@ -18,7 +18,7 @@ import (
 
 // sharedTables belong to no organisation. Their rows hold no personal data, apart from the address
 // of a password reset, which expires within minutes.
-var sharedTables = []string{"goose_db_version", "jobs", "job_schedules", "password_resets", "rate_limits"}
+var sharedTables = []string{"goose_db_version", "jobs", "job_schedules", "org_erasures", "password_resets", "rate_limits"}
 
 func scheduleDeletion(org *testutil.Org) gen.Org {
 	return testutil.Decode[gen.Org](org.Admin.Post("/org/deletion", object{"orgName": "Harbour Bakery"}), http.StatusOK)
@@ -64,6 +64,17 @@ func TestEraseOrg_LeavesExactlyTheRowsOfAnotherOrg(t *testing.T) {
 
 	assert.Equal(t, expected, dumpOwnedTables(t, server))
 	assert.NotContains(t, fmt.Sprint(dumpTables(t, server)), erased.ID.String())
+}
+
+func TestEraseOrg_RevokesStationOfLastOrg(t *testing.T) {
+	org := testutil.NewServer(t).CreateOrg()
+	station := org.PairStation()
+	scheduleDeletion(org)
+
+	eraseAfter(t, org.Server, 30*day)
+
+	refusal := station.Get("/devices/roster").AssertError(http.StatusUnauthorized, "unauthenticated")
+	assert.Equal(t, &map[string]string{"status": "revoked"}, refusal.Fields)
 }
 
 func TestEraseOrg_CoversNewTables(t *testing.T) {
