@@ -18,13 +18,20 @@ export async function openFileStorage(
   );
   const cacheUris: string[] = [];
 
+  async function saveDocument(relativePath: string, blob: Blob): Promise<void> {
+    assertFreeSpace();
+    await set(relativePath, blob, store);
+    urisByPath.set(relativePath, registerFile(blob));
+  }
+
   return {
     async moveToDocuments(sourceUri, relativePath) {
-      assertFreeSpace();
-      const blob = readFile(sourceUri);
-      await set(relativePath, blob, store);
-      urisByPath.set(relativePath, registerFile(blob));
+      await saveDocument(relativePath, readFile(sourceUri));
       unregisterFile(sourceUri);
+    },
+    writeDocument(relativePath, base64) {
+      const bytes = Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
+      return saveDocument(relativePath, new Blob([bytes]));
     },
     getDocumentUri: relativePath =>
       urisByPath.get(relativePath) ?? `missing:${relativePath}`,
@@ -44,6 +51,12 @@ export async function openFileStorage(
       cacheUris.splice(0).forEach(unregisterFile);
     },
     readText: async uri => readFile(uri).text(),
+    async readBase64(uri) {
+      const bytes = new Uint8Array(await readFile(uri).arrayBuffer());
+      return btoa(
+        Array.from(bytes, byte => String.fromCharCode(byte)).join(''),
+      );
+    },
     hasFile: async uri => isFileRegistered(uri),
     async deleteFile(uri) {
       unregisterFile(uri);

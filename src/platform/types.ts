@@ -83,6 +83,8 @@ export interface SqlDatabase {
 export interface FileStorage {
   /** Moves a temporary file to `relativePath`, creating parent directories. */
   moveToDocuments(sourceUri: string, relativePath: string): Promise<void>;
+  /** Creates or replaces `relativePath`, with its parent directories. */
+  writeDocument(relativePath: string, base64: string): Promise<void>;
   getDocumentUri(relativePath: string): string;
   /** The file names in `relativeDirectory`; empty when it does not exist. */
   listDocuments(relativeDirectory: string): Promise<string[]>;
@@ -91,6 +93,7 @@ export interface FileStorage {
   /** Deletes every file that `writeCacheFile` wrote. */
   deleteCacheFiles(): Promise<void>;
   readText(uri: string): Promise<string>;
+  readBase64(uri: string): Promise<string>;
   hasFile(uri: string): Promise<boolean>;
   /** Resolves when the file does not exist. */
   deleteFile(uri: string): Promise<void>;

@@ -39,7 +39,7 @@ export function createFakeSecureStorage(): SecureStorage {
 }
 
 /** A real SQLite database in memory. */
-export async function openMemoryDatabase(): Promise<SqlDatabase> {
+async function openMemoryDatabase(): Promise<SqlDatabase> {
   const database = new (await initSqlJs()).Database();
   return {
     execute: async sql => {
@@ -65,11 +65,20 @@ export function createFakeFileStorage(
   contents = new Map<string, string>(),
 ): FileStorage {
   const getDocumentUri = (path: string) => `file:///documents/${path}`;
+  async function readText(uri: string): Promise<string> {
+    if (!contents.has(uri)) {
+      throw new Error(`file not found: ${uri}`);
+    }
+    return contents.get(uri);
+  }
   return {
     getDocumentUri,
     moveToDocuments: async (sourceUri, path) => {
       contents.set(getDocumentUri(path), contents.get(sourceUri) ?? '');
       contents.delete(sourceUri);
+    },
+    writeDocument: async (path, base64) => {
+      contents.set(getDocumentUri(path), atob(base64));
     },
     listDocuments: async directory => {
       const prefix = getDocumentUri(`${directory}/`);
@@ -87,12 +96,8 @@ export function createFakeFileStorage(
         .filter(uri => uri.startsWith('file:///cache/exports/'))
         .forEach(uri => contents.delete(uri));
     },
-    readText: async uri => {
-      if (!contents.has(uri)) {
-        throw new Error(`file not found: ${uri}`);
-      }
-      return contents.get(uri);
-    },
+    readText,
+    readBase64: async uri => btoa(await readText(uri)),
     hasFile: async uri => contents.has(uri),
     deleteFile: async uri => {
       contents.delete(uri);

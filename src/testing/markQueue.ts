@@ -20,9 +20,13 @@ export async function startQueue({
   queue.start();
   await queue.flush();
 
-  function recordMark(index, overrides) {
+  async function recordMark(index, overrides) {
     const mark = createNewMark(index, overrides);
-    return queue.recordMark(mark, `file:///cache/${index}.jpg`, null);
+    const photoUri = await adapters.files.writeCacheFile(
+      `${index}.jpg`,
+      `photo ${index}`,
+    );
+    return queue.recordMark(mark, photoUri, null);
   }
 
   async function recordOfflineMarks(markCount) {

@@ -1,6 +1,6 @@
 import { ApiError, type RequestOptions } from '../services/http';
 
-export class FakeSocket {
+class FakeSocket {
   onopen?: () => void;
   onmessage?: (event: { data: string }) => void;
   onclose?: () => void;

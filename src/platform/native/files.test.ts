@@ -25,6 +25,23 @@ it('creates the parent directory of a moved file', async () => {
   );
 });
 
+it('writes a document from base64 into its parent directory', async () => {
+  await files.writeDocument('photos/b.jpg', '/9j/');
+
+  expect(fs.mkdir).toHaveBeenCalledWith('/app data/documents/photos');
+  expect(fs.writeFile).toHaveBeenCalledWith(
+    '/app data/documents/photos/b.jpg',
+    '/9j/',
+    'base64',
+  );
+});
+
+it('reads a file as base64', async () => {
+  await files.readBase64('file:///app%20data/a.jpg');
+
+  expect(fs.readFile).toHaveBeenCalledWith('/app data/a.jpg', 'base64');
+});
+
 it('percent-encodes a document URI', () => {
   expect(files.getDocumentUri('photos/b.jpg')).toBe(
     'file:///app%20data/documents/photos/b.jpg',

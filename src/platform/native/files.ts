@@ -19,6 +19,10 @@ function getDocumentPath(relativePath: string): string {
   return `${DocumentDirectoryPath}/${relativePath}`;
 }
 
+async function createParentDirectory(path: string): Promise<void> {
+  await mkdir(path.slice(0, path.lastIndexOf('/')));
+}
+
 async function deletePath(path: string): Promise<void> {
   if (await exists(path)) {
     await unlink(path);
@@ -28,8 +32,14 @@ async function deletePath(path: string): Promise<void> {
 export const files: FileStorage = {
   async moveToDocuments(sourceUri, relativePath) {
     const targetPath = getDocumentPath(relativePath);
-    await mkdir(targetPath.slice(0, targetPath.lastIndexOf('/')));
+    await createParentDirectory(targetPath);
     await moveFile(convertUriToPath(sourceUri), targetPath);
+  },
+
+  async writeDocument(relativePath, base64) {
+    const targetPath = getDocumentPath(relativePath);
+    await createParentDirectory(targetPath);
+    await writeFile(targetPath, base64, 'base64');
   },
 
   getDocumentUri: relativePath =>
@@ -50,6 +60,8 @@ export const files: FileStorage = {
   deleteCacheFiles: () => deletePath(cacheFilesPath),
 
   readText: uri => readFile(convertUriToPath(uri), 'utf8'),
+
+  readBase64: uri => readFile(convertUriToPath(uri), 'base64'),
 
   hasFile: uri => exists(convertUriToPath(uri)),
 

@@ -101,9 +101,33 @@ it('sets an invalid mark aside and sends the next', async () => {
   ]);
 });
 
-it('sets aside a mark whose photo is gone', async () => {
+it.each([
+  ['deleted', (files, path) => files.deleteFile(files.getDocumentUri(path))],
+  ['emptied', (files, path) => files.writeDocument(path, '')],
+])(
+  'sends the whole photo after a power loss has %s its file',
+  async (_name, damageFile) => {
+    const context = await startQueue();
+    await context.recordOfflineMarks(1);
+    const { files } = context.adapters;
+    await damageFile(files, 'queued-photos/mark-1.jpg');
+    const sentPhotos = [];
+    context.sendRequest.mockImplementation(async request => {
+      sentPhotos.push(await files.readText(request.form.files.photo.uri));
+      return context.server.receiveMark(request);
+    });
+
+    await context.reconnectNetwork();
+
+    expect(sentPhotos).toEqual(['photo 1']);
+  },
+);
+
+it('sets aside a mark whose photo is gone and has no copy', async () => {
   const context = await startQueue();
   await context.recordOfflineMarks(1);
+  const database = await context.adapters.openQueueDatabase();
+  await database.run('UPDATE queued_marks SET photo_base64 = NULL');
   const { files } = context.adapters;
   await files.deleteFile(files.getDocumentUri('queued-photos/mark-1.jpg'));
 

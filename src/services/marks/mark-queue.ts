@@ -204,6 +204,7 @@ export class MarkQueue {
   /** Resolves to whether the queue can continue. */
   private async sendMark(mark: QueuedMark): Promise<boolean> {
     const { store, platform, sendRequest, onMarkStored } = this.options;
+    await store.restorePhoto(mark);
     const isOffline = !this.unconfirmedMarks.has(mark.id);
     const result = await uploadMark(
       mark,

@@ -20,11 +20,15 @@ const migrations = [
    );
    CREATE INDEX queued_marks_by_owner ON queued_marks (owner_key, rejection_code);
    CREATE INDEX queued_marks_by_employee ON queued_marks (employee_id);`,
+  'ALTER TABLE queued_marks ADD COLUMN photo_base64 TEXT;',
 ];
 
 export async function migrateQueueSchema(database: SqlDatabase): Promise<void> {
   // FULL syncs each commit to disk, so a confirmed mark survives a power loss.
-  await database.execute('PRAGMA synchronous = FULL');
+  // On iOS only fullfsync reaches the disk itself.
+  await database.execute('PRAGMA synchronous = FULL; PRAGMA fullfsync = ON');
+  // Without this, a sent mark's photo stays readable in the file's free pages.
+  await database.execute('PRAGMA secure_delete = ON');
   const [{ user_version: version }] = await database.selectAll<{
     user_version: number;
   }>('PRAGMA user_version');

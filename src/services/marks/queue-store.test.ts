@@ -69,6 +69,33 @@ it('refuses a database from a later release', async () => {
   ).execute('PRAGMA user_version = 99');
 
   await expect(new QueueStore(adapters).countMarks(ownerKey)).rejects.toThrow(
-    'unsupported queue schema version: expected at most 1, got 99',
+    'unsupported queue schema version: expected at most 2, got 99',
   );
+});
+
+it('keeps the marks and photos of schema version 1', async () => {
+  const adapters = createFakeAdapters();
+  const photoPath = 'queued-photos/mark-1.jpg';
+  await adapters.files.writeDocument(photoPath, btoa('face'));
+  const database = await adapters.openQueueDatabase();
+  await database.execute(`
+    CREATE TABLE queued_marks (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE,
+      owner_key TEXT NOT NULL, employee_id TEXT NOT NULL, employee_name TEXT NOT NULL,
+      type TEXT NOT NULL, type_overridden INTEGER NOT NULL, at TEXT NOT NULL,
+      face_count INTEGER NOT NULL, pin_proof TEXT, device_id TEXT,
+      photo_path TEXT NOT NULL, attempts INTEGER NOT NULL DEFAULT 0, rejection_code TEXT
+    );
+    INSERT INTO queued_marks VALUES (1, 'mark-1', '${ownerKey}', 'employee-1', 'Amara', 'in',
+      0, '2027-01-14T09:00:00Z', 1, NULL, NULL, '${photoPath}', 3, NULL);
+    PRAGMA user_version = 1;`);
+  const store = new QueueStore(adapters);
+
+  const mark = await store.findNextMark(ownerKey);
+  await store.restorePhoto(mark);
+
+  expect(mark).toMatchObject({ id: 'mark-1', photoPath, attempts: 3 });
+  expect(
+    await adapters.files.readText(adapters.files.getDocumentUri(photoPath)),
+  ).toBe('face');
 });

@@ -54,7 +54,10 @@ export class QueueStore {
     this.files = platform.files;
   }
 
-  /** Stores the photo before the row, so that a row never lacks its photo. */
+  /**
+   * Stores the photo's file, then the row with a copy of the photo. The file
+   * library cannot sync to disk, so only the copy is sure to survive a power loss.
+   */
   async insertMark(
     ownerKey: string,
     mark: NewMark,
@@ -64,10 +67,13 @@ export class QueueStore {
     const photoPath = `${photoDirectory}/${mark.id}.jpg`;
     try {
       await this.files.moveToDocuments(photoUri, photoPath);
+      const photoBase64 = await this.files.readBase64(
+        this.files.getDocumentUri(photoPath),
+      );
       await database.run(
         `INSERT INTO queued_marks (id, owner_key, employee_id, employee_name, type,
-           type_overridden, at, face_count, pin_proof, device_id, photo_path)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+           type_overridden, at, face_count, pin_proof, device_id, photo_path, photo_base64)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
         [
           mark.id,
           ownerKey,
@@ -80,11 +86,28 @@ export class QueueStore {
           mark.pinProof,
           mark.deviceId,
           photoPath,
+          photoBase64,
         ],
       );
     } catch (error) {
       await this.deletePhoto(photoPath);
       throw error;
+    }
+  }
+
+  /** Writes the mark's photo again when its file is missing or differs from the row's copy. */
+  async restorePhoto({ id, photoPath }: QueuedMark): Promise<void> {
+    const database = await this.getDatabase();
+    const [row] = await database.selectAll<{ photoBase64: string | null }>(
+      'SELECT photo_base64 AS photoBase64 FROM queued_marks WHERE id = ?',
+      [id],
+    );
+    const fileBase64 = await this.files
+      .readBase64(this.files.getDocumentUri(photoPath))
+      .catch(() => undefined);
+    // A row from schema version 1 has no copy.
+    if (row?.photoBase64 && row.photoBase64 !== fileBase64) {
+      await this.files.writeDocument(photoPath, row.photoBase64);
     }
   }
 
