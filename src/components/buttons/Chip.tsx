@@ -1,6 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   radii,
@@ -36,6 +41,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const colors = useThemeColors();
   const isLargeText = useIsLargeText();
+  const maxWidth = useWindowDimensions().width - 2 * sizes.gutter;
   const contentColor = isSelected ? 'background' : color;
   const backgroundColor = isSelected ? colors.text : colors.input;
   return (
@@ -47,7 +53,11 @@ export function Chip({
       style={styles.target}
     >
       <View
-        style={[styles.chip, isCompact && styles.compact, { backgroundColor }]}
+        style={[
+          styles.chip,
+          isCompact && styles.compact,
+          { maxWidth, backgroundColor },
+        ]}
       >
         {icon && <Icon icon={icon} size={16} color={contentColor} />}
         <Typography
@@ -82,17 +92,20 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  target: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     minWidth: sizes.touchTarget,
-    maxWidth: 280,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
   },
   compact: { paddingHorizontal: 9, paddingVertical: 6 },
   label: { flexShrink: 1 },

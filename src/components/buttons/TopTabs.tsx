@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { sizes, spacing, useThemeColors } from '../../themes';
 import { Badge } from '../feedback/Badge';
 import { Typography } from '../text/Typography';
@@ -19,6 +24,8 @@ export function TopTabs<Value extends string>({
   onSelect,
 }: TopTabsProps<Value>): ReactElement {
   const colors = useThemeColors();
+  // A longer label wraps, so that its count stays on screen.
+  const maxWidth = useWindowDimensions().width * 0.56;
   return (
     <ScrollView
       horizontal
@@ -35,11 +42,13 @@ export function TopTabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onSelect(value)}
-              style={styles.tab}
+              style={[styles.tab, { maxWidth }]}
             >
               <Typography
                 variant="label"
                 color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+                style={styles.label}
               >
                 {label}
               </Typography>
@@ -73,5 +82,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
   },
+  label: { flexShrink: 1 },
   underline: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 2 },
 });

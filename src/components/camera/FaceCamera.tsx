@@ -17,6 +17,9 @@ import { Typography } from '../text/Typography';
 import { FaceFrame } from './FaceFrame';
 import { useFaceCapture, type CaptureStatus } from './useFaceCapture';
 
+/** The camera picture gets the height that the texts leave. */
+const maxFontScale = 1.4;
+
 const ringColors: Record<CaptureStatus, ColorName> = {
   starting: 'border',
   none: 'warningFill',
@@ -64,10 +67,19 @@ export function FaceCamera({
 
   const heading = (
     <View style={styles.heading}>
-      <Typography role="heading" variant="title" align="center">
+      <Typography
+        role="heading"
+        variant="title"
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {title}
       </Typography>
-      <Typography color="textSecondary" align="center">
+      <Typography
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {subtitle}
       </Typography>
       {children}
@@ -89,7 +101,12 @@ export function FaceCamera({
       <View style={[styles.details, isLandscape && styles.column]}>
         {isLandscape && heading}
         <StatusPill status={status} />
-        <Typography variant="caption" color="textSecondary" align="center">
+        <Typography
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {footnote}
         </Typography>
       </View>
@@ -117,7 +134,11 @@ function StatusPill({ status }: { status: CaptureStatus }): ReactElement {
           color={iconColors[status]}
         />
       )}
-      <Typography variant="button" style={styles.message}>
+      <Typography
+        variant="button"
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.message}
+      >
         {message}
       </Typography>
     </View>

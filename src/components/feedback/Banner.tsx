@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   radii,
   sizes,
@@ -41,6 +42,7 @@ export function Banner({
   onPress,
 }: BannerProps): ReactElement {
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const isError = tone === 'danger';
   const style = [
     styles.banner,
@@ -49,7 +51,14 @@ export function Banner({
   const content = (
     <>
       <Icon icon={icon} color={toneColors[tone].text} />
-      <Typography style={styles.message}>{message}</Typography>
+      <View style={[styles.texts, !isLargeText && styles.textsInLine]}>
+        <Typography style={styles.message}>{message}</Typography>
+        {actionLabel ? (
+          <Typography variant="label" color="success">
+            {actionLabel}
+          </Typography>
+        ) : null}
+      </View>
     </>
   );
   if (!onPress) {
@@ -62,13 +71,7 @@ export function Banner({
   return (
     <Touchable onPress={() => onPress()} style={style}>
       {content}
-      {actionLabel ? (
-        <Typography variant="label" color="success">
-          {actionLabel}
-        </Typography>
-      ) : (
-        <Icon icon={ChevronRight} color="textSecondary" />
-      )}
+      {!actionLabel && <Icon icon={ChevronRight} color="textSecondary" />}
     </Touchable>
   );
 }
@@ -83,5 +86,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
   },
-  message: { flex: 1, fontSize: 15 },
+  texts: { flex: 1, columnGap: spacing.md },
+  textsInLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  message: { flexShrink: 1, minWidth: 0, fontSize: 15 },
 });

@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing, type Tone } from '../../themes';
 import type { IconComponent } from '../images/Icon';
 import { IconCircle } from '../images/IconCircle';
 import { Typography } from '../text/Typography';
+
+/** In a shorter window the icon shrinks, to keep the buttons above the fold. */
+const minTallWindowHeight = 700;
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -21,9 +25,12 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isTallWindow = useWindowDimensions().height >= minTallWindowHeight;
+  const iconSize = isTallWindow && !isLargeText ? 80 : 56;
   return (
     <View style={styles.container}>
-      <IconCircle icon={icon} size={80} tone={tone} />
+      <IconCircle icon={icon} size={iconSize} tone={tone} />
       <View style={styles.texts}>
         <Typography role="heading" variant="heading" align="center">
           {title}
@@ -34,7 +41,11 @@ export function EmptyState({
           </Typography>
         ) : null}
       </View>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && (
+        <View style={[styles.actions, !isLargeText && styles.narrowActions]}>
+          {children}
+        </View>
+      )}
     </View>
   );
 }
@@ -45,13 +56,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
   },
   texts: { gap: spacing.sm, width: '100%', maxWidth: 340 },
-  actions: {
-    gap: spacing.md,
-    width: '100%',
-    maxWidth: 280,
-    marginTop: spacing.sm,
-  },
+  actions: { gap: spacing.md, width: '100%', marginTop: spacing.sm },
+  narrowActions: { maxWidth: 280 },
 });

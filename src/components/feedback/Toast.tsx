@@ -72,7 +72,7 @@ export function ToastProvider({
               },
             ]}
           >
-            <Typography variant="label" color="background" align="center">
+            <Typography variant="label" color="background">
               {toast.message}
             </Typography>
           </Animated.View>
@@ -87,12 +87,13 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingHorizontal: sizes.gutter,
     pointerEvents: 'none',
   },
   toast: {
-    marginHorizontal: sizes.gutter,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md,
-    borderRadius: radii.sheet,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth - 2 * sizes.gutter,
+    padding: spacing.lg,
+    borderRadius: radii.card,
   },
 });

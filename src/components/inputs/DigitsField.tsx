@@ -32,7 +32,7 @@ export function DigitsField({
         autoFocus={autoFocus}
         disabled={isDisabled}
         secureTextEntry={isSecret}
-        focusColor={colors.success}
+        focusColor={frameProps.error ? colors.danger : colors.success}
         onTextChange={onChangeText}
         onFilled={onFilled}
         textProps={{ maxFontSizeMultiplier: 1.4 }}

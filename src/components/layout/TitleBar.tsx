@@ -34,7 +34,8 @@ export function TitleBar({
           <Typography
             role="heading"
             variant={onBack ? 'heading' : 'title'}
-            numberOfLines={2}
+            numberOfLines={onBack ? 2 : 1}
+            adjustsFontSizeToFit={!onBack}
             maxFontSizeMultiplier={maxFontScale}
           >
             {title}

@@ -7,6 +7,7 @@ import {
   convertToMinutes,
   useDurationFormat,
 } from '../../hooks/useDurationFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ReportRow } from '../../redux/api';
 import { radii, spacing, useThemeColors } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
@@ -43,6 +44,7 @@ export function DayCard({
   const colors = useThemeColors();
   const { toMoment, formatWeekday } = useDateFormat();
   const { formatShortDuration } = useDurationFormat();
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const markedColor =
     day && hasMissingMark(day) ? colors.warningFill : colors.primary;
@@ -61,7 +63,13 @@ export function DayCard({
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.summary}
         >
-          <View style={[styles.date, { borderColor: colors.border }]}>
+          <View
+            style={[
+              styles.date,
+              isLargeText && styles.wideDate,
+              { borderColor: colors.border },
+            ]}
+          >
             <Typography variant="heading" style={styles.dayOfMonth}>
               {toMoment(workDate).date()}
             </Typography>
@@ -143,6 +151,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRightWidth: 1,
   },
+  wideDate: { minWidth: 76 },
   dayOfMonth: { lineHeight: 24 },
   details: {
     flex: 1,

@@ -5,6 +5,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing, type ColorName } from '../../themes';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../images/Icon';
+import { RowTitle } from '../text/RowTitle';
 import { Typography } from '../text/Typography';
 
 export interface ListRowProps
@@ -36,30 +37,19 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
-  // Larger text gets more lines, so that it shows about as many words.
-  const maxLineCount = isLargeText ? 4 : 2;
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
       {leading}
       <View style={styles.titles}>
         <View style={styles.line}>
-          <Typography
-            variant="bodyStrong"
-            color={color}
-            numberOfLines={maxLineCount}
-            style={styles.text}
-          >
+          <RowTitle color={color} style={styles.text}>
             {title}
-          </Typography>
+          </RowTitle>
           {value ? (
-            <Typography
-              color="textSecondary"
-              numberOfLines={maxLineCount}
-              style={styles.text}
-            >
+            <RowTitle variant="body" color="textSecondary" style={styles.text}>
               {value}
-            </Typography>
+            </RowTitle>
           ) : null}
         </View>
         {subtitle ? (

@@ -9,6 +9,9 @@ import { Icon } from '../images/Icon';
 import { Typography } from '../text/Typography';
 import { TimedResult } from './TimedResult';
 
+/** The screen closes before anybody could scroll to a line below the fold. */
+const maxFontScale = 1.4;
+
 interface MarkConfirmationProps {
   type: MarkType;
   employeeName: string;
@@ -45,10 +48,18 @@ export function MarkConfirmation({
       >
         {typeLabel}
       </Typography>
-      <Typography variant="title" align="center">
+      <Typography
+        variant="title"
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {employeeName}
       </Typography>
-      <Typography color="textSecondary" style={styles.time}>
+      <Typography
+        color="textSecondary"
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.time}
+      >
         {time}
       </Typography>
       <View style={[styles.site, { backgroundColor: colors.input }]}>

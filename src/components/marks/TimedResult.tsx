@@ -1,6 +1,7 @@
 import {
   useEffect,
   useEffectEvent,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -63,9 +64,12 @@ export function TimedResult({
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(0.7);
   const progress = useSharedValue(0);
+  const [ringTop, setRingTop] = useState(0);
   const fill = colors[toneFills[tone]];
   const textWidth = Math.min(420, width - 2 * sizes.gutter);
   const ringSize = Math.min(176, Math.round(Math.min(width, height) * 0.44));
+  // The scroll view would cut off a glow that reached above its content.
+  const glowSize = Math.min(ringSize * 3, ringSize + 2 * ringTop);
 
   const startResult = useEffectEvent(() => {
     haptics.trigger(tone === 'success' ? 'success' : 'error');
@@ -95,11 +99,8 @@ export function TimedResult({
       <ScrollContent
         contentContainerStyle={[styles.content, width > height && styles.row]}
       >
-        <View>
-          <Glow
-            color={toneFills[tone]}
-            size={Math.min(ringSize * 3, height * 0.55)}
-          />
+        <View onLayout={event => setRingTop(event.nativeEvent.layout.y)}>
+          <Glow color={toneFills[tone]} size={glowSize} />
           <Animated.View
             style={[
               styles.ring,

@@ -1,7 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMarkText } from '../../hooks/useMarkText';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
@@ -13,6 +13,9 @@ import { Banner } from '../feedback/Banner';
 import { Card } from '../layout/Card';
 import { ListRow } from '../lists/ListRow';
 import { Sheet } from './Sheet';
+
+/** Leaves the buttons above the fold on a small phone. */
+const photoHeightShare = 0.27;
 
 interface MarkSheetProps {
   mark: Mark;
@@ -34,6 +37,7 @@ export function MarkSheet({
   const { title, origin, correction } = useMarkText(mark);
   const thumbnail = usePhotoSource(mark.photoRef);
   const photo = usePhotoSource(mark.photoRef, 'full') ?? thumbnail;
+  const photoHeight = useWindowDimensions().height * photoHeightShare;
 
   return (
     <Sheet
@@ -42,7 +46,12 @@ export function MarkSheet({
       onClose={onClose}
     >
       {mark.photoRef && (
-        <View style={[styles.photo, { backgroundColor: colors.avatar }]}>
+        <View
+          style={[
+            styles.photo,
+            { height: photoHeight, backgroundColor: colors.avatar },
+          ]}
+        >
           {photo && (
             <Image
               source={photo}
@@ -74,8 +83,7 @@ export function MarkSheet({
 const styles = StyleSheet.create({
   photo: {
     alignSelf: 'center',
-    width: 210,
-    height: 280,
+    aspectRatio: 3 / 4,
     borderRadius: radii.card,
     overflow: 'hidden',
   },

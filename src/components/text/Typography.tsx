@@ -11,7 +11,7 @@ const maxFontScale = 2;
 /** A figure cannot wrap, and the system's own largest text style grows as little. */
 const maxDisplayFontScale = 1.5;
 
-interface TypographyProps extends TextProps {
+export interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Icon } from '../../../components/images/Icon';
 import { IconCircle } from '../../../components/images/IconCircle';
+import { RowTitle } from '../../../components/text/RowTitle';
 import { Typography } from '../../../components/text/Typography';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Device } from '../../../redux/api';
@@ -49,7 +50,6 @@ export function DeviceCard({
     lockout: t('warning.lockout'),
   };
   const warnings = listDeviceWarnings(device, nowMs);
-  const badge = <DeviceStateBadge state={getDeviceState(device, nowMs)} />;
 
   return (
     <Touchable
@@ -59,19 +59,19 @@ export function DeviceCard({
       <View style={styles.summary}>
         <IconCircle icon={Smartphone} size={44} />
         <View style={styles.texts}>
-          <Typography
-            variant="bodyStrong"
-            color={device.status === 'revoked' ? 'textSecondary' : 'text'}
-            numberOfLines={isLargeText ? 4 : 2}
-          >
-            {device.name}
-          </Typography>
+          <View style={isLargeText ? styles.titleColumn : styles.titleLine}>
+            <RowTitle
+              style={styles.name}
+              color={device.status === 'revoked' ? 'textSecondary' : 'text'}
+            >
+              {device.name}
+            </RowTitle>
+            <DeviceStateBadge state={getDeviceState(device, nowMs)} />
+          </View>
           <Typography variant="caption" color="textSecondary">
             {device.siteName} · {formatLastSeen(device, nowMs)}
           </Typography>
-          {isLargeText && <View style={styles.badge}>{badge}</View>}
         </View>
-        {!isLargeText && badge}
       </View>
       {warnings.length > 0 && (
         <View style={[styles.warnings, { borderColor: colors.border }]}>
@@ -97,8 +97,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-  badge: { alignItems: 'flex-start', marginTop: spacing.xs },
+  texts: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  titleColumn: { alignItems: 'flex-start', gap: spacing.xs },
+  name: { flexShrink: 1 },
   warnings: {
     flexDirection: 'row',
     flexWrap: 'wrap',

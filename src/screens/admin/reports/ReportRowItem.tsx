@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { IntervalTimeline } from '../../../components/charts/IntervalTimeline';
 import { Avatar } from '../../../components/images/Avatar';
+import { RowTitle } from '../../../components/text/RowTitle';
 import { Typography } from '../../../components/text/Typography';
 import type { ReportRow } from '../../../redux/api';
 import { spacing } from '../../../themes';
@@ -25,13 +26,7 @@ export function ReportRowItem({
       <View style={styles.body}>
         <View>
           <View style={styles.titles}>
-            <Typography
-              variant="bodyStrong"
-              numberOfLines={2}
-              style={styles.name}
-            >
-              {row.name}
-            </Typography>
+            <RowTitle style={styles.name}>{row.name}</RowTitle>
             <Typography variant="bodyStrong">
               {t('hoursValue', { hours: row.workedHours })}
             </Typography>

@@ -21,7 +21,7 @@ export function EmployeeField({
         placeholder={t('form.chooseEmployee')}
         icon={User}
         value={field.value?.name}
-        error={fieldState.error?.message}
+        error={fieldState.error && t('form.chooseEmployee')}
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (

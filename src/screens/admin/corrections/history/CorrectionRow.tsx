@@ -7,8 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../../components/buttons/Touchable';
 import { IconCircle } from '../../../../components/images/IconCircle';
+import { RowTitle } from '../../../../components/text/RowTitle';
 import { Typography } from '../../../../components/text/Typography';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import type { Correction } from '../../../../redux/api';
 import { sizes, spacing } from '../../../../themes';
 
@@ -33,6 +35,7 @@ export function CorrectionRow({
   const { action, mark, previousAt, reason, author, createdAt } = correction;
   const { t } = useTranslation(['corrections', 'markRow']);
   const { formatTime, formatDateTime, formatIsoDate } = useDateFormat();
+  const isLargeText = useIsLargeText();
   const formatMarkTime = (at: string): string =>
     formatIsoDate(at) === mark.workDate ? formatTime(at) : formatDateTime(at);
   const change = t(`history.${action}`, {
@@ -43,7 +46,7 @@ export function CorrectionRow({
 
   const content = (
     <>
-      <IconCircle {...appearances[action]} size={40} />
+      {!isLargeText && <IconCircle {...appearances[action]} size={40} />}
       <View style={styles.texts}>
         {onPress && <EmployeeLine correction={correction} />}
         <Typography variant={onPress ? 'label' : 'bodyStrong'}>
@@ -82,9 +85,7 @@ function EmployeeLine({
   const { formatShortDate } = useDateFormat();
   return (
     <View style={styles.employeeLine}>
-      <Typography variant="bodyStrong" numberOfLines={2} style={styles.texts}>
-        {correction.mark.employeeName}
-      </Typography>
+      <RowTitle style={styles.texts}>{correction.mark.employeeName}</RowTitle>
       <Typography variant="caption" color="textSecondary">
         {formatShortDate(correction.mark.workDate)}
       </Typography>
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacing.sm,
   },
-  author: { flexShrink: 1 },
+  author: { maxWidth: '100%' },
   employeeLine: {
     flexDirection: 'row',
     alignItems: 'baseline',

@@ -7,6 +7,7 @@ import { Skeleton } from '../../../../components/feedback/Skeleton';
 import { PeriodSwitcher } from '../../../../components/inputs/PeriodSwitcher';
 import { PagedList } from '../../../../components/lists/PagedList';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useRefetchOnReturn } from '../../../../hooks/useRefetchOnReturn';
 import { useToday } from '../../../../hooks/useToday';
 import type { Mark } from '../../../../redux/api';
@@ -17,13 +18,12 @@ import { MarkActionsSheet } from '../MarkActionsSheet';
 import { EnrolledPhotoRow } from './EnrolledPhotoRow';
 import { PhotoTile } from './PhotoTile';
 
-const minTileWidth = 100;
-
 /** The photos of one day's marks, newest first. */
 export function PhotoGrid(): ReactElement {
   const { t } = useTranslation(['corrections', 'common']);
   const { formatLongDate } = useDateFormat();
   const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
+  const minTileWidth = useIsLargeText() ? 160 : 100;
   const today = useToday();
   const [daysAgo, setDaysAgo] = useState(0);
   const [openMark, setOpenMark] = useState<Mark>();

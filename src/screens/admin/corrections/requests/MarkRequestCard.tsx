@@ -11,6 +11,7 @@ import { Banner } from '../../../../components/feedback/Banner';
 import { useToast } from '../../../../components/feedback/Toast';
 import { Icon } from '../../../../components/images/Icon';
 import { Card } from '../../../../components/layout/Card';
+import { RowTitle } from '../../../../components/text/RowTitle';
 import { Typography } from '../../../../components/text/Typography';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
@@ -60,9 +61,7 @@ export function MarkRequestCard({
         style={styles.row}
       >
         <View style={styles.fill}>
-          <Typography variant="bodyStrong" numberOfLines={2}>
-            {employeeName}
-          </Typography>
+          <RowTitle>{employeeName}</RowTitle>
           <Typography variant="caption" color="textSecondary">
             {t(`review.asks.${type}`, { time: formatDateTime(at) })}
           </Typography>

@@ -9,6 +9,7 @@ import { Badge } from '../../../../components/feedback/Badge';
 import { Icon, type IconComponent } from '../../../../components/images/Icon';
 import { Card } from '../../../../components/layout/Card';
 import { getMarkPlaceholderIcon } from '../../../../components/marks/markPlaceholderIcon';
+import { RowTitle } from '../../../../components/text/RowTitle';
 import { Typography } from '../../../../components/text/Typography';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
@@ -33,6 +34,7 @@ export function ReviewCard({ item, selection }: ReviewCardProps): ReactElement {
   const { formatTime } = useDateFormat();
   const openWorkDay = useOpenWorkDay();
   const { label, explanation } = useReviewText(item);
+  const isLargeText = useIsLargeText();
   const selectionIcon = selection?.isSelected ? CircleCheck : Circle;
 
   return (
@@ -46,9 +48,7 @@ export function ReviewCard({ item, selection }: ReviewCardProps): ReactElement {
       >
         <View style={styles.row}>
           <View style={styles.texts}>
-            <Typography variant="bodyStrong" numberOfLines={2}>
-              {mark.employeeName}
-            </Typography>
+            <RowTitle>{mark.employeeName}</RowTitle>
             <Typography variant="caption" color="textSecondary">
               {joinDetails(
                 t(`markRow:types.${mark.type}`),
@@ -81,7 +81,7 @@ export function ReviewCard({ item, selection }: ReviewCardProps): ReactElement {
               )}
             </View>
           )}
-          <View style={styles.cause}>
+          <View style={[styles.cause, isLargeText && styles.wideCause]}>
             <Badge tone="warning" label={label} />
             <Typography variant="caption">{explanation}</Typography>
           </View>
@@ -123,4 +123,5 @@ const styles = StyleSheet.create({
   photo: { width: 76, gap: spacing.xs },
   widePhoto: { width: 140 },
   cause: { flexGrow: 1, flexBasis: 140, alignItems: 'flex-start', gap: 6 },
+  wideCause: { flexBasis: '100%' },
 });

@@ -124,6 +124,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
+    // Aligns the link's label with the edge of the cards.
+    marginRight: -spacing.lg,
     marginBottom: -spacing.md,
   },
   count: { flex: 1 },

@@ -1,8 +1,10 @@
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/buttons/Button';
 import { ButtonPair } from '../../../../components/buttons/ButtonPair';
+import { IconButton } from '../../../../components/buttons/IconButton';
 import { Typography } from '../../../../components/text/Typography';
 import type { ReviewDecision, ReviewItem } from '../../../../redux/api';
 import { sizes, spacing, useThemeColors } from '../../../../themes';
@@ -37,6 +39,7 @@ export function SelectionBar({
   return (
     <View style={[styles.bar, { borderColor }]}>
       <View style={styles.row}>
+        <IconButton icon={X} label={t('common:cancel')} onPress={onFinish} />
         <Typography
           variant="label"
           color={isOverLimit ? 'danger' : 'text'}
@@ -51,7 +54,6 @@ export function SelectionBar({
           variant="link"
           onPress={onSelectAll}
         />
-        <Button label={t('common:cancel')} variant="link" onPress={onFinish} />
       </View>
       <ButtonPair>
         <Button
@@ -80,6 +82,10 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  count: { flexGrow: 1, flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -spacing.md,
+  },
+  count: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../../components/buttons/Touchable';
 import { Icon } from '../../../../components/images/Icon';
+import { RowTitle } from '../../../../components/text/RowTitle';
 import { Typography } from '../../../../components/text/Typography';
 import type { ImportRow } from '../../../../redux/api';
 import { sizes, spacing } from '../../../../themes';
@@ -33,13 +34,9 @@ export function ImportRowItem({
         color={errorCode ? 'danger' : 'success'}
       />
       <View style={styles.texts}>
-        <Typography
-          variant="bodyStrong"
-          color={name ? 'text' : 'textSecondary'}
-          numberOfLines={2}
-        >
+        <RowTitle color={name ? 'text' : 'textSecondary'}>
           {name || t('noName')}
-        </Typography>
+        </RowTitle>
         <Typography variant="caption" color="textSecondary" numberOfLines={3}>
           {joinDetails(code, site, email)}
         </Typography>
