@@ -1354,7 +1354,7 @@ paths:
       operationId: getPhoto
       tags: [marks]
       summary: Download a mark's photo or an enrolled photo
-      description: An employee reads only their own photos. A photo never changes, so it may be cached.
+      description: An employee reads only their own photos. A `photoRef` always names the same bytes. Like every answer it is `no-store`, so that it does not outlast a sign-out on the phone.
       security:
         - admin: []
         - employee: []
@@ -1371,10 +1371,6 @@ paths:
       responses:
         '200':
           description: The photo.
-          headers:
-            Cache-Control:
-              required: true
-              schema: {type: string}
           content:
             image/jpeg:
               schema: {type: string, format: binary}

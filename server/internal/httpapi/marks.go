@@ -15,9 +15,6 @@ import (
 	"daymark/server/internal/realtime"
 )
 
-// photoCacheControl lets only the caller's own phone keep a photo, for a week.
-const photoCacheControl = "private, max-age=604800, immutable"
-
 func (s *Server) CreateMark(ctx context.Context, request gen.CreateMarkRequestObject) (gen.CreateMarkResponseObject, error) {
 	body, err := bindMultipart[gen.CreateMarkMultipartRequestBody](request.Body)
 	if err != nil {
@@ -74,7 +71,6 @@ func (s *Server) GetPhoto(ctx context.Context, request gen.GetPhotoRequestObject
 	return gen.GetPhoto200ImageJpegResponse{
 		Body:          bytes.NewReader(content),
 		ContentLength: int64(len(content)),
-		Headers:       gen.GetPhoto200ResponseHeaders{CacheControl: photoCacheControl},
 	}, nil
 }
 

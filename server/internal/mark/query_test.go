@@ -70,7 +70,7 @@ func TestListMarks_RefusesAnAccountThatAwaitsApproval(t *testing.T) {
 	testutil.NewMarker(t).Org.Join(testutil.GenerateEmail()).Get("/marks").AssertError(http.StatusForbidden, "forbidden")
 }
 
-func TestGetPhoto_ReturnsTheUploadedBytesForPrivateCaching(t *testing.T) {
+func TestGetPhoto_ReturnsTheUploadedBytesAndForbidsCaching(t *testing.T) {
 	marker := testutil.NewMarker(t)
 	uploaded := testutil.EncodeJPEG(t, 480, 640)
 	created := marker.Mark(testutil.Object{"photo": uploaded})
@@ -78,7 +78,7 @@ func TestGetPhoto_ReturnsTheUploadedBytesForPrivateCaching(t *testing.T) {
 	response := marker.Org.Admin.Get("/photos/" + *created.PhotoRef).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, uploaded, response.Body)
-	assert.Equal(t, []string{"private, max-age=604800, immutable"}, response.Header.Values("Cache-Control"))
+	assert.Equal(t, []string{"no-store"}, response.Header.Values("Cache-Control"))
 }
 
 func TestGetPhoto_ScalesAThumbnailTo160Pixels(t *testing.T) {
