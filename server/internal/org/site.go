@@ -87,7 +87,7 @@ func insertSite(db *gorm.DB, orgID uuid.UUID, name string) (model.Site, error) {
 func normalizeSiteName(name string) (string, error) {
 	normalized := usertext.Normalize(name)
 	if normalized == "" || !usertext.IsReadable(normalized) {
-		return "", apperror.NewInvalidField("name", "must be readable text")
+		return "", apperror.NewInvalidField("name", "must be readable text").WithRule(apperror.RuleReadableText)
 	}
 	return normalized, nil
 }

@@ -47,7 +47,8 @@ func TestRenameSite_RejectsUnreadableName(t *testing.T) {
 	org := testutil.NewServer(t).CreateOrg()
 
 	for _, name := range []string{"\u200b", "Depot\a"} {
-		org.Admin.Patch("/sites/"+org.SiteID.String(), testutil.Object{"name": name}).AssertInvalidField("name")
+		org.Admin.Patch("/sites/"+org.SiteID.String(), testutil.Object{"name": name}).
+			AssertViolation("name", gen.Violation{Rule: gen.ViolationRuleReadableText})
 	}
 }
 
