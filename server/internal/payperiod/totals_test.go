@@ -77,6 +77,18 @@ func TestListPayPeriodRows_PagesByName(t *testing.T) {
 	assert.Equal(t, []string{"Amara Okafor", "Jonas Berg"}, []string{first.Items[0].Name, second.Items[0].Name})
 }
 
+func TestListPayPeriodRows_FillsAPageOnlyWithEmployeesWhoWorked(t *testing.T) {
+	marker := testutil.NewMarker(t)
+	markTenHourDays(marker, 2)
+	markTenHourDays(marker.Org.AddMarker(marker.Station, "2", "Jonas Berg"), 3)
+
+	page := getPage(marker, buildQuery(3, 8)+"&limit=1")
+
+	require.Len(t, page.Items, 1)
+	assert.Equal(t, "Jonas Berg", page.Items[0].Name)
+	assert.Nil(t, page.NextCursor)
+}
+
 func TestListPayPeriodRows_CountsOtherSitesTowardTheThreshold(t *testing.T) {
 	marker := createOvertimeMarker(t)
 	siteID := marker.Org.CreateSite("Harbour Shop")
