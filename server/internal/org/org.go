@@ -92,7 +92,7 @@ func (s *Service) Get(ctx context.Context, orgID uuid.UUID) (model.Organisation,
 // Update applies changes and returns the updated organisation.
 func (s *Service) Update(ctx context.Context, orgID uuid.UUID, changes Changes) (model.Organisation, error) {
 	var updated model.Organisation
-	// In a large organisation onRulesChange outlasts the app's timeout, which must not undo the change.
+	// onRulesChange can outlast the timeout of the app or a proxy, which must not undo the change.
 	err := s.db.WithContext(context.WithoutCancel(ctx)).Transaction(func(tx *gorm.DB) error {
 		current, err := Find(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), orgID)
 		if err != nil {

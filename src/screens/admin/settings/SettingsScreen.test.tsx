@@ -65,6 +65,32 @@ it('enables overnight shifts after a confirmation', async () => {
   );
 });
 
+it.each([
+  ['a timeout', createNetworkError('timeout')],
+  ["a proxy's error page", createApiError(504, 'unexpected_response')],
+])(
+  'says that the overnight change may still finish after %s',
+  async (_, error) => {
+    renderSettings({ 'PATCH /org': error });
+
+    fireEvent.press(screen.getByRole('switch', overnightSwitch));
+    await pressButton('Turn on');
+
+    expect(await screen.findByText(/it will finish it/)).toBeOnTheScreen();
+  },
+);
+
+it('shows why the server refused the overnight change', async () => {
+  renderSettings({ 'PATCH /org': createApiError(403, 'forbidden') });
+
+  fireEvent.press(screen.getByRole('switch', overnightSwitch));
+  await pressButton('Turn on');
+
+  expect(
+    await screen.findByText('Your account is not allowed to do this'),
+  ).toBeOnTheScreen();
+});
+
 it('saves nothing when the overnight confirmation is cancelled', async () => {
   const { api } = renderSettings();
 

@@ -7,6 +7,7 @@ import {
   useUpdateOrgMutation,
   type UpdateOrgRequest,
 } from '../../../redux/api';
+import { isApiError } from '../../../services/http';
 
 interface WorkdayChangeSheetProps {
   title: string;
@@ -14,6 +15,14 @@ interface WorkdayChangeSheetProps {
   confirmLabel: string;
   change: Pick<UpdateOrgRequest, 'timeZone' | 'overnightEnabled'>;
   onClose(): void;
+}
+
+/** The server finishes the change even when its answer never arrives, or a proxy gives up first. */
+function isOutcomeUnknown(error: unknown): boolean {
+  return (
+    isApiError(error) &&
+    (error.kind !== 'refused' || error.code === 'unexpected_response')
+  );
 }
 
 /** Confirms and saves a setting that makes the server resolve recent marks again. */
@@ -24,6 +33,7 @@ export function WorkdayChangeSheet({
   const { t } = useTranslation('settings');
   const getErrorMessage = useErrorMessage();
   const [updateOrg, { isLoading, error }] = useUpdateOrgMutation();
+  const mayBeRunning = isOutcomeUnknown(error);
 
   async function saveChange(): Promise<void> {
     const result = await updateOrg({ updateOrgRequest: change });
@@ -36,10 +46,15 @@ export function WorkdayChangeSheet({
     <ConfirmSheet
       {...sheetProps}
       isBusy={isLoading}
-      errorMessage={error && getErrorMessage(error)}
+      errorMessage={error && !mayBeRunning ? getErrorMessage(error) : undefined}
       onConfirm={saveChange}
     >
-      <Banner tone="warning" message={t('recalculationWarning')} />
+      <Banner
+        tone="warning"
+        message={t(
+          mayBeRunning ? 'recalculationUnanswered' : 'recalculationWarning',
+        )}
+      />
     </ConfirmSheet>
   );
 }
