@@ -34,11 +34,13 @@ type SMTPServer struct {
 // ReceivedMessage is a decoded plain-text message.
 type ReceivedMessage struct {
 	// Login is "user:password" when the client authenticated.
-	Login      string
-	Recipients []string
-	Header     mail.Header
-	Subject    string
-	Body       string
+	Login string
+	// IsEncrypted reports that the login and the message both arrived over TLS.
+	IsEncrypted bool
+	Recipients  []string
+	Header      mail.Header
+	Subject     string
+	Body        string
 }
 
 // StartSMTPServer starts a server on a loopback port, which is closed after the test.
@@ -46,7 +48,15 @@ func StartSMTPServer(t testing.TB) *SMTPServer {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	return serveSMTP(t, "smtp", listener)
+	return serveSMTP(t, "smtp", listener, nil)
+}
+
+// StartSTARTTLSServer is StartSMTPServer with the STARTTLS extension.
+func StartSTARTTLSServer(t testing.TB, certificate tls.Certificate) *SMTPServer {
+	t.Helper()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	return serveSMTP(t, "smtp", listener, &tls.Config{Certificates: []tls.Certificate{certificate}})
 }
 
 // StartSMTPSServer is StartSMTPServer with TLS from the start of each connection.
@@ -54,12 +64,16 @@ func StartSMTPSServer(t testing.TB, certificate tls.Certificate) *SMTPServer {
 	t.Helper()
 	listener, err := tls.Listen("tcp", "127.0.0.1:0", &tls.Config{Certificates: []tls.Certificate{certificate}})
 	require.NoError(t, err)
-	return serveSMTP(t, "smtps", listener)
+	return serveSMTP(t, "smtps", listener, nil)
 }
 
-func serveSMTP(t testing.TB, scheme string, listener net.Listener) *SMTPServer {
+func serveSMTP(t testing.TB, scheme string, listener net.Listener, startTLSConfig *tls.Config) *SMTPServer {
 	inbox := &SMTPServer{URL: scheme + "://" + listener.Addr().String()}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{inbox: inbox}, nil }))
+	server := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		_, isEncrypted := connection.TLSConnectionState()
+		return &smtpSession{inbox: inbox, isEncrypted: isEncrypted}, nil
+	}))
+	server.TLSConfig = startTLSConfig
 	server.AllowInsecureAuth = true
 	go func() { _ = server.Serve(listener) }() // Serve returns when the listener closes.
 	t.Cleanup(func() { _ = listener.Close() })
@@ -86,9 +100,10 @@ func (s *SMTPServer) SetRefusing(isRefusing bool) {
 }
 
 type smtpSession struct {
-	inbox      *SMTPServer
-	login      string
-	recipients []string
+	inbox       *SMTPServer
+	isEncrypted bool
+	login       string
+	recipients  []string
 }
 
 func (s *smtpSession) AuthMechanisms() []string             { return []string{sasl.Plain} }
@@ -128,7 +143,7 @@ func (s *smtpSession) Data(content io.Reader) error {
 		return &smtp.SMTPError{Code: 451, Message: "temporary failure"}
 	}
 	s.inbox.messages = append(s.inbox.messages, ReceivedMessage{
-		Login: s.login, Recipients: s.recipients, Header: message.Header, Subject: subject,
+		Login: s.login, IsEncrypted: s.isEncrypted, Recipients: s.recipients, Header: message.Header, Subject: subject,
 		Body: strings.TrimSpace(strings.ReplaceAll(string(body), "\r\n", "\n")),
 	})
 	return nil
