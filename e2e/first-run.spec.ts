@@ -1,18 +1,24 @@
 import type { Locator } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-import { pressButton, pressSheetButton, openTab } from './support/buttons';
+import { pressButton, pressSheetButton } from './support/buttons';
+import { createLogin } from './support/employeeMode';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { enterPairingCode, takeMark } from './support/station';
 
-/** Returns a function that reads the number of taps on `phone` since this call. */
-async function startTapCounter({ page }: Phone) {
+/** Returns a function that describes the taps and typed characters on `phone` since this call. */
+async function startInputCounter({ page }: Phone) {
   let tapCount = 0;
+  let characterCount = 0;
   await page.exposeFunction('countTap', () => (tapCount += 1));
-  await page.evaluate(
-    "document.addEventListener('pointerdown', () => countTap(), true)",
+  await page.exposeFunction(
+    'countText',
+    (text: string) => (characterCount += text.length),
   );
-  return () => tapCount;
+  await page.evaluate(`
+    document.addEventListener('pointerdown', () => countTap(), true);
+    document.addEventListener('input', event => countText(event.data ?? ''), true);
+  `);
+  return () => `${tapCount} taps and ${characterCount} characters`;
 }
 
 async function tapAndFill(field: Locator, text: string): Promise<void> {
@@ -21,10 +27,11 @@ async function tapAndFill(field: Locator, text: string): Promise<void> {
 }
 
 async function createOrg({ page }: Phone): Promise<void> {
+  const { email, password } = createLogin();
   await pressButton(page, 'Create organisation');
   await tapAndFill(page.getByLabel('Organisation name'), 'Harbour Foods');
-  await tapAndFill(page.getByLabel('E-mail'), `${randomUUID()}@example.com`);
-  await tapAndFill(page.getByLabel('Password'), 'correct-horse-battery');
+  await tapAndFill(page.getByLabel('E-mail'), email);
+  await tapAndFill(page.getByLabel('Password'), password);
   await pressButton(page, 'Create organisation');
 }
 
@@ -42,8 +49,6 @@ async function addEmployee({ page }: Phone, code: string): Promise<string> {
 /** Follows the checklist on Live, and resolves to the code. */
 async function createPairingCode({ page }: Phone): Promise<string> {
   await pressButton(page, /^Pair a station/);
-  await pressButton(page, 'Pair station');
-  await tapAndFill(page.getByLabel('Station name'), 'Front desk');
   await pressButton(page, 'Show code');
   const code = await page
     .getByRole('img', { name: /^Pairing code/ })
@@ -56,8 +61,8 @@ test('a new administrator gets from a fresh install to the first mark', async ({
 }) => {
   const admin = await openPhone();
   const station = await openPhone();
-  const getAdminTapCount = await startTapCounter(admin);
-  const getStationTapCount = await startTapCounter(station);
+  const describeAdminInput = await startInputCounter(admin);
+  const describeStationInput = await startInputCounter(station);
   const startedAtMs = Date.now();
 
   await createOrg(admin);
@@ -67,9 +72,8 @@ test('a new administrator gets from a fresh install to the first mark', async ({
 
   const elapsedSeconds = Math.round((Date.now() - startedAtMs) / 1000);
   console.log(
-    `First mark after ${elapsedSeconds} s, ${getAdminTapCount()} taps on the administrator's phone and ${getStationTapCount()} on the station`,
+    `First mark after ${elapsedSeconds} s, ${describeAdminInput()} on the administrator's phone, ${describeStationInput()} on the station`,
   );
-  await openTab(admin.page, 'Live');
   await expect(
     admin.page.getByRole('checkbox', { name: '1 In' }),
   ).toBeVisible();

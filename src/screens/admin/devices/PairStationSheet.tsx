@@ -11,6 +11,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import {
   useCreatePairingCodeMutation,
+  useListDevicesQuery,
   type CreatePairingCodeRequest,
   type Device,
   type PairingCode,
@@ -35,12 +36,16 @@ export function PairStationSheet({
 }: PairStationSheetProps): ReactElement {
   const { t } = useTranslation('devices');
   const { sites } = useAccount();
+  const deviceCount = useListDevicesQuery({}).data?.items.length ?? 0;
   const [createPairingCode] = useCreatePairingCodeMutation();
   const [pairingCode, setPairingCode] = useState<PairingCode>();
   const [isChoosingSite, setIsChoosingSite] = useState(false);
   const form = useValidatedForm({
     schema,
-    defaultValues: { name: '', siteId: sites.length === 1 ? sites[0].id : '' },
+    defaultValues: {
+      name: t('pair.defaultName', { number: deviceCount + 1 }),
+      siteId: sites.length === 1 ? sites[0].id : '',
+    },
     onSubmit: async createPairingCodeRequest =>
       setPairingCode(
         await createPairingCode({ createPairingCodeRequest }).unwrap(),
@@ -78,6 +83,7 @@ export function PairStationSheet({
           name="name"
           label={t('nameLabel')}
           placeholder={t('namePlaceholder')}
+          selectTextOnFocus
           returnKeyType="done"
           onSubmitEditing={form.submit}
         />

@@ -1,13 +1,15 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToast } from '../../../components/feedback/Toast';
 import { Icon } from '../../../components/images/Icon';
 import { Card } from '../../../components/layout/Card';
 import { Section } from '../../../components/layout/Section';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useAccount } from '../../../hooks/useAccount';
-import { useListDevicesQuery } from '../../../redux/api';
+import { useListDevicesQuery, type Device } from '../../../redux/api';
+import { PairStationSheet } from '../devices/PairStationSheet';
 import { OvernightRow } from '../settings/OvernightRow';
 import { useOpenTab } from '../useOpenTab';
 
@@ -16,9 +18,11 @@ export function SetupChecklist({
   hasEmployees,
 }: {
   hasEmployees: boolean;
-}): ReactElement | null {
-  const { t } = useTranslation('live');
+}): ReactElement {
+  const { t } = useTranslation(['live', 'devices']);
   const openTab = useOpenTab();
+  const showToast = useToast();
+  const [isPairing, setIsPairing] = useState(false);
   const { employeeModeAllowed } = useAccount().org;
   const { hasStation } = useListDevicesQuery(
     {},
@@ -29,34 +33,55 @@ export function SetupChecklist({
     },
   );
   const needsStation = hasStation === false && !employeeModeAllowed;
-  if (hasEmployees && !needsStation) {
-    return null;
+
+  function handlePaired({ id, name, status }: Device): void {
+    setIsPairing(false);
+    if (status === 'pairing') {
+      openTab({ screen: 'Devices', params: { deviceId: id } });
+    } else {
+      showToast(t('devices:pair.paired', { name }));
+    }
   }
 
   const steps = [
-    { tab: 'Employees', key: 'employees', isDone: hasEmployees },
-    { tab: 'Devices', key: 'station', isDone: hasStation },
+    {
+      key: 'employees',
+      isDone: hasEmployees,
+      onPress: () => openTab({ screen: 'Employees' }),
+    },
+    { key: 'station', isDone: hasStation, onPress: () => setIsPairing(true) },
   ] as const;
 
+  // The sheet is outside the condition, because the pairing that it awaits hides the steps.
   return (
-    <Section title={t('setup.title')}>
-      <Card isList>
-        {steps.map(({ tab, key, isDone }) => (
-          <ListRow
-            key={key}
-            title={t(`setup.${key}.title`)}
-            subtitle={isDone ? t('setup.done') : t(`setup.${key}.subtitle`)}
-            leading={
-              <Icon
-                icon={isDone ? CircleCheck : Circle}
-                color={isDone ? 'success' : 'textSecondary'}
+    <>
+      {(!hasEmployees || needsStation) && (
+        <Section title={t('setup.title')}>
+          <Card isList>
+            {steps.map(({ key, isDone, onPress }) => (
+              <ListRow
+                key={key}
+                title={t(`setup.${key}.title`)}
+                subtitle={isDone ? t('setup.done') : t(`setup.${key}.subtitle`)}
+                leading={
+                  <Icon
+                    icon={isDone ? CircleCheck : Circle}
+                    color={isDone ? 'success' : 'textSecondary'}
+                  />
+                }
+                onPress={onPress}
               />
-            }
-            onPress={() => openTab({ screen: tab })}
-          />
-        ))}
-        <OvernightRow />
-      </Card>
-    </Section>
+            ))}
+            <OvernightRow />
+          </Card>
+        </Section>
+      )}
+      {isPairing && (
+        <PairStationSheet
+          onPaired={handlePaired}
+          onClose={() => setIsPairing(false)}
+        />
+      )}
+    </>
   );
 }
