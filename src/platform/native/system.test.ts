@@ -14,6 +14,12 @@ jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
 
+it("opens the app's settings", async () => {
+  await system.openAppSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
 it('opens the date settings on Android', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
