@@ -63,7 +63,7 @@ export function createCamera(
     useEffect(() => {
       let isRunning = isActive;
 
-      async function analyseFrames(): Promise<void> {
+      async function analyzeFrames(): Promise<void> {
         const feed = await openCameraFeed(source);
         if (isRunning) {
           feedRef.current = feed;
@@ -80,7 +80,7 @@ export function createCamera(
       }
 
       if (isActive) {
-        analyseFrames().catch(error => reportError(error));
+        analyzeFrames().catch(error => reportError(error));
       }
       return () => {
         isRunning = false;

@@ -8,6 +8,8 @@ import {
   type JoinOrgRequest,
   type LoginRequest,
   type Me,
+  type Org,
+  type OrgSettings,
   type RegisterOrgRequest,
   type ResetPasswordRequest,
 } from '../api';
@@ -22,6 +24,20 @@ export interface SessionState {
 }
 
 const initialState: SessionState = { account: null, hasExpired: false };
+
+/** Leaves out the join code, which must not be persisted. */
+function pickOrgSettings(org: Org): OrgSettings {
+  return {
+    id: org.id,
+    name: org.name,
+    timeZone: org.timeZone,
+    employeeModeAllowed: org.employeeModeAllowed,
+    overnightEnabled: org.overnightEnabled,
+    photoRetentionDays: org.photoRetentionDays,
+    weekStartDay: org.weekStartDay,
+    overtimeThresholdHours: org.overtimeThresholdHours,
+  };
+}
 
 const sessionSlice = createSlice({
   name: 'session',
@@ -56,24 +72,7 @@ const sessionSlice = createSlice({
       api.endpoints.updateOrg.matchFulfilled,
       (state, { payload }) => {
         if (state.account?.org.id === payload.id) {
-          const {
-            name,
-            timeZone,
-            employeeModeAllowed,
-            overnightEnabled,
-            photoRetentionDays,
-            weekStartDay,
-            overtimeThresholdHours,
-          } = payload;
-          Object.assign(state.account.org, {
-            name,
-            timeZone,
-            employeeModeAllowed,
-            overnightEnabled,
-            photoRetentionDays,
-            weekStartDay,
-            overtimeThresholdHours,
-          });
+          state.account.org = pickOrgSettings(payload);
         }
       },
     );

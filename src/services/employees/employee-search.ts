@@ -22,7 +22,7 @@ const wordPattern = /\p{L}{3,}/gu;
 
 const ranks = { code: 0, wordStart: 1, substring: 2, typo: 3 };
 
-function normaliseText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -58,14 +58,14 @@ export class EmployeeSearch<Item extends SearchableEmployee> {
       .map(item => ({
         item,
         code: item.code.toLowerCase(),
-        text: normaliseText(` ${item.name} ${item.code} ${item.email ?? ''}`),
+        text: normalizeText(` ${item.name} ${item.code} ${item.email ?? ''}`),
       }))
       .sort((a, b) => Number(a.text > b.text) - Number(a.text < b.text));
   }
 
   /** The best matches first, then by name. An empty query matches everyone. */
   findMatches(query: string): Item[] {
-    const terms = normaliseText(query).match(/[^\s,]+/g) ?? [];
+    const terms = normalizeText(query).match(/[^\s,]+/g) ?? [];
     let matches = this.entries.map(entry => ({ entry, rank: 0 }));
     for (const term of terms) {
       const suggestions = this.suggestWords(term);
