@@ -80,7 +80,7 @@ func newServices(db *gorm.DB, options Options) (*httpapi.Server, error) {
 	s.Imports = csvimport.NewService(db, s.Clock, s.Hub, options.Config.PINSecret)
 	s.Shifts = shift.NewService(db, s.Clock, s.Hub)
 
-	s.Marks = mark.NewService(db, s.Clock, photos, s.Limiter)
+	s.Marks = mark.NewService(db, options.Config.DatabasePoolSize, s.Clock, photos, s.Limiter)
 	s.Corrections = correction.NewService(db, s.Clock)
 	s.MarkRequests = markrequest.NewService(db, s.Clock, s.Limiter, s.Corrections)
 	s.Reviews = review.NewService(db, s.Clock)

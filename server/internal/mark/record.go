@@ -99,8 +99,14 @@ func (s *Service) createWithinLimit(ctx context.Context, caller access.Caller, u
 }
 
 func (s *Service) createWithPhoto(ctx context.Context, caller access.Caller, upload Upload) (Receipt, error) {
+	releaseSlot, err := s.slots.acquireSlot(ctx, caller.OrgID)
+	if err != nil {
+		return Receipt{}, err
+	}
+	defer releaseSlot()
+
 	var receipt Receipt
-	err := s.photos.SaveWithRecord(ctx, s.db, caller.OrgID, upload.Photo, func(tx *gorm.DB, photoRef string) (err error) {
+	err = s.photos.SaveWithRecord(ctx, s.db, caller.OrgID, upload.Photo, func(tx *gorm.DB, photoRef string) (err error) {
 		receipt, err = createMark(tx, caller, upload, photoRef, s.clock.Now())
 		return err
 	})

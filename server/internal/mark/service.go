@@ -28,11 +28,13 @@ type Service struct {
 	clock   clock.Clock
 	photos  *photo.Store
 	limiter *ratelimit.Limiter
+	slots   *orgSlots
 }
 
-// NewService returns a service that keeps the photos of marks in photos.
-func NewService(db *gorm.DB, clk clock.Clock, photos *photo.Store, limiter *ratelimit.Limiter) *Service {
-	return &Service{db: db, clock: clk, photos: photos, limiter: limiter}
+// NewService returns a service that keeps the photos of marks in photos. poolSize is the number of
+// connections that db can open.
+func NewService(db *gorm.DB, poolSize int, clk clock.Clock, photos *photo.Store, limiter *ratelimit.Limiter) *Service {
+	return &Service{db: db, clock: clk, photos: photos, limiter: limiter, slots: newOrgSlots(poolSize)}
 }
 
 // NormalizeTime returns instant as PostgreSQL stores it, or an error that names field.
