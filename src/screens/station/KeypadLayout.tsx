@@ -29,7 +29,13 @@ export function KeypadLayout({
       ]}
     >
       <View style={[column, isLandscape ? styles.half : styles.grow]}>
-        <View style={[styles.display, !isLandscape && styles.grow]}>
+        <View
+          style={[
+            styles.display,
+            !isLandscape && styles.grow,
+            isLandscape && !isShort && styles.spaced,
+          ]}
+        >
           {display}
         </View>
         {controls}
@@ -50,5 +56,6 @@ const styles = StyleSheet.create({
   column: { width: '100%', gap: spacing.sm },
   half: { flex: 1 },
   grow: { flexGrow: 1 },
+  spaced: { marginBottom: spacing.xl },
   display: { alignItems: 'center', justifyContent: 'center' },
 });

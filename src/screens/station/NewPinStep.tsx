@@ -1,8 +1,7 @@
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
-import { Banner } from '../../components/feedback/Banner';
+import { SubmitButton } from '../../components/buttons/SubmitButton';
 import { DigitsField } from '../../components/inputs/DigitsField';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -35,32 +34,23 @@ export function NewPinStep({
   onBack,
 }: NewPinStepProps): ReactElement {
   const { t } = useTranslation('station');
-  const { setValue, formState, submit, isSubmitting, submitError } =
-    useValidatedForm({
-      schema,
-      defaultValues: { newPin: '', repeatedPin: '' },
-      onSubmit: ({ newPin }) => {
-        onActivity();
-        return onSubmit(newPin);
-      },
-    });
-  const { errors, isSubmitted } = formState;
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { newPin: '', repeatedPin: '' },
+    onSubmit: ({ newPin }) => {
+      onActivity();
+      return onSubmit(newPin);
+    },
+  });
+  const { errors, isSubmitted } = form.formState;
 
   function changeField(name: keyof NewPinValues, digits: string): void {
     onActivity();
-    setValue(name, digits, { shouldValidate: isSubmitted });
+    form.setValue(name, digits, { shouldValidate: isSubmitted });
   }
 
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('changePin.save')}
-          isBusy={isSubmitting}
-          onPress={submit}
-        />
-      }
-    >
+    <Screen footer={<SubmitButton form={form} label={t('changePin.save')} />}>
       <TitleBar
         title={t('changePin.action')}
         subtitle={employeeName}
@@ -81,7 +71,6 @@ export function NewPinStep({
           isSecret
           onChangeText={digits => changeField('repeatedPin', digits)}
         />
-        {submitError ? <Banner tone="danger" message={submitError} /> : null}
       </ScrollContent>
     </Screen>
   );

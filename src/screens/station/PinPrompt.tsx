@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../components/images/IconCircle';
 import { Typography } from '../../components/text/Typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing, useThemeColors } from '../../themes';
 import { moment } from '../../utils/moment';
 import { useKeypadMetrics } from './useKeypadMetrics';
@@ -30,6 +31,7 @@ export function PinPrompt({
 }: PinPromptProps): ReactElement {
   const { t } = useTranslation('station');
   const { isShort } = useKeypadMetrics();
+  const isLargeText = useIsLargeText();
   const isLocked = lockedSeconds > 0;
   return (
     <View style={styles.prompt}>
@@ -40,7 +42,11 @@ export function PinPrompt({
           tone={isLocked ? 'danger' : 'success'}
         />
       )}
-      <Typography role="heading" variant="title" align="center">
+      <Typography
+        role="heading"
+        variant={isLargeText ? 'heading' : 'title'}
+        align="center"
+      >
         {isLocked ? t('pin.lockedTitle') : title}
       </Typography>
       <Typography color="textSecondary" align="center">

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Logo } from '../../components/images/Logo';
 import { Typography } from '../../components/text/Typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../themes';
 
 const longPressActions = [{ name: 'longpress' }];
@@ -20,8 +21,9 @@ export function StationHeader({
   children,
 }: StationHeaderProps): ReactElement {
   const { t } = useTranslation('station');
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrapping]}>
       <Touchable
         aria-label={siteName}
         accessibilityHint={t('exit.hint')}
@@ -32,7 +34,12 @@ export function StationHeader({
         style={styles.site}
       >
         <Logo size={28} />
-        <Typography variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        <Typography
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
           {siteName}
         </Typography>
       </Touchable>
@@ -45,11 +52,13 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: sizes.gutter,
   },
+  wrapping: { flexWrap: 'wrap' },
   site: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

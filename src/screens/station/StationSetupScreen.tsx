@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
-import { Banner } from '../../components/feedback/Banner';
+import { SubmitButton } from '../../components/buttons/SubmitButton';
 import { IconCircle } from '../../components/images/IconCircle';
 import { DigitsField } from '../../components/inputs/DigitsField';
 import { Card } from '../../components/layout/Card';
@@ -21,6 +21,7 @@ import {
   selectStationProfile,
 } from '../../redux/slices/stationSlice';
 import { spacing } from '../../themes';
+import { useKeypadMetrics } from './useKeypadMetrics';
 
 const schema = Joi.object<{ code: string }>({
   code: Joi.string().min(6).required(),
@@ -30,6 +31,7 @@ export function StationSetupScreen(): ReactElement {
   const { t } = useTranslation(['station', 'common']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { isShort } = useKeypadMetrics();
   const profile = useAppSelector(selectStationProfile);
   const keptProfile =
     profile?.isKioskActive === false && profile.status !== 'revoked'
@@ -50,25 +52,21 @@ export function StationSetupScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <Button
+        <SubmitButton
+          form={form}
           label={t(form.canRetry ? 'common:tryAgain' : 'setup.submit')}
           variant={keptProfile ? 'secondary' : 'primary'}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
         />
       }
     >
       <TitleBar onBack={navigation.goBack} />
       <ScrollContent>
         <View style={styles.heading}>
-          {!keptProfile && (
+          {!keptProfile && !isShort && (
             <IconCircle icon={TabletSmartphone} size={72} tone="success" />
           )}
           <Typography role="heading" variant="title" align="center">
             {t('setup.title')}
-          </Typography>
-          <Typography color="textSecondary" align="center">
-            {t('setup.description')}
           </Typography>
         </View>
         {keptProfile && (
@@ -86,6 +84,9 @@ export function StationSetupScreen(): ReactElement {
             />
           </Card>
         )}
+        <Typography color="textSecondary" align="center">
+          {t('setup.description')}
+        </Typography>
         <DigitsField
           label={t('setup.code')}
           error={form.formState.errors.code?.message}
@@ -93,14 +94,11 @@ export function StationSetupScreen(): ReactElement {
           onChangeText={changeCode}
           onFilled={form.submit}
         />
-        {form.submitError ? (
-          <Banner tone="danger" message={form.submitError} />
-        ) : null}
       </ScrollContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  heading: { alignItems: 'center', gap: spacing.sm },
 });

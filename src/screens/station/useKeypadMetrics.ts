@@ -1,5 +1,9 @@
 import { useWindowDimensions } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes } from '../../themes';
+
+/** The extra height that the texts above the keypad take with large text. */
+const largeTextHeight = 180;
 
 interface KeypadMetrics {
   isLandscape: boolean;
@@ -16,9 +20,11 @@ function clampValue(value: number, min: number, max: number): number {
 
 /** The sizes of the keypad screens, from a small phone to a tablet. */
 export function useKeypadMetrics(): KeypadMetrics {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  const isTablet = Math.min(width, height) >= 600;
+  const { width, height: windowHeight } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isLandscape = width > windowHeight;
+  const isTablet = Math.min(width, windowHeight) >= 600;
+  const height = windowHeight - (isLargeText ? largeTextHeight : 0);
   const keyHeight = isLandscape ? height / 6.5 : (height - 300) / 7;
   const clockFontSize = Math.min(
     width / (isLandscape ? 9 : 4.3),
