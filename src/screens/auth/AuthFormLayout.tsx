@@ -9,6 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { Typography } from '../../components/text/Typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ValidatedForm } from '../../hooks/useValidatedForm';
 import { spacing } from '../../themes';
 
@@ -33,7 +34,9 @@ export function AuthFormLayout<Values extends FieldValues>({
 }: AuthFormLayoutProps<Values>): ReactElement {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
-  const hasRoomForLogo = useWindowDimensions().height >= minHeightForLogo;
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const hasRoomForLogo = height >= minHeightForLogo && !isLargeText;
 
   return (
     <Screen
@@ -47,13 +50,12 @@ export function AuthFormLayout<Values extends FieldValues>({
       <TitleBar onBack={navigation.goBack} />
       <ScrollContent>
         <View style={styles.header}>
-          {hasRoomForLogo && <Logo size={64} />}
-          <Typography
-            role="heading"
-            variant="title"
-            align="center"
-            style={styles.title}
-          >
+          {hasRoomForLogo && (
+            <View style={styles.logo}>
+              <Logo size={64} />
+            </View>
+          )}
+          <Typography role="heading" variant="title" align="center">
             {title}
           </Typography>
           <Typography color="textSecondary" align="center">
@@ -67,6 +69,6 @@ export function AuthFormLayout<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
-  title: { marginTop: spacing.md },
+  header: { gap: spacing.xs, marginBottom: spacing.sm },
+  logo: { alignSelf: 'center', marginBottom: spacing.md },
 });

@@ -2,7 +2,6 @@ import Joi from 'joi';
 import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
 import { useToast } from '../../components/feedback/Toast';
 import { newPasswordInputProps } from '../../components/inputs/credentialInputProps';
 import { FormTextField } from '../../components/inputs/FormTextField';
@@ -18,6 +17,7 @@ import {
 import { resetPassword } from '../../redux/slices/sessionSlice';
 import { newPasswordSchema, requirePattern } from '../../utils/fieldSchemas';
 import { AuthFormLayout } from './AuthFormLayout';
+import { FieldLink } from './FieldLink';
 
 const schema = Joi.object<Omit<ResetPasswordRequest, 'email'>>({
   code: Joi.string()
@@ -74,6 +74,11 @@ export function ResetPasswordScreen({
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
+      <FieldLink
+        label={t('reset.resend')}
+        isBusy={isLoading}
+        onPress={requestNewCode}
+      />
       <FormTextField
         {...newPasswordInputProps}
         control={form.control}
@@ -82,12 +87,6 @@ export function ResetPasswordScreen({
         hint={t('auth:passwordHint')}
         returnKeyType="go"
         onSubmitEditing={form.submit}
-      />
-      <Button
-        label={t('reset.resend')}
-        variant="link"
-        isBusy={isLoading}
-        onPress={requestNewCode}
       />
     </AuthFormLayout>
   );

@@ -1,13 +1,14 @@
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import {
   currentPasswordInputProps,
   emailInputProps,
 } from '../../components/inputs/credentialInputProps';
 import { FormTextField } from '../../components/inputs/FormTextField';
+import { Typography } from '../../components/text/Typography';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,6 +17,7 @@ import { signIn } from '../../redux/slices/sessionSlice';
 import { spacing } from '../../themes';
 import { emailSchema, requiredTextSchema } from '../../utils/fieldSchemas';
 import { AuthFormLayout } from './AuthFormLayout';
+import { FieldLink } from './FieldLink';
 
 const schema = Joi.object<LoginRequest>({
   email: emailSchema,
@@ -57,29 +59,37 @@ export function SignInScreen({
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <Button
+      <FieldLink
         label={t('accountMail:forgot.link')}
-        variant="link"
-        style={styles.forgotLink}
         onPress={() =>
           navigation.navigate('ForgotPassword', {
             email: form.getValues('email'),
           })
         }
       />
-      <Button
-        label={t('enrollment:join.title')}
-        variant="link"
-        onPress={() => navigation.navigate('JoinOrg')}
-      />
+      <View style={styles.join}>
+        <Typography variant="caption" color="textSecondary">
+          {t('signIn.joinPrompt')}
+        </Typography>
+        <Button
+          label={t('enrollment:join.title')}
+          variant="link"
+          style={styles.joinLink}
+          onPress={() => navigation.navigate('JoinOrg')}
+        />
+      </View>
     </AuthFormLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  forgotLink: {
-    alignSelf: 'flex-end',
-    marginTop: -spacing.md,
-    paddingHorizontal: 0,
+  join: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: 'auto',
+    marginBottom: -spacing.xl,
   },
+  joinLink: { paddingHorizontal: spacing.sm },
 });

@@ -30,9 +30,11 @@ export function WelcomeScreen({
           <Typography role="heading" variant="display" style={styles.name}>
             {t('welcome.appName')}
           </Typography>
-          <Typography color="textSecondary" align="center">
-            {t('welcome.tagline')}
-          </Typography>
+          {!hasSessionExpired && (
+            <Typography color="textSecondary" align="center">
+              {t('welcome.tagline')}
+            </Typography>
+          )}
         </View>
         <View style={styles.actions}>
           {hasSessionExpired && (
