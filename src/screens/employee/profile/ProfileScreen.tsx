@@ -55,18 +55,14 @@ export function ProfileScreen({
           <ListRow
             icon={Hash}
             title={t('employees:fields.code')}
-            subtitle={employee.code}
+            value={employee.code}
           />
           <ListRow
             icon={MapPin}
             title={t('employees:fields.site')}
-            subtitle={siteName}
+            value={siteName}
           />
-          <ListRow
-            icon={Building}
-            title={t('profile.org')}
-            subtitle={org.name}
-          />
+          <ListRow icon={Building} title={t('profile.org')} value={org.name} />
         </Card>
         <PreferencesSection />
         <AccountSection

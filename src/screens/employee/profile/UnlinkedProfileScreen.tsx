@@ -19,10 +19,10 @@ export function UnlinkedProfileScreen({
       <TitleBar title={t('settings')} onBack={navigation.goBack} />
       <ScrollContent>
         <PreferencesSection />
+        <AccountSection />
         <PrivacySection>
           <DeleteAccountRow />
         </PrivacySection>
-        <AccountSection />
       </ScrollContent>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createNetworkError } from '../../../testing';
 import {
   createEmployee,
   createMark,
@@ -36,6 +37,19 @@ it('follows a mark made at a station', async () => {
   await emitServerEvent(api, 'mark:created');
 
   expect(screen.getByRole('button', { name: 'Clock out' })).toBeVisible();
+});
+
+it('shows an error instead of an empty day when nothing has loaded', async () => {
+  await renderEmployeeApp({ routes: { 'GET /marks': createNetworkError() } });
+
+  expect(screen.getByText('Couldn’t load this')).toBeVisible();
+  expect(screen.queryByText('0:00')).toBeNull();
+});
+
+it('keeps the clock button when nothing has loaded', async () => {
+  await renderEmployeeApp({ routes: { 'GET /marks': createNetworkError() } });
+
+  expect(screen.getByRole('button', { name: 'Clock in' })).toBeVisible();
 });
 
 it.each([

@@ -5,12 +5,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProgressRing } from '../../../components/charts/ProgressRing';
 import { Badge } from '../../../components/feedback/Badge';
 import { Banner } from '../../../components/feedback/Banner';
+import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Typography } from '../../../components/text/Typography';
 import {
   convertToMinutes,
   useDurationFormat,
 } from '../../../hooks/useDurationFormat';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Workday } from '../../../services/employees/workday';
 import { fonts, sizes, spacing } from '../../../themes';
 import { useAttendance } from '../AttendanceProvider';
@@ -26,9 +29,34 @@ export function TodayScreen(): ReactElement {
   const { t } = useTranslation(['employee', 'errors']);
   const { workday, recent, refreshError, refresh, restriction } =
     useAttendance();
+  const getErrorMessage = useErrorMessage();
+  const hasData = recent !== null || workday.marks.length > 0;
+
+  function renderContent(): ReactElement {
+    if (hasData) {
+      return (
+        <>
+          <MissingOutNotice />
+          <WorkdayRing workday={workday} />
+          <TodayMarks />
+          {recent && <WeekChart days={recent.days} />}
+        </>
+      );
+    }
+    return refreshError ? (
+      <ErrorState message={getErrorMessage(refreshError)} onRetry={refresh} />
+    ) : (
+      <View style={styles.skeleton}>
+        <Skeleton cardHeights={[maxRingSize, 70, 150]} rowCount={0} />
+      </View>
+    );
+  }
 
   return (
-    <EmployeeTabScreen isStale={refreshError !== undefined} onRefresh={refresh}>
+    <EmployeeTabScreen
+      isStale={hasData && refreshError !== undefined}
+      onRefresh={refresh}
+    >
       {restriction && (
         <Banner
           icon={Lock}
@@ -36,18 +64,7 @@ export function TodayScreen(): ReactElement {
           message={t(`errors:${restriction}`)}
         />
       )}
-      {recent || refreshError ? (
-        <>
-          <MissingOutNotice />
-          <WorkdayRing workday={workday} />
-          <TodayMarks />
-          {recent && <WeekChart days={recent.days} />}
-        </>
-      ) : (
-        <View style={styles.skeleton}>
-          <Skeleton cardHeights={[maxRingSize, 70, 150]} rowCount={0} />
-        </View>
-      )}
+      {renderContent()}
     </EmployeeTabScreen>
   );
 }
@@ -61,16 +78,21 @@ function WorkdayRing({ workday }: { workday: Workday }): ReactElement {
   );
   const minuteCount = convertToMinutes(workday.elapsedSeconds);
   const isClockedIn = workday.nextType === 'out';
+  const isLargeText = useIsLargeText();
+  const badge = (
+    <Badge
+      label={t(isClockedIn ? 'status.in' : 'status.out')}
+      tone={isClockedIn ? 'success' : 'neutral'}
+    />
+  );
   return (
     <View style={styles.ring}>
+      {isLargeText && badge}
       <ProgressRing
         size={size}
         progress={workday.elapsedSeconds / fullRingSeconds}
       >
-        <Badge
-          label={t(isClockedIn ? 'status.in' : 'status.out')}
-          tone={isClockedIn ? 'success' : 'neutral'}
-        />
+        {!isLargeText && badge}
         <Typography
           aria-label={formatLongDuration(minuteCount)}
           maxFontSizeMultiplier={1}
@@ -93,6 +115,6 @@ function WorkdayRing({ workday }: { workday: Workday }): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: { marginHorizontal: -sizes.gutter },
-  ring: { paddingVertical: spacing.sm },
+  ring: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   timer: { fontFamily: fonts.medium, fontSize: 50, lineHeight: 62 },
 });
