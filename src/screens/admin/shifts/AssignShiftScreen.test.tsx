@@ -60,6 +60,17 @@ it('shows the current and next shift of each employee', async () => {
   expect(screen.getByText('7 · No shift')).toBeVisible();
 });
 
+it('leads to Employees when nobody can be assigned', async () => {
+  const { onNavigate } = renderScreen(AssignShiftScreen, {
+    api: createApi({ 'GET /employees': createPage([]) }),
+    params: { shift },
+  });
+
+  await pressButton('Go to Employees');
+
+  expect(onNavigate).toHaveBeenCalledWith('AdminTabs', { screen: 'Employees' });
+});
+
 it('assigns every active employee from the chosen date', async () => {
   const api = createApi();
   renderScreen(AssignShiftScreen, { api, params: { shift } });

@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
 import { ChipRow } from '../../../components/buttons/Chip';
 import { SiteChip } from '../../../components/buttons/SiteChip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -11,7 +12,9 @@ import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Avatar } from '../../../components/images/Avatar';
 import { IconCircle } from '../../../components/images/IconCircle';
 import { SearchField } from '../../../components/inputs/SearchField';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { ChoiceRow } from '../../../components/lists/ChoiceRow';
+import { PullToRefresh } from '../../../components/lists/PullToRefresh';
 import { SearchResultList } from '../../../components/lists/SearchResultList';
 import { useAccount } from '../../../hooks/useAccount';
 import { useEmployeeSearch } from '../../../hooks/useEmployeeSearch';
@@ -24,6 +27,7 @@ import {
 } from '../../../redux/api';
 import { sizes, spacing } from '../../../themes';
 import { joinDetails } from '../../../utils/joinDetails';
+import { useOpenTab } from '../useOpenTab';
 import { useScheduleText } from './useScheduleText';
 
 interface EmployeeChecklistProps {
@@ -50,6 +54,7 @@ export function EmployeeChecklist({
   const { t } = useTranslation(['shifts', 'employees']);
   const getErrorMessage = useErrorMessage();
   const describeSchedule = useScheduleText();
+  const openTab = useOpenTab();
   const { sites } = useAccount();
   const [query, setQuery] = useState('');
   const [siteId, setSiteId] = useState<string>();
@@ -65,17 +70,33 @@ export function EmployeeChecklist({
       employee.status === 'active' && (!siteId || employee.siteId === siteId),
   );
 
+  const refetchAll = (): Promise<unknown> =>
+    Promise.all([employeesQuery.refetch(), assignmentsQuery.refetch()]);
+
   if (!employeesQuery.data || !assignments) {
     const error = employeesQuery.error ?? assignmentsQuery.error;
     return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        onRetry={() =>
-          Promise.all([employeesQuery.refetch(), assignmentsQuery.refetch()])
-        }
-      />
+      <ErrorState message={getErrorMessage(error)} onRetry={refetchAll} />
     ) : (
       <Skeleton />
+    );
+  }
+
+  if (!employeesQuery.data.items.some(({ status }) => status === 'active')) {
+    return (
+      <ScrollContent refreshControl={<PullToRefresh onRefresh={refetchAll} />}>
+        <EmptyState
+          icon={Users}
+          title={t('assign.emptyTitle')}
+          description={t('assign.emptyDescription')}
+        >
+          <Button
+            label={t('assign.emptyAction')}
+            variant="secondary"
+            onPress={() => openTab({ screen: 'Employees' })}
+          />
+        </EmptyState>
+      </ScrollContent>
     );
   }
 
@@ -124,6 +145,7 @@ export function EmployeeChecklist({
             onPress={() => toggleSelection([item])}
           />
         )}
+        refreshControl={<PullToRefresh onRefresh={refetchAll} />}
         ListHeaderComponent={
           matches.length > 1 ? (
             <ChoiceRow
@@ -138,11 +160,8 @@ export function EmployeeChecklist({
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
-            title={t(
-              query || siteId
-                ? 'employees:noMatch.title'
-                : 'employees:empty.title',
-            )}
+            title={t('employees:noMatch.title')}
+            description={t('employees:noMatch.description')}
           />
         }
       />

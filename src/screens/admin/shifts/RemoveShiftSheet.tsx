@@ -15,7 +15,7 @@ export function RemoveShiftSheet({
   onRemoved,
   onClose,
 }: RemoveShiftSheetProps): ReactElement {
-  const { t } = useTranslation(['shifts', 'common']);
+  const { t } = useTranslation('shifts');
   const getErrorMessage = useErrorMessage();
   const [removeShift, { isLoading, error }] = useRemoveShiftMutation();
 
@@ -30,7 +30,7 @@ export function RemoveShiftSheet({
     <ConfirmSheet
       title={t('remove.title', { name: shift.name })}
       description={t('remove.description', { count: shift.employeeCount })}
-      confirmLabel={t('common:remove')}
+      confirmLabel={t('remove.confirm')}
       isDestructive
       isBusy={isLoading}
       errorMessage={error && getErrorMessage(error)}
