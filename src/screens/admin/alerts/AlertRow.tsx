@@ -6,6 +6,7 @@ import { IconCircle } from '../../../components/images/IconCircle';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Typography } from '../../../components/text/Typography';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Alert } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import { alertKindStyles } from './alertKinds';
@@ -25,6 +26,7 @@ export function AlertRow({
   const { t } = useTranslation('alerts');
   const { formatTime, formatShortDate, formatIsoDate } = useDateFormat();
   const { title, detail } = useAlertText().describeAlert(alert);
+  const isLargeText = useIsLargeText();
   const { createdAt } = alert;
   const isToday = formatIsoDate(createdAt) === formatIsoDate();
 
@@ -33,8 +35,8 @@ export function AlertRow({
       title={title}
       subtitle={detail}
       leading={<IconCircle {...alertKindStyles[alert.kind]} size={40} />}
-      trailing={
-        <View style={styles.status}>
+      status={
+        <View style={isLargeText ? styles.statusRow : styles.statusColumn}>
           <Typography variant="caption" color="textSecondary">
             {isToday ? formatTime(createdAt) : formatShortDate(createdAt)}
           </Typography>
@@ -47,5 +49,6 @@ export function AlertRow({
 }
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'flex-end', gap: spacing.xs },
+  statusColumn: { alignItems: 'flex-end', gap: spacing.xs },
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { Icon } from '../../../components/images/Icon';
 import { Card } from '../../../components/layout/Card';
@@ -9,6 +10,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useToday } from '../../../hooks/useToday';
 import type { PayPeriodTotals, PeriodLock } from '../../../redux/api';
+import { sizes } from '../../../themes';
 import type { DateRange } from '../../../utils/dateRange';
 import { LockSheet } from './LockSheet';
 import { UnlockSheet } from './UnlockSheet';
@@ -39,10 +41,11 @@ export function LockCard({
           })}
           subtitle={t('lock.since', { time: formatDateTime(lock.lockedAt) })}
           leading={<Icon icon={Lock} color="success" />}
-          trailing={
+          status={
             <Button
               label={t('unlock.action')}
               variant="link"
+              style={styles.link}
               onPress={() => setLockToEnd(lock)}
             />
           }
@@ -60,11 +63,12 @@ export function LockCard({
           title={t('lock.open')}
           subtitle={t(hasEnded ? 'lock.openHint' : 'lock.notEndedHint')}
           icon={LockOpen}
-          trailing={
+          status={
             hasEnded && (
               <Button
                 label={t('lock.action')}
                 variant="link"
+                style={styles.link}
                 onPress={() => setIsLocking(true)}
               />
             )
@@ -80,3 +84,7 @@ export function LockCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { minWidth: sizes.touchTarget, paddingHorizontal: 0 },
+});

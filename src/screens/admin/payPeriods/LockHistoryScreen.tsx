@@ -104,6 +104,11 @@ function LockRecord({ lock, onUnlock }: LockRecordProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.md },
-  titles: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  range: { flex: 1 },
+  titles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  range: { flexGrow: 1, flexShrink: 1 },
 });

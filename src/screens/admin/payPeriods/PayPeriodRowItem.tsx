@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Avatar } from '../../../components/images/Avatar';
+import { RowTitle } from '../../../components/text/RowTitle';
 import { Typography } from '../../../components/text/Typography';
 import type { PayPeriodRow } from '../../../redux/api';
 import { spacing } from '../../../themes';
@@ -28,13 +29,7 @@ export function PayPeriodRowItem({ row }: { row: PayPeriodRow }): ReactElement {
       <Avatar name={name} />
       <View style={styles.body}>
         <View style={styles.titles}>
-          <Typography
-            variant="bodyStrong"
-            numberOfLines={2}
-            style={styles.name}
-          >
-            {name}
-          </Typography>
+          <RowTitle style={styles.name}>{name}</RowTitle>
           <Typography variant="bodyStrong">
             {t('reports:hoursValue', { hours: row.totalHours })}
           </Typography>

@@ -1,4 +1,4 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Eraser from 'lucide-react-native/icons/eraser';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -92,7 +92,7 @@ export function RollCallScreen({
         actions={
           Object.keys(checkTimes).length > 0 && (
             <IconButton
-              icon={RotateCcw}
+              icon={Eraser}
               label={t('clear.action')}
               onPress={() => setIsClearing(true)}
             />

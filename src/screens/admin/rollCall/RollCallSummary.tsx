@@ -69,7 +69,12 @@ export function RollCallSummary({
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.lg },
   counts: { flexDirection: 'row' },
-  count: { flex: 1, padding: spacing.sm, borderRadius: radii.control },
+  count: {
+    flexGrow: 1,
+    flexShrink: 1,
+    padding: spacing.sm,
+    borderRadius: radii.control,
+  },
   track: {
     flexDirection: 'row',
     height: spacing.sm,

@@ -1,8 +1,6 @@
-import WebhookIcon from 'lucide-react-native/icons/webhook';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/feedback/Badge';
-import { IconCircle } from '../../../components/images/IconCircle';
 import { ListRow } from '../../../components/lists/ListRow';
 import type { Webhook } from '../../../redux/api';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -39,9 +37,6 @@ export function WebhookRow({
         path,
         t('eventCount', { count: webhook.events.length }),
       )}
-      leading={
-        <IconCircle icon={WebhookIcon} size={40} tone={stateTones[state]} />
-      }
       status={<Badge label={t(`state.${state}`)} tone={stateTones[state]} />}
       onPress={onPress}
     />
