@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, sizes, spacing, useThemeColors } from '../../themes';
 import { Icon, type IconComponent } from '../images/Icon';
 import { Typography } from '../text/Typography';
@@ -40,6 +41,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useThemeColors();
+  // A large label needs the room of the icon and of some padding.
+  const isLargeText = useIsLargeText();
   const { fill, text } = variants[variant];
   return (
     <Touchable
@@ -50,12 +53,13 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        (isCompact || isLargeText) && styles.narrowPadding,
         fill && { backgroundColor: colors[fill] },
         style,
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {icon && !isBusy && <Icon icon={icon} color={text} />}
+      {icon && !isBusy && !isLargeText && <Icon icon={icon} color={text} />}
       <Typography
         variant={isCompact ? 'label' : 'button'}
         color={text}
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  compact: { minHeight: sizes.touchTarget },
+  narrowPadding: { paddingHorizontal: spacing.lg },
   label: { flexShrink: 1 },
 });

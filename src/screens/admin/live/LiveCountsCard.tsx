@@ -58,7 +58,10 @@ export function LiveCountsCard({
               onPress={() => onSelectStatus(isSelected ? undefined : status)}
               style={[
                 styles.count,
-                isSelected && { backgroundColor: colors.background },
+                isSelected && {
+                  backgroundColor: colors.background,
+                  borderColor: colors.textSecondary,
+                },
               ]}
             >
               <Typography
@@ -106,8 +109,10 @@ const styles = StyleSheet.create({
   count: {
     flex: 1,
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.sm - 1,
+    paddingBottom: spacing.sm - 1,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radii.control,
   },
   figure: { marginTop: spacing.xs },

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { Badge } from '../../../components/feedback/Badge';
 import { Card } from '../../../components/layout/Card';
 import { QueryContent } from '../../../components/layout/QueryContent';
 import { Screen } from '../../../components/layout/Screen';
@@ -32,11 +31,13 @@ export function AdminsScreen({
   return (
     <Screen
       footer={
-        <Button
-          label={t('admins.add')}
-          icon={Plus}
-          onPress={() => setIsAdding(true)}
-        />
+        query.data && (
+          <Button
+            label={t('admins.add')}
+            icon={Plus}
+            onPress={() => setIsAdding(true)}
+          />
+        )
       }
     >
       <TitleBar title={t('admins.title')} onBack={navigation.goBack} />
@@ -84,10 +85,9 @@ function AdminRow({ admin }: { admin: User }): ReactElement {
     <>
       <ListRow
         title={email}
+        subtitle={isCurrentUser ? t('admins.you') : undefined}
         trailing={
-          isCurrentUser ? (
-            <Badge label={t('admins.you')} tone="success" />
-          ) : (
+          !isCurrentUser && (
             <IconButton
               icon={UserMinus}
               label={t('admins.removeLabel', { email })}

@@ -1,14 +1,12 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
-import { Card } from '../../../components/layout/Card';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { Typography } from '../../../components/text/Typography';
+import { CodeCard } from '../../../components/text/CodeCard';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useGetOrgQuery, useReplaceJoinCodeMutation } from '../../../redux/api';
@@ -35,16 +33,7 @@ export function JoinCodeSheet({ onClose }: JoinCodeSheetProps): ReactElement {
     const { name, joinCode } = org;
     return (
       <>
-        <Card>
-          <Typography
-            selectable
-            variant="title"
-            align="center"
-            style={styles.code}
-          >
-            {joinCode}
-          </Typography>
-        </Card>
+        <CodeCard code={joinCode} />
         <Button
           label={t('common:share')}
           icon={Share}
@@ -100,5 +89,3 @@ function ReplaceJoinCodeSheet({ onClose }: JoinCodeSheetProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ code: { letterSpacing: 3 } });

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/buttons/Button';
 import { useToast } from '../../../../components/feedback/Toast';
-import { Card } from '../../../../components/layout/Card';
 import { ConfirmSheet } from '../../../../components/sheets/ConfirmSheet';
 import { Sheet } from '../../../../components/sheets/Sheet';
+import { CodeCard } from '../../../../components/text/CodeCard';
 import { Typography } from '../../../../components/text/Typography';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import { usePlatform } from '../../../../platform/PlatformContext';
@@ -60,11 +60,7 @@ export function ResetPasswordSheet({
       isDismissible={false}
       onClose={onClose}
     >
-      <Card>
-        <Typography selectable variant="title" align="center">
-          {temporaryPassword}
-        </Typography>
-      </Card>
+      <CodeCard code={temporaryPassword} />
       <Typography variant="caption" color="textSecondary" align="center">
         {t('resetPassword.shownOnce')}
       </Typography>

@@ -43,7 +43,7 @@ export function ImportPreview({
   const getErrorMessage = useErrorMessage();
   const { file, isTooLarge, estimatedRowCount } = pickedImport;
   const {
-    commit,
+    commitImport,
     isCommitting,
     uploadedFraction,
     error: commitError,
@@ -98,7 +98,7 @@ export function ImportPreview({
         <Button
           label={t('common:tryAgain')}
           isBusy={isCommitting}
-          onPress={commit}
+          onPress={commitImport}
         />
       );
     }
@@ -120,7 +120,7 @@ export function ImportPreview({
           <Button
             label={t(isCommitting ? 'committing' : 'commit', { count })}
             isBusy={isCommitting || isFetching}
-            onPress={commit}
+            onPress={commitImport}
           />
         ) : (
           <Button

@@ -64,15 +64,15 @@ export function IssuedPins({ rows }: { rows: ImportRow[] }): ReactElement {
       footer={
         <View style={styles.buttons}>
           <Button
+            label={t('common:done')}
+            variant="secondary"
+            onPress={navigation.goBack}
+          />
+          <Button
             label={t('pins.share')}
             icon={Share}
             onPress={shareSheet}
             style={styles.shareButton}
-          />
-          <Button
-            label={t('common:done')}
-            variant="secondary"
-            onPress={navigation.goBack}
           />
         </View>
       }
@@ -102,7 +102,7 @@ export function IssuedPins({ rows }: { rows: ImportRow[] }): ReactElement {
           <ListRow
             title={item.name}
             subtitle={joinDetails(item.code, item.site)}
-            trailing={
+            status={
               <Typography variant="heading" style={styles.pin}>
                 {item.temporaryPin}
               </Typography>

@@ -8,7 +8,7 @@ import type { PickedImport } from '../../../../services/employees/import-files';
 import { isApiError } from '../../../../services/http';
 
 interface ImportCommit {
-  commit(): Promise<void>;
+  commitImport(): Promise<void>;
   isCommitting: boolean;
   uploadedFraction: number;
   error: unknown;
@@ -43,7 +43,7 @@ export function useImportCommit(
     }
   }
 
-  async function commit(): Promise<void> {
+  async function commitImport(): Promise<void> {
     setUploadedFraction(0);
     setIsCommitting(true);
     try {
@@ -55,5 +55,5 @@ export function useImportCommit(
     }
   }
 
-  return { commit, isCommitting, uploadedFraction, error };
+  return { commitImport, isCommitting, uploadedFraction, error };
 }
