@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { OrgClient } from '../../dev/api/OrgClient';
 import type { DeviceList } from '../../src/redux/api/endpoints.gen';
 import { pressButton } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { expectText } from '../support/station';
@@ -94,6 +95,10 @@ test('list and details', async ({ org, openPhone }) => {
   await phone.captureScreen('revoke');
   await pressButton(phone.page, 'Cancel');
 
+  await openStation(phone, 'Till');
+  await phone.captureScreen('detail-disabled');
+  await pressButton(phone.page, 'Close');
+
   await openStation(phone, 'Yard');
   await phone.captureScreen('confirm-pairing');
 });
@@ -116,15 +121,13 @@ test('pairing', async ({ org, openPhone }) => {
   await phone.captureScreen('pair-code-expired');
 });
 
-test('loading and error', async ({ org, openPhone }) => {
+test('loading, failed and offline', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
-  await phone.failRequests('GET /devices');
-  const releaseRequests = await phone.holdRequests('GET /devices');
-  await phone.restart();
-  await openDevices(phone);
-  await phone.captureScreen('loading');
-
-  await releaseRequests();
-  await expectText(phone, 'Try again');
-  await phone.captureScreen('error');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /devices',
+    openScreen: async () => {
+      await phone.restart();
+      await openDevices(phone);
+    },
+  });
 });

@@ -1,4 +1,4 @@
-import { pressButton, pressSheetButton } from '../support/buttons';
+import { openTab, pressButton, pressSheetButton } from '../support/buttons';
 import { previewImport } from '../support/employees';
 import { expect, test } from '../support/fixtures';
 
@@ -59,4 +59,16 @@ test('lost answer', async ({ org, openPhone }) => {
   await pressButton(phone.page, 'Import 4 employees');
   await expect(phone.page.getByText(/may have gone through/)).toBeVisible();
   await phone.captureScreen('lost-answer');
+});
+
+test('offline check', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await openTab(phone.page, 'Employees');
+  await pressButton(phone.page, 'Import from CSV');
+  await expect(phone.page.getByLabel('Choose a file')).toBeVisible();
+  await phone.setAirplaneMode(true);
+  phone.pickFile(file);
+  await pressButton(phone.page, 'Choose a file');
+  await expect(phone.page.getByText('No connection').last()).toBeVisible();
+  await phone.captureScreen('check-offline');
 });

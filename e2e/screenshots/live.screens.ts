@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createDemoOrg } from '../../dev/demo/createDemoOrg';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { getServiceUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
@@ -9,17 +10,12 @@ test('without employees', async ({ org, openPhone }) => {
   await phone.captureScreen('empty');
 });
 
-test('loading and failed', async ({ org, openPhone }) => {
+test('loading, failed and offline', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
-  await phone.failRequests('GET /live');
-  const releaseRequests = await phone.holdRequests('GET /live');
-  await phone.restart();
-  await expect(phone.page.getByLabel('Loading')).toBeVisible();
-  await phone.captureScreen('loading');
-
-  await releaseRequests();
-  await expect(phone.page.getByLabel('Try again')).toBeVisible();
-  await phone.captureScreen('error');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /live',
+    openScreen: () => phone.restart(),
+  });
 });
 
 test('with employees', async ({ api, timeZone, openPhone }) => {
@@ -50,4 +46,7 @@ test('with a 12-hour clock', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin, locale: 'en-US' });
   await expect(phone.page.getByText('12:30 PM')).toBeVisible();
   await phone.captureScreen('12-hour');
+
+  await phone.page.getByRole('checkbox', { name: 'Absent' }).click();
+  await phone.captureScreen('no-match');
 });

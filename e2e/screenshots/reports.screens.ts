@@ -2,26 +2,25 @@ import { randomUUID } from 'node:crypto';
 import { createDemoOrg } from '../../dev/demo/createDemoOrg';
 import { recordDay } from '../support/attendance';
 import { pressButton, openTab } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { getServiceUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
 const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Castellanos';
 
-test('loading, failed and empty', async ({ org, openPhone }) => {
+test('loading, failed and offline', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await expect(phone.page.getByText('No employees yet')).toBeVisible();
+  await captureLoadStates(phone, {
+    endpoint: 'GET /reports',
+    openScreen: () => openTab(phone.page, 'Reports'),
+  });
+});
+
+test('empty', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
-  await expect(page.getByText('No employees yet')).toBeVisible();
-  const restoreRequests = await phone.failRequests('GET /reports');
-  const releaseRequests = await phone.holdRequests('GET /reports');
   await openTab(page, 'Reports');
-  await phone.captureScreen('loading');
-
-  await releaseRequests();
-  await expect(page.getByLabel('Try again')).toBeVisible();
-  await phone.captureScreen('error');
-
-  await restoreRequests();
-  await pressButton(page, 'Try again');
   await expect(page.getByText('No marks in this range')).toBeVisible();
   await phone.captureScreen('empty');
 });
@@ -91,26 +90,17 @@ test('a day', async ({ org, openPhone }) => {
   await phone.captureScreen('mark');
 });
 
-test('a day that is loading or failed', async ({ org, openPhone }) => {
+test('a day that is loading, failed or offline', async ({ org, openPhone }) => {
   const employee = await org.createEmployee({ name: 'Amara Okafor' });
   await recordDay(org, await org.pairStation(), employee, ['09:00', '17:30']);
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
   await openTab(page, 'Reports');
-  const restoreRequests = await phone.failRequests('GET /marks');
-  const releaseRequests = await phone.holdRequests('GET /marks');
-  await pressButton(page, /09:00 – 17:30/);
-  await phone.captureScreen('day-loading');
-
-  await releaseRequests();
-  await expect(page.getByLabel('Try again')).toBeVisible();
-  await phone.captureScreen('day-error');
-
-  await restoreRequests();
-  await phone.setAirplaneMode(true);
-  await pressButton(page, 'Try again');
-  await expect(page.getByText('No connection').last()).toBeVisible();
-  await phone.captureScreen('day-offline');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /marks',
+    openScreen: () => pressButton(page, /09:00 – 17:30/),
+    namePrefix: 'day-',
+  });
 });
 
 test('the employee picker', async ({ org, openPhone }) => {
@@ -120,21 +110,24 @@ test('the employee picker', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   const { page } = phone;
   await openTab(page, 'Reports');
-  const restoreRequests = await phone.failRequests('GET /employees');
-  const releaseRequests = await phone.holdRequests('GET /employees');
   await pressButton(page, 'Everyone');
-  await phone.captureScreen('picker-loading');
-
-  await releaseRequests();
-  await expect(page.getByLabel('Try again')).toBeVisible();
-  await phone.captureScreen('picker-error');
-
-  await restoreRequests();
-  await pressButton(page, 'Try again');
   await expect(page.getByRole('radio', { name: 'Jonas Berg' })).toBeVisible();
   await phone.captureScreen('picker');
 
   await page.getByLabel(/^Search/).fill('zzz');
   await expect(page.getByText('Nobody matches')).toBeVisible();
   await phone.captureScreen('picker-no-match');
+});
+
+test('an employee picker that is loading, failed or offline', async ({
+  org,
+  openPhone,
+}) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await openTab(phone.page, 'Reports');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /employees',
+    openScreen: () => pressButton(phone.page, 'Everyone'),
+    namePrefix: 'picker-',
+  });
 });

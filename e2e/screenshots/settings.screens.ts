@@ -1,3 +1,5 @@
+import { pressButton, pressSheetButton } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { expect, test } from '../support/fixtures';
 
 test('settings', async ({ org, openPhone }) => {
@@ -10,6 +12,7 @@ test('settings', async ({ org, openPhone }) => {
 
   for (const [rowText, name] of [
     ['Shifts can run past midnight', 'overnight'],
+    ['Time zone', 'time-zone'],
     ['Join code', 'join-code'],
     ['Theme', 'theme'],
     ['Language', 'language'],
@@ -21,6 +24,9 @@ test('settings', async ({ org, openPhone }) => {
     await page.getByLabel('Dismiss').click({ position: { x: 10, y: 10 } });
     await expect(sheet).toBeHidden();
   }
+
+  await page.getByText('Sign out').last().scrollIntoViewIfNeeded();
+  await phone.captureScreen('settings-account');
 });
 
 test('sites', async ({ org, openPhone }) => {
@@ -30,6 +36,13 @@ test('sites', async ({ org, openPhone }) => {
   await phone.page.getByRole('button', { name: 'Sites' }).click();
   await expect(phone.page.getByText('North Warehouse')).toBeVisible();
   await phone.captureScreen('sites');
+
+  await pressButton(phone.page, 'Add site');
+  await phone.page.getByRole('textbox').fill('Harbour Shop');
+  await phone.setAirplaneMode(true);
+  await pressSheetButton(phone.page, 'Save');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await phone.captureScreen('add-site-offline');
 });
 
 test('administrators', async ({ org, openPhone }) => {
@@ -40,4 +53,24 @@ test('administrators', async ({ org, openPhone }) => {
   await phone.page.getByRole('button', { name: 'Administrators' }).click();
   await expect(phone.page.getByText(email)).toBeVisible();
   await phone.captureScreen('administrators');
+
+  await pressButton(phone.page, `Remove ${email}`);
+  await phone.captureScreen('remove-administrator');
+  await pressSheetButton(phone.page, 'Cancel');
+
+  await pressButton(phone.page, 'Add administrator');
+  await phone.captureScreen('add-administrator');
+});
+
+test('administrators that are loading, failed or offline', async ({
+  org,
+  openPhone,
+}) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await pressButton(phone.page, 'Settings');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /admins',
+    openScreen: () => pressButton(phone.page, 'Administrators'),
+    namePrefix: 'administrators-',
+  });
 });
