@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
   },
   label: { flexShrink: 1 },
   underline: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 2 },

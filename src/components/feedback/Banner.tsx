@@ -54,7 +54,7 @@ export function Banner({
       <View style={[styles.texts, !isLargeText && styles.textsInLine]}>
         <Typography style={styles.message}>{message}</Typography>
         {actionLabel ? (
-          <Typography variant="label" color="success">
+          <Typography variant="label" color="success" style={styles.action}>
             {actionLabel}
           </Typography>
         ) : null}
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  action: { flexShrink: 0 },
   message: { flexShrink: 1, minWidth: 0, fontSize: 15 },
 });
