@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { OrgClient } from '../../dev/api/OrgClient';
 import { enableAlerts } from '../support/alerts';
 import { pressButton } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { test } from '../support/fixtures';
 import { expectText } from '../support/station';
 
@@ -51,15 +52,7 @@ test('alerts', async ({ org, openPhone }) => {
   await createCauses(org);
   await enableAlerts(org, { appKinds: ['station_offline'] });
   const phone = await openPhone({ signedInAs: org.admin });
-  const releaseList = await phone.holdRequests('GET /alerts');
-  const restoreList = await phone.failRequests('GET /alerts');
   await pressButton(phone.page, 'Alerts');
-  await expectText(phone, 'Couldn’t load this');
-  await phone.captureScreen('error');
-  await restoreList();
-  await pressButton(phone.page, 'Try again');
-  await phone.captureScreen('loading');
-  await releaseList();
   await expectText(phone, 'No alerts');
   await phone.captureScreen('empty');
   await pressButton(phone.page, 'Back');
@@ -80,6 +73,25 @@ test('alerts', async ({ org, openPhone }) => {
   await phone.captureScreen('list');
   await phone.page.getByText('5 people have not arrived').click();
   await phone.captureScreen('group');
+});
+
+test('loading, failed and offline', async ({ org, openPhone }) => {
+  await enableAlerts(org, { appKinds: ['station_offline'] });
+  const phone = await openPhone({ signedInAs: org.admin });
+  await captureLoadStates(phone, {
+    endpoint: 'GET /alerts',
+    openScreen: () => pressButton(phone.page, 'Alerts'),
+  });
+});
+
+test('settings loading, failed and offline', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await pressButton(phone.page, 'Settings');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /alert-settings',
+    openScreen: () => pressButton(phone.page, 'Alerts'),
+    namePrefix: 'settings-',
+  });
 });
 
 test('alert settings', async ({ org, openPhone }) => {

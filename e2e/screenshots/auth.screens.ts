@@ -7,6 +7,14 @@ test('sign in', async ({ org, openPhone }) => {
   await phone.captureScreen('sign-in-refused');
 });
 
+test('sign in while offline', async ({ org, openPhone }) => {
+  const phone = await openPhone();
+  await phone.setAirplaneMode(true);
+  await phone.signIn(org.admin);
+  await expect(phone.page.getByText('No connection')).toBeVisible();
+  await phone.captureScreen('sign-in-offline');
+});
+
 test('create organisation', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
@@ -24,4 +32,8 @@ test('create organisation', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Time zone' }).click();
   await expect(page.getByLabel('Search for a city')).toBeVisible();
   await phone.captureScreen('time-zone');
+
+  await page.getByLabel('Search for a city').fill('zzz');
+  await expect(page.getByText('No time zone found')).toBeVisible();
+  await phone.captureScreen('time-zone-no-match');
 });

@@ -1,5 +1,6 @@
 import type { OrgClient } from '../../dev/api/OrgClient';
 import { pressButton, openTab } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import {
   captureText,
   createEmployeeLogin,
@@ -9,6 +10,7 @@ import {
 } from '../support/employeeMode';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { waitForSheet } from '../support/shifts';
 import { expectText } from '../support/station';
 
 const RESULT_DURATION_MS = 3_000;
@@ -56,6 +58,7 @@ test('a week with a correction request', async ({ org, openPhone }) => {
   await phone.page.getByText('missing out').click();
   await captureText(phone, 'Forgot to clock out?', 'history-expanded');
   await phone.page.getByText('Forgot to clock out?').click();
+  await waitForSheet(phone);
   await phone.page.getByText('I forgot').click();
   await captureText(phone, 'Send request', 'request-sheet');
   await pressButton(phone.page, 'Send request');
@@ -65,6 +68,7 @@ test('a week with a correction request', async ({ org, openPhone }) => {
   await openTab(adminPhone.page, 'Corrections');
   await captureText(adminPhone, 'The day goes from', 'request-review');
   await pressButton(adminPhone.page, 'Decline');
+  await waitForSheet(adminPhone);
   await adminPhone.page.getByText('The time is wrong').click();
   await captureText(adminPhone, 'Decline this request?', 'request-decline');
   await pressButton(adminPhone.page, 'Decline request');
@@ -89,19 +93,28 @@ test('an empty day and the reasons for no button', async ({
   await captureText(phone, 'Not allowed', 'today-inactive');
 });
 
-test('loading and errors', async ({ org, openPhone }) => {
+test('Today loading, failed and offline', async ({ org, openPhone }) => {
   const { login } = await createEmployeeLogin(org);
   const phone = await openPhone();
-  const releaseRequests = await phone.holdRequests('GET /marks');
-  await phone.signIn(login);
-  await captureText(phone, 'History', 'today-loading');
-  await releaseRequests();
+  await captureLoadStates(phone, {
+    endpoint: 'GET /marks',
+    openScreen: () => phone.signIn(login),
+    namePrefix: 'today-first-',
+  });
+});
+
+test('History loading, failed and offline', async ({ org, openPhone }) => {
+  const { login } = await createEmployeeLogin(org);
+  const phone = await openPhone({ signedInAs: login });
   await expectText(phone, 'Not clocked in yet');
   await openTab(phone.page, 'History');
-  await phone.failRequests('GET /marks');
   await pressButton(phone.page, 'Earlier');
-  await pressButton(phone.page, 'Earlier');
-  await captureText(phone, 'Couldn’t load this', 'history-error');
+  await captureText(phone, 'No marks', 'history-empty');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /marks',
+    openScreen: () => pressButton(phone.page, 'Earlier'),
+    namePrefix: 'history-',
+  });
 });
 
 test('offline, the profile and signing out', async ({ org, openPhone }) => {
@@ -145,6 +158,17 @@ test('changing the PIN', async ({ org, openPhone }) => {
   await fillField(phone, 'Repeat the PIN', '13579');
   await pressButton(phone.page, 'Save');
   await captureText(phone, 'Wrong PIN', 'change-pin');
+});
+
+test('the sheets of the profile', async ({ org, openPhone }) => {
+  const { login } = await createEmployeeLogin(org);
+  const phone = await openPhone({ signedInAs: login });
+  await pressButton(phone.page, 'Profile');
+  await pressButton(phone.page, 'Change password');
+  await captureText(phone, 'Current password', 'change-password');
+  await pressButton(phone.page, 'Cancel');
+  await pressButton(phone.page, /^Language/);
+  await captureText(phone, 'Machine-translated', 'language');
 });
 
 test('in Spanish', async ({ org, openPhone }) => {

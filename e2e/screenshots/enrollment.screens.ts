@@ -1,4 +1,5 @@
 import { pressButton, openTab } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import {
   captureText,
   createLogin,
@@ -48,4 +49,28 @@ test('approving', async ({ org, openPhone }) => {
   await captureText(phone, 'Matches nobody', 'approval');
   await phone.page.getByRole('button', { name: 'Reject' }).last().click();
   await captureText(phone, 'Reject enrollment', 'approval-reject');
+});
+
+test('approvals loading, failed and offline', async ({ org, openPhone }) => {
+  const phone = await openPhone();
+  await captureLoadStates(phone, {
+    endpoint: 'GET /enrollments',
+    async openScreen() {
+      await phone.signIn(org.admin);
+      await openTab(phone.page, 'Employees');
+      await openTab(phone.page, 'Pending approval');
+    },
+    namePrefix: 'approval-',
+  });
+});
+
+test('waiting for approval while offline', async ({ org, openPhone }) => {
+  const login = createLogin();
+  await org.enroll(login, { name: 'Amara Okafor', code: '2001', pin: '9753' });
+  const phone = await openPhone({ signedInAs: login });
+  await phone.setAirplaneMode(true);
+  await phone.restart();
+  await captureText(phone, 'No connection', 'pending-offline');
+  await pressButton(phone.page, 'Settings');
+  await captureText(phone, 'Sign out', 'settings');
 });

@@ -1,4 +1,5 @@
 import { pressButton, openTab } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { captureText, LONG_NAME } from '../support/employeeMode';
 import { expect, test } from '../support/fixtures';
 import { addWorkedDays, startWeekToday, waitForSheet } from '../support/shifts';
@@ -58,19 +59,28 @@ test('a pay period', async ({ org, openPhone }) => {
 test('a pay period without data', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   await openTab(phone.page, 'Reports');
-  const releaseRows = await phone.holdRequests('GET /pay-periods');
   await pressButton(phone.page, 'Pay period');
-  await phone.captureScreen('loading');
-  await releaseRows();
   await captureText(phone, 'Try other dates.', 'empty');
   await pressButton(phone.page, 'Lock history');
   await captureText(phone, 'No period has been locked', 'history-empty');
 });
 
-test('a pay period that fails to load', async ({ org, openPhone }) => {
+test('loading, failed and offline', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
-  await phone.failRequests('GET /pay-periods');
+  await openTab(phone.page, 'Reports');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /pay-periods',
+    openScreen: () => pressButton(phone.page, 'Pay period'),
+  });
+});
+
+test('lock history loading, failed and offline', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
   await openTab(phone.page, 'Reports');
   await pressButton(phone.page, 'Pay period');
-  await captureText(phone, 'Try again', 'error');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /period-locks',
+    openScreen: () => pressButton(phone.page, 'Lock history'),
+    namePrefix: 'history-',
+  });
 });

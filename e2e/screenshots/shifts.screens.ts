@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import { recordDay } from '../support/attendance';
 import { pressButton, openTab } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import {
   captureText,
   createEmployeeLogin,
@@ -21,10 +22,7 @@ test('setting up shifts', async ({ org, openPhone }) => {
   await pressButton(phone.page, 'Settings');
   await page.getByText('Week and overtime').scrollIntoViewIfNeeded();
   await phone.captureScreen('settings');
-  const releaseShifts = await phone.holdRequests('GET /shifts');
   await page.getByText('Shifts', { exact: true }).click();
-  await phone.captureScreen('loading');
-  await releaseShifts();
   await captureText(phone, 'No shifts yet', 'empty');
 
   const day = await org.createShift({ name: 'Day', weekdays: [1, 2, 3, 4, 5] });
@@ -53,12 +51,36 @@ test('setting up shifts', async ({ org, openPhone }) => {
   await captureText(phone, 'will have no shift', 'remove');
 });
 
-test('shifts that fail to load', async ({ org, openPhone }) => {
+test('loading, failed and offline', async ({ org, openPhone }) => {
   const phone = await openPhone({ signedInAs: org.admin });
-  await phone.failRequests('GET /shifts');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /shifts',
+    async openScreen() {
+      await pressButton(phone.page, 'Settings');
+      await phone.page.getByText('Shifts', { exact: true }).click();
+    },
+  });
+});
+
+test('assigning without employees', async ({ org, openPhone }) => {
+  await org.createShift({ name: 'Day' });
+  const phone = await openPhone({ signedInAs: org.admin });
   await pressButton(phone.page, 'Settings');
   await phone.page.getByText('Shifts', { exact: true }).click();
-  await captureText(phone, 'Try again', 'error');
+  await pressButton(phone.page, /Assign$/);
+  await captureText(phone, 'No active employees', 'assign-empty');
+});
+
+test('assigning loading, failed and offline', async ({ org, openPhone }) => {
+  await org.createShift({ name: 'Day' });
+  const phone = await openPhone({ signedInAs: org.admin });
+  await pressButton(phone.page, 'Settings');
+  await phone.page.getByText('Shifts', { exact: true }).click();
+  await captureLoadStates(phone, {
+    endpoint: 'GET /shift-assignments',
+    openScreen: () => pressButton(phone.page, /Assign$/),
+    namePrefix: 'assign-',
+  });
 });
 
 test('shifts on Live, reports and the employee detail', async ({

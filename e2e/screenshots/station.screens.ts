@@ -45,6 +45,9 @@ test('setup', async ({ phone }) => {
   await captureText(phone, 'Pair this phone', 'setup');
   await phone.page.getByLabel('Pairing code').fill('000000');
   await captureText(phone, 'Code invalid', 'setup-invalid');
+  await phone.setAirplaneMode(true);
+  await pressButton(phone.page, 'Pair this phone');
+  await captureText(phone, 'Try again', 'setup-offline');
 });
 
 test('waiting for confirmation', async ({ phone, org }) => {
@@ -109,6 +112,16 @@ test('photo and confirmation', async ({ phone, org }) => {
   await captureText(phone, 'Only one person please', 'photo-two-faces');
   await phone.showPicture('drawnFace');
   await captureText(phone, 'IN', 'confirmation');
+});
+
+test('clocking out', async ({ phone, org }) => {
+  const employee = await org.createEmployee({ name: 'Amara Okafor' });
+  await org.addMark(employee, 'in', org.getInstant('09:00'));
+  await pairPhone(phone, org);
+  await phone.suspendTimeouts(RESULT_DURATION_MS);
+  await phone.showPicture('drawnFace');
+  await enterCodeAndPin(phone, employee);
+  await captureText(phone, 'OUT', 'confirmation-out');
 });
 
 test('camera permission', async ({ phone, org }) => {

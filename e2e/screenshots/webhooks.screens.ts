@@ -1,5 +1,6 @@
 import type { WebhookWithSecret } from '../../src/redux/api/endpoints.gen';
 import { pressButton } from '../support/buttons';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { expect } from '../support/fixtures';
 import { expectText } from '../support/station';
 import { test } from '../support/webhookReceiver';
@@ -7,15 +8,7 @@ import { test } from '../support/webhookReceiver';
 test('adding a webhook', async ({ org, openPhone, receiver }) => {
   const phone = await openPhone({ signedInAs: org.admin });
   await pressButton(phone.page, 'Settings');
-  const stopFailing = await phone.failRequests('GET /webhooks');
-  const releaseRequests = await phone.holdRequests('GET /webhooks');
   await pressButton(phone.page, 'Webhooks');
-  await phone.captureScreen('loading');
-  await releaseRequests();
-  await expectText(phone, 'Couldn’t load this');
-  await phone.captureScreen('error');
-  await stopFailing();
-  await pressButton(phone.page, 'Try again');
   await expectText(phone, 'No webhooks yet');
   await phone.captureScreen('empty');
 
@@ -75,4 +68,28 @@ test('webhooks in use', async ({ org, openPhone, receiver }) => {
     timeout: 20_000,
   });
   await phone.captureScreen('detail-offline');
+});
+
+test('loading, failed and offline', async ({ org, openPhone }) => {
+  const phone = await openPhone({ signedInAs: org.admin });
+  await pressButton(phone.page, 'Settings');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /webhooks',
+    openScreen: () => pressButton(phone.page, 'Webhooks'),
+  });
+});
+
+test('deliveries loading and failed', async ({ org, openPhone, receiver }) => {
+  await org.api.post('/webhooks', {
+    url: `${receiver.url}/payroll`,
+    events: ['mark.created'],
+  });
+  const phone = await openPhone({ signedInAs: org.admin });
+  await pressButton(phone.page, 'Settings');
+  await pressButton(phone.page, 'Webhooks');
+  await captureLoadStates(phone, {
+    endpoint: 'GET /webhooks/*/deliveries',
+    openScreen: () => pressButton(phone.page, /\/payroll/),
+    namePrefix: 'deliveries-',
+  });
 });
