@@ -40,7 +40,7 @@ async function submitForm() {
   await advanceTime(100);
 }
 
-async function enroll() {
+async function submitEnrollment() {
   fillFields();
   fireEvent.press(screen.getByText('Take your photo'));
   await advanceTime();
@@ -60,7 +60,7 @@ afterEach(() => {
 it('sends the details with the photo', async () => {
   const { api } = await renderEnrollment(null, { 'POST /enrollments': {} });
 
-  await enroll();
+  await submitEnrollment();
 
   expect(api.getRequests('POST /enrollments')[0].form).toEqual({
     fields: { name: 'Ravi Menon', code: '2001', siteId: 'site-1', pin: '9753' },
@@ -82,7 +82,7 @@ it('says that the code is taken', async () => {
     'POST /enrollments': createApiError(409, 'employee_code_taken'),
   });
 
-  await enroll();
+  await submitEnrollment();
 
   expect(screen.getByText('Another employee has this code')).toBeVisible();
 });
@@ -93,7 +93,7 @@ it('shows a stored enrollment as pending when its answer was lost', async () => 
   });
   api.routes['GET /me'] = createUnlinkedAccount('pending');
 
-  await enroll();
+  await submitEnrollment();
 
   expect(screen.getByText('Pending approval')).toBeVisible();
 });
@@ -121,7 +121,7 @@ it('shows a sent enrollment as pending although the account cannot be refreshed'
   });
   api.routes['GET /me'] = createNetworkError();
 
-  await enroll();
+  await submitEnrollment();
 
   expect(screen.getByText('Pending approval')).toBeVisible();
 });
