@@ -20,6 +20,7 @@ import {
   useThemeColors,
 } from '../../themes';
 import { Typography } from '../text/Typography';
+import { SheetDialog, type SheetDialogHandle } from './SheetDialog';
 
 const animationConfigs = { duration: 220 };
 const tallSnapPoints = ['90%'];
@@ -57,6 +58,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const dialogRef = useRef<SheetDialogHandle>(null);
   const isList = layout === 'list';
 
   function requestClose(): void {
@@ -69,6 +71,9 @@ export function Sheet({
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    // The portal mounts the dialog later and keeps it through the closing animation.
+    const closeDialog = () => dialogRef.current?.markClosed();
+    return closeDialog;
   }, []);
 
   function handleDismiss(): void {
@@ -115,21 +120,19 @@ export function Sheet({
     >
       <ThemeProvider value={theme}>
         {isList ? (
-          <View
-            role="dialog"
-            aria-modal
+          <SheetDialog
+            ref={dialogRef}
             aria-label={title}
             onAccessibilityEscape={requestClose}
             style={[styles.list, { paddingBottom: insets.bottom }]}
           >
             {header}
             {children}
-          </View>
+          </SheetDialog>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              role="dialog"
-              aria-modal
+            <SheetDialog
+              ref={dialogRef}
               aria-label={title}
               onAccessibilityEscape={requestClose}
               style={[
@@ -139,7 +142,7 @@ export function Sheet({
             >
               {header}
               {children}
-            </View>
+            </SheetDialog>
           </BottomSheetScrollView>
         )}
       </ThemeProvider>
